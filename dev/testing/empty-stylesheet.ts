@@ -1,0 +1,2 @@
+// Jest maps stylesheet imports here: NativeWind compiles them only under Metro.
+export {};

@@ -1,0 +1,45 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@gluestack-ui',
+  '@notifee',
+  '@rnmapbox',
+  '@shopify/flash-list',
+  'geokdbush',
+  'kdbush',
+  'lucide-react-native',
+  'nativewind',
+  'standard-navigation',
+  'tinyqueue',
+  'uuid',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    testMatch,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-setup.ts'],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/dev/testing/empty-stylesheet.ts',
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@dev/(.*)$': '<rootDir>/dev/$1',
+    },
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject('ios', ['**/__tests__/**/*.test.{ts,tsx}']),
+    // Only screens and adapters can differ by platform.
+    createProject('android', ['**/__tests__/**/*.test.tsx', '**/src/adapters/**/*.test.ts']),
+  ],
+};
