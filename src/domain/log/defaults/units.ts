@@ -1,0 +1,28 @@
+import type { RecordDefaults } from '../types';
+import { EPOCH } from './epoch';
+
+export const UNIT_DEFAULTS: RecordDefaults<
+  'unitOnScene' | 'crewMembership' | 'task' | 'assignment' | 'division'
+> = {
+  unitOnScene: {
+    unitId: null,
+    callSign: '',
+    status: 'onScene',
+    isExternal: false,
+    agency: null,
+    unnamedCrewCount: 0,
+    dispatchedAt: null,
+    enrouteAt: null,
+    arrivedAt: null,
+    releasedAt: null,
+    timerStartedAt: null,
+    assignmentId: null,
+    divisionId: null,
+    lat: null,
+    lon: null,
+  },
+  crewMembership: { memberId: null, name: '', rank: '', unitOnSceneId: null, checkedOutAt: null },
+  task: { name: '', riskLevel: 'normal', isRit: false, position: 0 },
+  assignment: { unitOnSceneId: '', taskId: '', assignedAt: EPOCH, endedAt: null },
+  division: { name: '', supervisorMemberId: null, supervisorName: null },
+};

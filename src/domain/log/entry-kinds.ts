@@ -1,0 +1,58 @@
+/** Every kind of entry that the app or the server writes, under the log filter that shows it. */
+export const ENTRY_KINDS_BY_GROUP = {
+  command: [
+    'started',
+    'closed',
+    'incidentUpdated',
+    'incidentDeleted',
+    'templateAdded',
+    'strategyChanged',
+    'commandAssumed',
+    'commandTransferred',
+    'transferRequested',
+    'transferAccepted',
+    'transferDeclined',
+    'transferCancelled',
+    'sharingStarted',
+    'sharingStopped',
+    'undo',
+  ],
+  units: [
+    'unitAdded',
+    'unitStatusChanged',
+    'crewChanged',
+    'personCheckedIn',
+    'personCheckedOut',
+    'divisionChanged',
+    'unitMoved',
+    'cadUpdate',
+  ],
+  tasks: ['taskAdded', 'taskAssigned', 'assignmentEnded'],
+  timers: ['timerReset', 'timerWarning', 'timerAlarm'],
+  par: ['parStarted', 'parAccounted', 'parMissing', 'parCompleted', 'missingResolved'],
+  mayday: [
+    'maydayDeclared',
+    'maydayUpdated',
+    'maydayResolved',
+    'evacuationOrdered',
+    'evacuationUpdated',
+  ],
+  benchmarks: ['benchmarkChanged', 'checklistTriggered', 'checklistUpdated'],
+  victims: ['victimAdded', 'victimUpdated'],
+  scene: [
+    'markerPlaced',
+    'markerMoved',
+    'markerEdited',
+    'markerDeleted',
+    'unitPlaced',
+    'incidentLocated',
+    'distanceMeasured',
+    'photoAdded',
+    'photoDeleted',
+  ],
+  resources: ['resourceRequested', 'resourceStatusChanged'],
+  notes: ['note', 'noteDeleted', 'radio'],
+} as const;
+
+export type EntryGroup = keyof typeof ENTRY_KINDS_BY_GROUP;
+export type EntryKind = (typeof ENTRY_KINDS_BY_GROUP)[EntryGroup][number];
