@@ -1,0 +1,92 @@
+import notifee, {
+  AlarmType,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  type Event,
+  EventType,
+  type Notification,
+  type NotificationSettings,
+  TriggerType,
+} from '@notifee/react-native';
+import { Linking, Platform } from 'react-native';
+
+import { buildAndroidChannel, buildNotification, readTarget } from './notifee-payloads';
+import { createPressEmitter } from './press-emitter';
+import type { NotificationChannel, NotificationPermission, NotificationsAdapter } from './types';
+
+const CHANNELS: NotificationChannel[] = ['emergency', 'alarm', 'notice', 'muted', 'quiet'];
+
+function toPermission(settings: NotificationSettings): NotificationPermission {
+  if (settings.authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
+  if (settings.authorizationStatus === AuthorizationStatus.DENIED) return 'denied';
+  return settings.android.alarm === AndroidNotificationSetting.DISABLED ? 'inexact' : 'granted';
+}
+
+async function getPermission(): Promise<NotificationPermission> {
+  return toPermission(await notifee.getNotificationSettings());
+}
+
+/** Call at the entry point: Notifee needs its background handler before the first render. */
+export function createNativeNotifications(): NotificationsAdapter {
+  const pressEmitter = createPressEmitter();
+
+  function emitPress(notification: Notification | undefined): void {
+    const target = readTarget(notification);
+    if (target) pressEmitter.emit(target);
+  }
+
+  function handleEvent({ type, detail }: Event): void {
+    if (type === EventType.PRESS) emitPress(detail.notification);
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(async (event) => handleEvent(event));
+
+  return {
+    createChannels: (channelNames) =>
+      notifee.createChannels(
+        CHANNELS.map((channel) => buildAndroidChannel(channel, channelNames[channel])),
+      ),
+
+    getPermission,
+
+    async requestPermission() {
+      return toPermission(await notifee.requestPermission());
+    },
+
+    async openPermissionSettings() {
+      if (Platform.OS === 'ios') return Linking.openSettings();
+      if ((await getPermission()) === 'inexact') return notifee.openAlarmPermissionSettings();
+      return notifee.openNotificationSettings();
+    },
+
+    async display(notification) {
+      await notifee.displayNotification(buildNotification(notification));
+    },
+
+    async schedule(notification, deviceTime) {
+      // Android silently drops an exact alarm that lacks the permission. An inexact one is late.
+      const alarmType =
+        (await getPermission()) === 'granted'
+          ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+          : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+      await notifee.createTriggerNotification(buildNotification(notification), {
+        type: TriggerType.TIMESTAMP,
+        timestamp: deviceTime,
+        alarmManager: { type: alarmType },
+      });
+    },
+
+    cancel: (id) => notifee.cancelNotification(id),
+
+    cancelAll: () => notifee.cancelAllNotifications(),
+
+    subscribeToPress(listener) {
+      // iOS reports the tap that launched the app as a foreground event; Android only here.
+      if (Platform.OS === 'android') {
+        void notifee.getInitialNotification().then((initial) => emitPress(initial?.notification));
+      }
+      return pressEmitter.subscribe(listener);
+    },
+  };
+}
