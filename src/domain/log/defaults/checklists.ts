@@ -7,5 +7,5 @@ export const CHECKLIST_DEFAULTS: RecordDefaults<
   benchmark: { kind: '', nerisCode: null, position: 0, reachedAt: null },
   checklist: { name: '', items: [], trigger: { kind: 'elapsed', value: '0' }, position: 0 },
   checklistState: { checklistId: '', triggeredAt: EPOCH, dismissedAt: null },
-  checklistItem: { checklistId: '', maydayId: null, itemIndex: 0, checkedAt: null },
+  checklistItem: { checklistId: null, maydayId: null, itemIndex: 0, checkedAt: null },
 };

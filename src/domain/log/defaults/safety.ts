@@ -1,32 +1,52 @@
 import type { RecordDefaults } from '../types';
 import { EPOCH } from './epoch';
 
-export const SAFETY_DEFAULTS: RecordDefaults<'parCheck' | 'parResult' | 'missingAlert' | 'mayday'> =
-  {
-    parCheck: { startedAt: EPOCH, reason: 'manual' },
-    parResult: {
-      parCheckId: '',
-      unitOnSceneId: '',
-      state: 'pending',
-      at: null,
-      presentCount: null,
-      expectedCount: null,
-    },
-    missingAlert: {
-      unitOnSceneId: '',
-      openedAt: EPOCH,
-      who: '',
-      resolvedAt: null,
-      resolution: null,
-    },
-    mayday: {
-      declaredAt: EPOCH,
-      unitOnSceneId: null,
-      who: '',
-      what: '',
-      where: '',
-      air: '',
-      resolvedAt: null,
-      outcome: null,
-    },
-  };
+const CREW_DEFAULTS = { unitOnSceneId: null, crewMembershipId: null, crewName: '' };
+
+export const SAFETY_DEFAULTS: RecordDefaults<
+  'parCheck' | 'parResult' | 'missingAlert' | 'mayday' | 'evacuation' | 'evacuationCrew'
+> = {
+  parCheck: { startedAt: EPOCH, reason: 'manual' },
+  parResult: {
+    ...CREW_DEFAULTS,
+    parCheckId: '',
+    wasInHazardZone: false,
+    state: 'pending',
+    at: null,
+    presentCount: null,
+    expectedCount: null,
+  },
+  missingAlert: {
+    ...CREW_DEFAULTS,
+    parCheckId: '',
+    openedAt: EPOCH,
+    presentCount: null,
+    expectedCount: null,
+    missingNames: [],
+    resolvedAt: null,
+    resolution: null,
+  },
+  mayday: {
+    ...CREW_DEFAULTS,
+    declaredAt: EPOCH,
+    crewMemberNames: [],
+    lastLocation: '',
+    taskName: '',
+    timerStartedAt: null,
+    who: [],
+    what: '',
+    where: '',
+    air: null,
+    checklistItems: [],
+    resolvedAt: null,
+    outcome: null,
+  },
+  evacuation: { orderedAt: EPOCH, cancelledAt: null },
+  evacuationCrew: {
+    evacuationId: '',
+    unitOnSceneId: '',
+    crewName: '',
+    lastLocation: '',
+    outAt: null,
+  },
+};

@@ -27,8 +27,9 @@ export const checklistChanges = [
     triggeredAt: timestampSchema,
     dismissedAt: timestampSchema.nullable(),
   }),
+  // An item belongs to a checklist or to one Mayday's copy of the Mayday checklist.
   defineChange('checklistItem', {
-    checklistId: z.uuid(),
+    checklistId: z.uuid().nullable(),
     maydayId: z.uuid().nullable(),
     itemIndex: positionSchema,
     checkedAt: timestampSchema.nullable(),
