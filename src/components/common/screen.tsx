@@ -1,0 +1,102 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useLayout } from '@/hooks/use-layout';
+
+const KEYBOARD_GAP = 32;
+
+/** The horizontal padding of a screen, for lists that scroll themselves. */
+export function useScreenPadding(): number {
+  return useLayout().isTablet ? 28 : 16;
+}
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Controls at the end of the title row. */
+  actions?: ReactNode;
+  /** Pass false for content that scrolls itself. It then has no padding. */
+  isScrollable?: boolean;
+  /** Stays visible below the content, such as a phone's main button. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  onBack,
+  actions,
+  isScrollable = true,
+  footer,
+  children,
+}: ScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useLayout();
+  const paddingHorizontal = useScreenPadding();
+
+  // SafeAreaView pads only the edges that it touches, so a screen fits inside or outside the shell.
+  return (
+    <View className="flex-1 bg-background">
+      <SafeAreaView style={{ flex: 1 }}>
+        <View
+          className={`flex-row items-center gap-2.5 pb-3 ${isTablet ? 'pt-6' : 'pt-3'}`}
+          style={{ paddingHorizontal }}
+        >
+          {onBack && (
+            <IconButton
+              icon={ChevronLeft}
+              label={t('common.back')}
+              className="-ml-3 -mr-2"
+              onPress={onBack}
+            />
+          )}
+          <View className="min-h-13 flex-1 justify-center">
+            <Text
+              role="heading"
+              variant={onBack && !isTablet ? 'heading' : 'title'}
+              numberOfLines={2}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="detail" tone="muted" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {actions}
+        </View>
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            bottomOffset={KEYBOARD_GAP}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{
+              flexGrow: 1,
+              gap: 16,
+              paddingHorizontal,
+              paddingTop: 4,
+              paddingBottom: 24,
+            }}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {footer && (
+          <View className="py-3" style={{ paddingHorizontal }}>
+            {footer}
+          </View>
+        )}
+      </SafeAreaView>
+    </View>
+  );
+}

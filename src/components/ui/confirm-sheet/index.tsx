@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+
+interface ConfirmSheetProps {
+  isOpen?: boolean;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  /** The caller closes the sheet, at once or when its request has succeeded. */
+  onConfirm: () => void;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  isDestructive = false,
+  isLoading,
+  onConfirm,
+  children,
+  ...sheetProps
+}: ConfirmSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      size="sm"
+      footer={
+        <>
+          <Button
+            label={t('common.cancel')}
+            variant="secondary"
+            className="flex-1"
+            onPress={sheetProps.onClose}
+          />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isLoading}
+            className="flex-1"
+            onPress={onConfirm}
+          />
+        </>
+      }
+      {...sheetProps}
+    >
+      {message ? <Text tone="muted">{message}</Text> : null}
+      {children}
+    </Sheet>
+  );
+}

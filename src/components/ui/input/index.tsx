@@ -1,0 +1,71 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { Icon, type IconComponent } from '@/components/ui/icon';
+import { MAX_FONT_SCALE } from '@/components/ui/text';
+import { useThemeColors } from '@/hooks/use-theme-colors';
+
+const containerStyle = tva({
+  base: 'min-h-13 flex-row items-center rounded-control border border-outline bg-surface',
+  variants: {
+    isFocused: { true: 'border-accent' },
+    isInvalid: { true: 'border-danger-solid' },
+    isDisabled: { true: 'bg-surface-raised' },
+  },
+});
+
+const textInputStyle = tva({
+  base: 'min-w-0 flex-1 self-stretch px-3.5 py-3 font-normal text-[16px] text-text outline-none',
+  variants: { hasIcon: { true: 'pl-2.5' }, isMultiline: { true: 'min-h-28' } },
+});
+
+export interface InputProps extends TextInputProps {
+  /** The accessible name. `Field` draws a visible one. */
+  label: string;
+  icon?: IconComponent;
+  trailing?: ReactNode;
+  isInvalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Input({
+  label,
+  icon,
+  trailing,
+  isInvalid = false,
+  className,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps): ReactElement {
+  const colors = useThemeColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const isDisabled = props.editable === false;
+  return (
+    <View className={containerStyle({ isFocused, isInvalid, isDisabled, class: className })}>
+      {icon && (
+        <View className="pl-3.5">
+          <Icon as={icon} tone="muted" />
+        </View>
+      )}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors['text-muted']}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        textAlignVertical={props.multiline ? 'top' : 'center'}
+        className={textInputStyle({ hasIcon: Boolean(icon), isMultiline: props.multiline })}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...props}
+      />
+      {trailing}
+    </View>
+  );
+}

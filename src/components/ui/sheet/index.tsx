@@ -1,0 +1,120 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+
+import { SheetFrame, type SheetSize } from './sheet-frame';
+import { SheetWindow } from './sheet-window';
+
+interface DiscardPromptProps {
+  onKeep: () => void;
+  onDiscard: () => void;
+}
+
+function DiscardPrompt({ onKeep, onDiscard }: DiscardPromptProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-3 bg-warning-soft px-5 py-4">
+      <Text role="alert" variant="subheading" tone="warning">
+        {t('common.discardPrompt')}
+      </Text>
+      <View className="flex-row gap-3">
+        <Button
+          label={t('common.discard')}
+          variant="destructive"
+          className="flex-1"
+          onPress={onDiscard}
+        />
+        <Button label={t('common.keepEditing')} className="flex-1" onPress={onKeep} />
+      </View>
+    </View>
+  );
+}
+
+interface SheetProps {
+  /** Omit it when the parent mounts the sheet only while it is open. */
+  isOpen?: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** The dialog's width on a tablet; `full` covers the screen on every device. */
+  size?: SheetSize;
+  /** Asks before closing, because the sheet holds unsaved input. */
+  isDirty?: boolean;
+  /** Pass false for content that scrolls itself or takes gestures. It then has no padding. */
+  isScrollable?: boolean;
+  /** A row of buttons that stays visible below the content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+function OpenSheet({
+  onClose,
+  title,
+  subtitle,
+  size = 'md',
+  isDirty = false,
+  isScrollable = true,
+  footer,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose(): void {
+    if (isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  const bodyClassName = size === 'full' ? 'flex-1' : 'shrink grow-0';
+  return (
+    <SheetWindow title={title} onRequestClose={requestClose}>
+      <SheetFrame size={size} onRequestClose={requestClose}>
+        <View className="flex-row items-start gap-2 py-2 pl-5 pr-2">
+          <View className="min-h-13 flex-1 justify-center gap-0.5 py-1.5">
+            <Text role="heading" variant="heading" numberOfLines={3}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="detail" tone="muted">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <IconButton icon={X} tone="muted" label={t('common.close')} onPress={requestClose} />
+        </View>
+        {isScrollable ? (
+          <ScrollView
+            className={bodyClassName}
+            contentContainerClassName="gap-4 px-5 pb-5"
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View className={bodyClassName}>{children}</View>
+        )}
+        {isConfirmingDiscard ? (
+          <DiscardPrompt onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />
+        ) : (
+          footer && (
+            <View className="flex-row gap-3 border-t border-outline px-5 py-4">{footer}</View>
+          )
+        )}
+      </SheetFrame>
+    </SheetWindow>
+  );
+}
+
+/**
+ * The app's only modal. A sheet among another sheet's children opens on top of it. Any other
+ * sheet that opens later takes its place until that one closes.
+ */
+export function Sheet({ isOpen = true, ...props }: SheetProps): ReactElement | null {
+  return isOpen ? <OpenSheet {...props} /> : null;
+}
