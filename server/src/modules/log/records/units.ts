@@ -17,15 +17,21 @@ export const unitChanges = [
   defineChange('unitOnScene', {
     unitId: z.uuid().nullable(),
     callSign: nameSchema,
+    type: z.enum(['engine', 'ladder', 'rescue', 'medic', 'chief', 'tender', 'brush', 'other']),
     status: unitStatusSchema,
     isExternal: z.boolean(),
     agency: nameSchema.nullable(),
-    unnamedCrewCount: z.int().min(0).max(99),
     dispatchedAt: timestampSchema.nullable(),
     enrouteAt: timestampSchema.nullable(),
     arrivedAt: timestampSchema.nullable(),
     releasedAt: timestampSchema.nullable(),
-    timerStartedAt: timestampSchema.nullable(),
+    releasedCrewIds: z
+      .array(z.uuid())
+      .max(500)
+      .nullable()
+      .describe('The crew memberships that left when the unit was released. Null means all.'),
+    timerStartedAt: timestampSchema.nullable().describe('Null means that it runs from arrivedAt.'),
+    workCycleCount: z.int().min(0).max(999),
     assignmentId: z.uuid().nullable(),
     divisionId: z.uuid().nullable(),
     lat: latitudeSchema.nullable(),
@@ -33,8 +39,8 @@ export const unitChanges = [
   }),
   defineChange('crewMembership', {
     memberId: z.uuid().nullable(),
-    name: nameSchema,
-    rank: nameSchema,
+    name: nameSchema.nullable().describe('Null for a person who is counted but not named.'),
+    rank: nameSchema.nullable(),
     unitOnSceneId: z.uuid().nullable(),
     checkedOutAt: timestampSchema.nullable(),
   }),

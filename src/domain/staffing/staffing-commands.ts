@@ -1,0 +1,87 @@
+import { updateRecord } from '@/domain/log/changes';
+import { getRecord } from '@/domain/log/records';
+import type { Command, IncidentState } from '@/domain/log/types';
+import { getUnitEmergency } from '@/domain/safety/unit-emergency';
+import type { Person } from '@/domain/units/types';
+import { getPersonUnit, getUnitSummary } from '@/domain/units/unit-summary';
+
+import { describePeople } from './describe-people';
+import { listPeople } from './people';
+import {
+  buildCheckIn,
+  buildMove,
+  getMembershipId,
+  isPresent,
+  type PersonInput,
+} from './person-changes';
+
+function isValidDestination(state: IncidentState, unitOnSceneId: string | null): boolean {
+  const status = getUnitSummary(state, unitOnSceneId)?.status ?? 'released';
+  return unitOnSceneId === null || status !== 'released';
+}
+
+/** Checks people in to a unit, or with no unit when `unitOnSceneId` is null. */
+export const checkInPeople: Command<{
+  people: readonly PersonInput[];
+  unitOnSceneId: string | null;
+}> = (state, { people, unitOnSceneId }, { createId }) => {
+  const arrivals = people
+    .map((person) => ({ person, id: person.id ? getMembershipId(state, person.id) : createId() }))
+    .filter(({ id }) => !isPresent(state, id));
+  if (arrivals.length === 0 || !isValidDestination(state, unitOnSceneId)) return null;
+
+  const unit = getUnitSummary(state, unitOnSceneId);
+  const names = describePeople(arrivals.map(({ person }) => person));
+  return {
+    kind: 'personCheckedIn',
+    text: `${names} checked in${unit ? ` to ${unit.callSign}` : ''}`,
+    changes: arrivals.map(({ person, id }) => buildCheckIn(state, id, person, unitOnSceneId)),
+  };
+};
+
+export const movePerson: Command<{ personId: string; unitOnSceneId: string | null }> = (
+  state,
+  { personId, unitOnSceneId },
+) => {
+  const person = listPeople(state).find(({ id }) => id === personId);
+  if (!person || !isValidDestination(state, unitOnSceneId)) return null;
+  const source = getPersonUnit(state, person);
+  const destination = getUnitSummary(state, unitOnSceneId);
+  if (source === destination) return null;
+
+  const origin = source ? ` from ${source.callSign}` : '';
+  return {
+    kind: 'crewChanged',
+    text: `${describePeople([person])} moved${origin} to ${destination?.callSign ?? 'no unit'}`,
+    changes: [buildMove(personId, unitOnSceneId)],
+  };
+};
+
+/** Nobody leaves the count while a Mayday or a Missing is open for them or their crew. */
+export function canCheckOut(state: IncidentState, person: Person): boolean {
+  return getUnitEmergency(state, getPersonUnit(state, person)?.id ?? person.id) === null;
+}
+
+export const checkOutPerson: Command<{ personId: string }> = (state, { personId }, { at }) => {
+  const person = listPeople(state).find(({ id }) => id === personId);
+  if (!person || !canCheckOut(state, person)) return null;
+  const unit = getPersonUnit(state, person);
+  return {
+    kind: 'personCheckedOut',
+    text: `${describePeople([person])} checked out${unit ? ` from ${unit.callSign}` : ''}`,
+    changes: [updateRecord('crewMembership', personId, { checkedOutAt: at })],
+  };
+};
+
+/** Names a person who is not on the roster. */
+export const namePerson: Command<{ personId: string; name: string }> = (state, input) => {
+  const person = getRecord(state, 'crewMembership', input.personId);
+  const name = input.name.trim();
+  if (!person || person.memberId !== null || name === '' || name === person.name) return null;
+  const unit = getPersonUnit(state, person);
+  return {
+    kind: 'crewChanged',
+    text: `${describePeople([person])}${unit ? ` on ${unit.callSign}` : ''} identified as ${name}`,
+    changes: [updateRecord('crewMembership', person.id, { name })],
+  };
+};

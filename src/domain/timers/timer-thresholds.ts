@@ -1,0 +1,63 @@
+import type { PlannedAlert } from '@/domain/alerts/types';
+import { deriveId } from '@/domain/log/derive-id';
+import type { EntryDraft, IncidentState } from '@/domain/log/types';
+import { memoizeByState } from '@/domain/units/memoize-by-state';
+import type { UnitSummary } from '@/domain/units/types';
+import { listUnitsOnScene } from '@/domain/units/unit-summary';
+
+import { getUnitTimer } from './unit-timer';
+
+interface Threshold {
+  id: string;
+  kind: 'timerWarning' | 'timerAlarm' | 'restComplete';
+  at: number;
+  minutes: number;
+  unit: UnitSummary;
+}
+
+function listUnitThresholds(state: IncidentState, unit: UnitSummary): Threshold[] {
+  const { unitTimerWarnMin, unitTimerAlarmMin, rehabMin } = state.incident;
+  const timer = getUnitTimer(unit, state.incident);
+  if (timer === null || timer.kind === 'staged') return [];
+
+  // The start time identifies the entry that started the timer, and survives an undone restart.
+  const buildThreshold = (kind: Threshold['kind'], at: number, minutes: number): Threshold => {
+    return {
+      id: deriveId(state.incidentId, kind, unit.id, timer.startedAt),
+      kind,
+      at,
+      minutes,
+      unit,
+    };
+  };
+  return timer.kind === 'rest'
+    ? [buildThreshold('restComplete', timer.readyAt, rehabMin)]
+    : [
+        buildThreshold('timerWarning', timer.warningAt, unitTimerWarnMin),
+        buildThreshold('timerAlarm', timer.alarmAt, unitTimerAlarmMin),
+      ];
+}
+
+const listThresholds = memoizeByState((state) =>
+  state.incident.status === 'active'
+    ? listUnitsOnScene(state).flatMap((unit) => listUnitThresholds(state, unit))
+    : [],
+);
+
+const getEntryIds = memoizeByState((state) => new Set(state.entries.map(({ id }) => id)));
+
+/** Returns an entry for each color change up to `now` that the log does not hold yet. */
+export function listTimerEntries(state: IncidentState, now: number): EntryDraft[] {
+  return listThresholds(state).flatMap(({ id, kind, at, minutes, unit }) => {
+    if (kind === 'restComplete' || at > now || getEntryIds(state).has(id)) return [];
+    const text = `${unit.callSign} timer reached ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}`;
+    return [{ id, kind, at: new Date(at).toISOString(), text, changes: [] }];
+  });
+}
+
+/** A work timer sounds only for a unit that holds a task. */
+export function planTimerAlerts(state: IncidentState): PlannedAlert[] {
+  return listThresholds(state)
+    .filter(({ kind, unit }) => kind === 'restComplete' || unit.task !== null)
+    .map(({ id, kind, at, unit }) => ({ id, kind, at, subject: unit.callSign }));
+}

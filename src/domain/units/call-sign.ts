@@ -1,0 +1,12 @@
+/** Reduces the spellings of one call sign ("E-1", "e 1") to the same key. */
+export function normalizeCallSign(callSign: string): string {
+  return callSign.toUpperCase().replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+/** Shortens "Engine 1" to "E1". A call sign that is not words and a number stays as it is. */
+export function abbreviateCallSign(callSign: string): string {
+  const words = callSign.trim().split(/\s+/);
+  const number = words.pop() ?? '';
+  if (!/^\d/.test(number)) return callSign;
+  return words.map((word) => [...word][0]?.toUpperCase()).join('') + number;
+}
