@@ -36,6 +36,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    './plugins/with-alert-assets',
     'expo-font',
     'expo-asset',
     'expo-image',

@@ -29,7 +29,14 @@ export const ENTRY_KINDS_BY_GROUP = {
   ],
   tasks: ['taskAdded', 'taskAssigned', 'assignmentEnded'],
   timers: ['timerReset', 'timerWarning', 'timerAlarm'],
-  par: ['parStarted', 'parAccounted', 'parMissing', 'parCompleted', 'missingResolved'],
+  par: [
+    'parStarted',
+    'parAccounted',
+    'parMissing',
+    'parUpdated',
+    'missingUpdated',
+    'missingResolved',
+  ],
   mayday: [
     'maydayDeclared',
     'maydayUpdated',

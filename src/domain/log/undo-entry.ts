@@ -3,11 +3,11 @@ import type { Change } from '@/api/generated/types.gen';
 import { updateRecord } from './changes';
 import type { BaseRecord, Command, IncidentEntry, IncidentState, RecordType } from './types';
 
-const RESOLVE_ONLY_RECORD_TYPES: readonly RecordType[] = ['mayday', 'missingAlert'];
+const RESOLVE_ONLY_RECORD_TYPES: readonly RecordType[] = ['mayday', 'missingAlert', 'evacuation'];
 
 /**
- * False for an entry that changes no record, starts or closes the incident, or opens a Mayday or
- * a Missing: those are resolved, never undone.
+ * False for an entry that changes no record, starts or closes the incident, or opens a Mayday, a
+ * Missing or an evacuation: those are resolved, never undone.
  */
 export function isUndoable(entry: Pick<IncidentEntry, 'changes' | 'undoesEntryId'>): boolean {
   return entry.changes.length > 0 && !entry.undoesEntryId && !entry.changes.some(isIrreversible);

@@ -6,6 +6,7 @@ import { markerChanges } from './records/markers.js';
 import { photoChanges } from './records/photos.js';
 import { resourceRequestChanges } from './records/resource-requests.js';
 import { safetyChanges } from './records/safety.js';
+import { simulatorChanges } from './records/simulator.js';
 import { transferChanges } from './records/transfers.js';
 import { unitChanges } from './records/units.js';
 import { victimChanges } from './records/victims.js';
@@ -21,6 +22,7 @@ export const changeSchema = z
     ...photoChanges,
     ...transferChanges,
     ...resourceRequestChanges,
+    ...simulatorChanges,
   ])
   .meta({ id: 'Change' });
 

@@ -5,6 +5,7 @@ import { MARKER_DEFAULTS } from './markers';
 import { PHOTO_DEFAULTS } from './photos';
 import { RESOURCE_REQUEST_DEFAULTS } from './resource-requests';
 import { SAFETY_DEFAULTS } from './safety';
+import { SIMULATOR_DEFAULTS } from './simulator';
 import { TRANSFER_DEFAULTS } from './transfers';
 import { UNIT_DEFAULTS } from './units';
 import { VICTIM_DEFAULTS } from './victims';
@@ -19,4 +20,5 @@ export const RECORD_DEFAULTS: RecordDefaults<RecordType> = {
   ...PHOTO_DEFAULTS,
   ...TRANSFER_DEFAULTS,
   ...RESOURCE_REQUEST_DEFAULTS,
+  ...SIMULATOR_DEFAULTS,
 };
