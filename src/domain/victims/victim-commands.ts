@@ -1,0 +1,87 @@
+import { createRecord, updateRecord } from '@/domain/log/changes';
+import { getRecord } from '@/domain/log/records';
+import type { Command, IncidentState } from '@/domain/log/types';
+
+import { getNextTag, getVictim, type Victim } from './victims';
+
+const DETAIL_NAMES = [
+  'tag',
+  'triage',
+  'status',
+  'location',
+  'destination',
+  'unitOnSceneId',
+] as const;
+
+export type VictimDetails = Pick<Victim, (typeof DETAIL_NAMES)[number]>;
+
+const NEW_VICTIM: Omit<VictimDetails, 'tag'> = {
+  triage: null,
+  status: 'found',
+  location: '',
+  destination: '',
+  unitOnSceneId: null,
+};
+
+/** Returns the entries of `details` that differ from `current`. */
+export function pickChangedDetails(
+  current: VictimDetails,
+  details: Partial<VictimDetails>,
+): Partial<VictimDetails> {
+  const changedNames = DETAIL_NAMES.filter(
+    (name) => details[name] !== undefined && details[name] !== current[name],
+  );
+  return Object.fromEntries(changedNames.map((name) => [name, details[name]]));
+}
+
+/** A change of triage or status to deceased sets the other too, so the totals agree with both. */
+function alignDeceased(details: Partial<VictimDetails>): Partial<VictimDetails> {
+  if (details.status === 'deceased') return { ...details, triage: 'deceased' };
+  if (details.triage === 'deceased') return { status: 'deceased', ...details };
+  return details;
+}
+
+function describeDetails(state: IncidentState, details: Partial<VictimDetails>): string[] {
+  const { tag, triage, status, location, destination, unitOnSceneId } = details;
+  const callSign = getRecord(state, 'unitOnScene', unitOnSceneId ?? null)?.callSign;
+  return [
+    tag !== undefined && `tag changed to ${tag}`,
+    triage !== undefined && triage !== status && (triage ? `triaged ${triage}` : 'triage cleared'),
+    status !== undefined && status,
+    location !== undefined && (location ? `at ${location}` : 'location cleared'),
+    destination !== undefined &&
+      (destination ? `destination ${destination}` : 'destination cleared'),
+    unitOnSceneId !== undefined && (callSign ? `with ${callSign}` : 'no unit assigned'),
+  ].filter((description) => description !== false);
+}
+
+/** The id is random, never derived from the tag, so equal tags cannot merge two victims. */
+export const addVictim: Command<Partial<VictimDetails>> = (state, input, { at, createId }) => {
+  const tag = input.tag || getNextTag(state);
+  const details = alignDeceased(pickChangedDetails({ ...NEW_VICTIM, tag }, { ...input, tag }));
+  return {
+    kind: 'victimAdded',
+    text: [`Victim ${tag} found`, ...describeDetails(state, details)].join(', '),
+    changes: [
+      createRecord(state, 'victim', createId(), { tag, status: 'found', foundAt: at, ...details }),
+    ],
+  };
+};
+
+/** Writes only the details that differ, so another device's edit to the others survives. */
+export const updateVictim: Command<{ victimId: string } & Partial<VictimDetails>> = (
+  state,
+  { victimId, ...input },
+) => {
+  const victim = getVictim(state, victimId);
+  if (!victim) return null;
+
+  const details = pickChangedDetails(victim, alignDeceased(pickChangedDetails(victim, input)));
+  const descriptions = describeDetails(state, details);
+  if (descriptions.length === 0) return null;
+  return {
+    kind: 'victimUpdated',
+    text: `Victim ${victim.label} ${descriptions.join(', ')}`,
+    changes: [updateRecord('victim', victimId, details)],
+  };
+};
