@@ -1,4 +1,5 @@
 import type { IncidentRecord, IncidentState } from '@/domain/log/types';
+import { memoizeByState } from '@/domain/units/memoize-by-state';
 
 export type Mayday = IncidentRecord<'mayday'>;
 export type MissingAlert = IncidentRecord<'missingAlert'>;
@@ -6,14 +7,14 @@ export type MissingAlert = IncidentRecord<'missingAlert'>;
 // Both selectors ignore deletedAt on purpose: only resolvedAt ends a Mayday or a Missing alert.
 
 /** Lists the unresolved Maydays, oldest first. */
-export function listOpenMaydays(state: IncidentState): Mayday[] {
-  return [...state.records.mayday.values()].filter(({ resolvedAt }) => resolvedAt === null);
-}
+export const listOpenMaydays = memoizeByState((state): readonly Mayday[] =>
+  [...state.records.mayday.values()].filter(({ resolvedAt }) => resolvedAt === null),
+);
 
 /** Lists the unresolved Missing alerts, oldest first. One crew can have several. */
-export function listOpenMissingAlerts(state: IncidentState): MissingAlert[] {
-  return [...state.records.missingAlert.values()].filter(({ resolvedAt }) => resolvedAt === null);
-}
+export const listOpenMissingAlerts = memoizeByState((state): readonly MissingAlert[] =>
+  [...state.records.missingAlert.values()].filter(({ resolvedAt }) => resolvedAt === null),
+);
 
 export function hasOpenMayday(state: IncidentState): boolean {
   return listOpenMaydays(state).length > 0;

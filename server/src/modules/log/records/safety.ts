@@ -51,7 +51,7 @@ export const safetyChanges = [
     air: z.enum(['full', 'threeQuarters', 'half', 'quarter', 'empty']).nullable(),
     checklistItems: namesSchema,
     resolvedAt: timestampSchema.nullable(),
-    outcome: z.enum(['selfRescued', 'rescued', 'recovered', 'falseAlarm']).nullable(),
+    outcome: z.enum(['selfRescued', 'rescued', 'recovered', 'falseAlarm', 'duplicate']).nullable(),
   }),
   defineChange('evacuation', {
     orderedAt: timestampSchema,

@@ -1,0 +1,158 @@
+import { createRecord, updateRecord } from '@/domain/log/changes';
+import type { Command, IncidentState, RecordFields } from '@/domain/log/types';
+import { buildParStart } from '@/domain/par/start-par';
+import { buildCrewFields, type Crew, findCrew } from '@/domain/safety/crews';
+import { getCrewId, listOpenMaydays, type Mayday } from '@/domain/safety/open-emergencies';
+import { formatElapsed } from '@/lib/time';
+
+import { getMaydayChecklistItems } from './mayday-checklist';
+
+export type AirLevel = NonNullable<Mayday['air']>;
+export type MaydayOutcome = NonNullable<Mayday['outcome']>;
+export type MaydayDetails = Pick<RecordFields<'mayday'>, 'who' | 'what' | 'where' | 'air'>;
+
+// Two taps this close together are one Mayday.
+const REPEATED_TAP_INTERVAL_MS = 2000;
+
+const AIR_LOG_TEXT: Record<AirLevel, string> = {
+  full: 'full',
+  threeQuarters: 'three quarters',
+  half: 'half',
+  quarter: 'a quarter',
+  empty: 'out',
+};
+
+const OUTCOME_LOG_TEXT: Record<MaydayOutcome, string> = {
+  selfRescued: 'got out unaided',
+  rescued: 'rescued',
+  recovered: 'recovered',
+  falseAlarm: 'false alarm',
+  duplicate: 'duplicate of another Mayday',
+};
+
+function findOpenMayday(state: IncidentState, maydayId: string): Mayday | undefined {
+  return listOpenMaydays(state).find(({ id }) => id === maydayId);
+}
+
+function describeMayday({ crewName }: Mayday): string {
+  return crewName ? `Mayday (${crewName})` : 'Mayday';
+}
+
+function describeCrew({ name, division, taskName }: Crew): string {
+  return [name, division?.name, taskName].filter(Boolean).join(', ');
+}
+
+/** Copies what command knows of `crew` now, because the board changes during a rescue. */
+function buildCrewSnapshot(crew: Crew): RecordFields<'mayday'> {
+  return {
+    ...buildCrewFields(crew),
+    crewMemberNames: crew.memberNames,
+    lastLocation: crew.division?.name ?? '',
+    taskName: crew.taskName,
+    timerStartedAt: crew.timerStartedAt,
+  };
+}
+
+/** Logs a Mayday and supersedes the open PAR. It needs no detail: `input` may be empty. */
+export const declareMayday: Command<{ crewId?: string; who?: readonly string[] }> = (
+  state,
+  { crewId, who = [] },
+  { at, createId, member },
+) => {
+  const crew = findCrew(state, crewId);
+  const isRepeatedTap = listOpenMaydays(state).some(
+    (mayday) =>
+      mayday.createdByMemberId === member.id &&
+      getCrewId(mayday) === (crew?.id ?? null) &&
+      Date.parse(at) - Date.parse(mayday.declaredAt) < REPEATED_TAP_INTERVAL_MS,
+  );
+  if (isRepeatedTap) return null;
+
+  const parChanges = buildParStart(state, { id: createId(), reason: 'mayday', startedAt: at });
+  const declaration = crew ? `MAYDAY declared: ${describeCrew(crew)}` : 'MAYDAY declared';
+  return {
+    kind: 'maydayDeclared',
+    text: parChanges.length > 0 ? `${declaration}. PAR started` : declaration,
+    changes: [
+      createRecord(state, 'mayday', createId(), {
+        ...(crew && buildCrewSnapshot(crew)),
+        declaredAt: at,
+        who: [...who],
+        checklistItems: getMaydayChecklistItems(state),
+      }),
+      ...parChanges,
+    ],
+  };
+};
+
+export const setMaydayCrew: Command<{ maydayId: string; crewId: string }> = (state, input) => {
+  const mayday = findOpenMayday(state, input.maydayId);
+  const crew = findCrew(state, input.crewId);
+  if (!mayday || !crew || getCrewId(mayday) === crew.id) return null;
+
+  const isCorrection = getCrewId(mayday) !== null;
+  return {
+    kind: 'maydayUpdated',
+    text: isCorrection
+      ? `${describeMayday(mayday)} corrected to ${describeCrew(crew)}`
+      : `Mayday is from ${describeCrew(crew)}`,
+    changes: [
+      updateRecord('mayday', mayday.id, {
+        ...buildCrewSnapshot(crew),
+        ...(isCorrection && {
+          who: mayday.who.filter((name) => !mayday.crewMemberNames.includes(name)),
+        }),
+      }),
+    ],
+  };
+};
+
+/** Writes only the details that differ, so two devices can each add one. */
+export const updateMayday: Command<{ maydayId: string } & MaydayDetails> = (
+  state,
+  { maydayId, who, what, where, air },
+) => {
+  const mayday = findOpenMayday(state, maydayId);
+  if (!mayday) return null;
+
+  const fields: MaydayDetails = {};
+  const clauses: string[] = [];
+  if (who !== undefined && who.join() !== mayday.who.join()) {
+    fields.who = who;
+    clauses.push(`who: ${who.join(', ') || 'unknown'}`);
+  }
+  if (what !== undefined && what !== mayday.what) {
+    fields.what = what;
+    clauses.push(`what: ${what || 'unknown'}`);
+  }
+  if (where !== undefined && where !== mayday.where) {
+    fields.where = where;
+    clauses.push(`where: ${where || 'unknown'}`);
+  }
+  if (air !== undefined && air !== mayday.air) {
+    fields.air = air;
+    clauses.push(`air: ${air ? AIR_LOG_TEXT[air] : 'unknown'}`);
+  }
+  if (clauses.length === 0) return null;
+
+  return {
+    kind: 'maydayUpdated',
+    text: `${describeMayday(mayday)}, ${clauses.join('; ')}`,
+    changes: [updateRecord('mayday', maydayId, fields)],
+  };
+};
+
+export const resolveMayday: Command<{ maydayId: string; outcome: MaydayOutcome }> = (
+  state,
+  { maydayId, outcome },
+  { at },
+) => {
+  const mayday = findOpenMayday(state, maydayId);
+  if (!mayday) return null;
+  const duration = formatElapsed(Date.parse(at) - Date.parse(mayday.declaredAt));
+  return {
+    kind: 'maydayResolved',
+    text: `${describeMayday(mayday)} resolved after ${duration}: ${OUTCOME_LOG_TEXT[outcome]}`,
+    changes: [updateRecord('mayday', maydayId, { resolvedAt: at, outcome })],
+  };
+};
