@@ -1,0 +1,92 @@
+import type { IncidentRow } from '../../db/schema/incidents.js';
+import { httpErrors } from '../../http/errors.js';
+import { hasRole } from '../auth/roles.js';
+import { listDeviceMembers, type Session } from '../auth/sessions.js';
+import {
+  type Author,
+  authorizeEntry,
+  authorizeFirstEntry,
+  checkLateness,
+  requiresOwnership,
+} from './authorization.js';
+import type { Change } from './changes.js';
+import { logErrors } from './errors.js';
+import type { AcceptedEntry, LogWriter } from './log-writer.js';
+import { findEntries, listRecordEntries } from './queries.js';
+import type { UploadedLogEntry } from './schemas.js';
+import { hasValidSignature } from './signature.js';
+
+/** Returns the entry as it is to be stored, or throws the `ApiError` that rejects it. */
+export type EntryAcceptor = (entry: UploadedLogEntry) => Promise<AcceptedEntry>;
+
+async function assertOwnership(
+  writer: LogWriter,
+  incident: IncidentRow,
+  { recordType, recordId }: Change,
+  author: Author,
+): Promise<void> {
+  await writer.flush();
+  if (recordType === 'note') {
+    // A note record has the id of the entry that holds the note.
+    const [note] = await findEntries(writer.transaction, incident.departmentId, [recordId]);
+    const isNote = note?.incidentId === incident.id && note.kind === 'note';
+    if (isNote && note.memberId === author.id) return;
+  } else {
+    const entries = await listRecordEntries(writer.transaction, incident, recordId);
+    const creatingEntry = entries.find(({ changes }) =>
+      changes.some((change) => change.recordType === recordType && change.recordId === recordId),
+    );
+    if (!creatingEntry || creatingEntry.memberId === author.id) return;
+  }
+  throw httpErrors.forbidden(`Only its author deletes ${recordType} ${recordId}`);
+}
+
+export function createEntryAcceptor(
+  writer: LogWriter,
+  session: Session,
+  secretKey: string,
+): EntryAcceptor {
+  const uploader = session.member;
+  let deviceMembers: Awaited<ReturnType<typeof listDeviceMembers>> | undefined;
+
+  /** A device's queue survives sign-out, so it can hold an earlier member's entries. */
+  async function getAuthor(memberId: string | null): Promise<Author> {
+    if (memberId === null || memberId === uploader.id) return uploader;
+    deviceMembers ??= await listDeviceMembers(writer.transaction, session);
+    const author = deviceMembers.find(({ id }) => id === memberId);
+    if (!author) throw logErrors.authorNotAllowed(memberId);
+    return author.isActive ? author : { ...author, role: 'member' };
+  }
+
+  return async (uploadedEntry) => {
+    const { signature, memberName = null, isLate = false, ...entry } = uploadedEntry;
+    const { incident } = writer;
+    if (incident?.deletedAt) throw logErrors.incidentDeleted(incident.id);
+
+    // An entry that was authorized before a database restore is not judged again.
+    const isOwn = entry.memberId === uploader.id;
+    const mayRestore = isOwn || hasRole(uploader, 'officer');
+    if (mayRestore && hasValidSignature(secretKey, session.departmentId, uploadedEntry)) {
+      return { ...entry, memberName, isLate, isRecovered: !isOwn, uploaderMemberId: uploader.id };
+    }
+
+    const author = await getAuthor(entry.memberId);
+    const acceptedEntry = {
+      ...entry,
+      memberId: author.id,
+      memberName: author.name,
+      uploaderMemberId: uploader.id,
+      isLate: incident !== null && checkLateness(entry, incident),
+      isRecovered: false,
+    };
+    if (!incident) {
+      authorizeFirstEntry(entry);
+      return acceptedEntry;
+    }
+    authorizeEntry(entry, incident, author);
+    for (const change of entry.changes.filter(requiresOwnership)) {
+      await assertOwnership(writer, incident, change, author);
+    }
+    return acceptedEntry;
+  };
+}

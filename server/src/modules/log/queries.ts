@@ -1,0 +1,76 @@
+import { and, arrayContains, eq, type SQL, sql } from 'drizzle-orm';
+
+import { definePreparedQuery, type QueryExecutor } from '../../db/database.js';
+import { CHANGES_INCIDENT_RECORD, logEntries } from '../../db/schema/log.js';
+import { type StoredLogEntry, toStoredLogEntry } from './schemas.js';
+import { buildIncidentSummary, type IncidentSummary } from './summary.js';
+
+/** An incident row, or anything else that names one within its department. */
+export interface IncidentReference {
+  id: string;
+  departmentId: string;
+}
+
+function matchIncident({ id, departmentId }: IncidentReference): SQL | undefined {
+  return and(eq(logEntries.departmentId, departmentId), eq(logEntries.incidentId, id));
+}
+
+/** Lists an incident's entries in sequence order. */
+export async function listEntries(
+  executor: QueryExecutor,
+  incident: IncidentReference,
+  condition?: SQL,
+): Promise<StoredLogEntry[]> {
+  const rows = await executor
+    .select()
+    .from(logEntries)
+    .where(and(matchIncident(incident), condition))
+    .orderBy(logEntries.sequence);
+  return rows.map(toStoredLogEntry);
+}
+
+export async function loadIncidentSummary(
+  executor: QueryExecutor,
+  incident: IncidentReference,
+): Promise<IncidentSummary> {
+  return buildIncidentSummary(incident.id, await listEntries(executor, incident));
+}
+
+export function listIncidentRecordEntries(
+  executor: QueryExecutor,
+  incident: IncidentReference,
+): Promise<StoredLogEntry[]> {
+  return listEntries(executor, incident, CHANGES_INCIDENT_RECORD);
+}
+
+/** Lists the entries that name `recordId`, in sequence order: the first one created it. */
+export function listRecordEntries(
+  executor: QueryExecutor,
+  incident: IncidentReference,
+  recordId: string,
+): Promise<StoredLogEntry[]> {
+  const pattern = sql`${JSON.stringify([{ recordId }])}::jsonb`;
+  return listEntries(executor, incident, arrayContains(logEntries.changes, pattern));
+}
+
+const getEntriesByIdQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(logEntries)
+    .where(
+      and(
+        eq(logEntries.departmentId, sql.placeholder('departmentId')),
+        sql`${logEntries.id} = any(${sql.placeholder('entryIds')})`,
+      ),
+    )
+    .prepare('find_log_entries'),
+);
+
+export async function findEntries(
+  executor: QueryExecutor,
+  departmentId: string,
+  entryIds: string[],
+): Promise<StoredLogEntry[]> {
+  const rows = await getEntriesByIdQuery(executor).execute({ departmentId, entryIds });
+  return rows.map(toStoredLogEntry);
+}
