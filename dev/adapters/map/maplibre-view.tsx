@@ -1,0 +1,97 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import { type GeoJSONSource, type LayerSpecification, Map as MapLibreMap } from 'maplibre-gl';
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+
+import type { MapLayer, MapViewProps } from '@/adapters/map/types';
+import { fromCoordinates, toCoordinates } from '@/lib/geo/position';
+
+import { MapLibreMarker } from './maplibre-marker';
+import { addPressListeners } from './press-listeners';
+
+/** With no `glyphs` URL, MapLibre draws text with a font of the page. */
+const LABEL_FONT = ['Inter_500Medium', 'sans-serif'];
+
+function toLayerSpecification(layer: MapLayer): LayerSpecification {
+  const layout =
+    layer.type === 'symbol' ? { ...layer.layout, 'text-font': LABEL_FONT } : layer.layout;
+  // MapLayer leaves property values untyped; MapLibre validates them when the layer is added.
+  return { ...layer, layout: layout ?? {} } as LayerSpecification;
+}
+
+export function MapLibreView({ ref, ...props }: MapViewProps): ReactElement {
+  const { sources, layers, pins, backgroundColor } = props;
+  const containerRef = useRef<HTMLDivElement>(null);
+  const instanceRef = useRef<MapLibreMap>(null);
+  const drawnSourcesRef = useRef<MapViewProps['sources']>({});
+  const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
+  const getProps = useEffectEvent(() => props);
+
+  useImperativeHandle(ref, () => ({
+    moveCamera: ({ center, zoom }, duration) =>
+      instanceRef.current?.easeTo({ center: toCoordinates(center), zoom, duration }),
+  }));
+
+  useEffect(() => {
+    if (!containerRef.current) return;
+    const { initialCamera } = getProps();
+    const map = new MapLibreMap({
+      container: containerRef.current,
+      style: { version: 8, sources: {}, layers: [] },
+      center: toCoordinates(initialCamera.center),
+      zoom: initialCamera.zoom,
+      attributionControl: false,
+      dragRotate: false,
+      maxPitch: 0,
+    });
+    instanceRef.current = map;
+    map.touchZoomRotate.disableRotation();
+    map.keyboard.disableRotation();
+    map.on('load', () => setLoadedMap(map));
+    map.on('move', () =>
+      getProps().onCameraChange({
+        center: fromCoordinates(map.getCenter().toArray()),
+        zoom: map.getZoom(),
+      }),
+    );
+    addPressListeners(map, {
+      onPress: (lngLat) => getProps().onPress(fromCoordinates(lngLat.toArray())),
+      onLongPress: (lngLat) => getProps().onLongPress(fromCoordinates(lngLat.toArray())),
+    });
+    return () => map.remove();
+  }, []);
+
+  useEffect(() => {
+    if (!loadedMap) return;
+    for (const [id, data] of Object.entries(sources)) {
+      const source = loadedMap.getSource<GeoJSONSource>(id);
+      if (!source) loadedMap.addSource(id, { type: 'geojson', data });
+      else if (drawnSourcesRef.current[id] !== data) source.setData(data);
+    }
+    drawnSourcesRef.current = sources;
+  }, [loadedMap, sources]);
+
+  useEffect(() => {
+    if (!loadedMap) return;
+    for (const layer of layers) {
+      if (loadedMap.getLayer(layer.id)) loadedMap.removeLayer(layer.id);
+      loadedMap.addLayer(toLayerSpecification(layer));
+    }
+  }, [loadedMap, layers]);
+
+  return (
+    <div ref={containerRef} style={{ position: 'absolute', inset: 0, zIndex: 0, backgroundColor }}>
+      {loadedMap &&
+        pins.map((pin, index) => (
+          <MapLibreMarker key={pin.id} map={loadedMap} pin={pin} zIndex={index} />
+        ))}
+    </div>
+  );
+}
