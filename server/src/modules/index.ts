@@ -5,6 +5,18 @@ import { healthRoutes } from './health/routes.js';
 import { incidentRoutes } from './incidents/routes.js';
 import { logRoutes } from './log/routes.js';
 import { syncRoutes } from './sync/routes.js';
+import { settingsRoutes } from './settings/routes.js';
+import { memberRoutes } from './members/routes.js';
+import { unitRoutes } from './units/routes.js';
+import { templateRoutes } from './templates/routes.js';
+import { shiftRoutes } from './shifts/routes.js';
+import { inventoryRoutes } from './inventory/routes.js';
+import { auditRoutes } from './audit/routes.js';
+import { accountRoutes } from './account/routes.js';
+import { partnerRoutes } from './partners/routes.js';
+import { hydrantRoutes } from './hydrants/routes.js';
+import { preplanRoutes } from './preplans/routes.js';
+import { addressRoutes } from './addresses/routes.js';
 
 /** Express matches in this order, so the busiest routes come first. */
 export const routes: Route[] = [
@@ -13,6 +25,18 @@ export const routes: Route[] = [
   ...incidentRoutes,
   ...authRoutes,
   ...healthRoutes,
+  ...settingsRoutes,
+  ...memberRoutes,
+  ...unitRoutes,
+  ...templateRoutes,
+  ...shiftRoutes,
+  ...inventoryRoutes,
+  ...auditRoutes,
+  ...accountRoutes,
+  ...partnerRoutes,
+  ...hydrantRoutes,
+  ...preplanRoutes,
+  ...addressRoutes,
 ];
 
 export const jobs: Job[] = [];
