@@ -1,15 +1,18 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 
 const KEYBOARD_GAP = 32;
+
+/** True inside the app shell, whose bars already keep a screen within the safe area. */
+export const HasSafeAreaContext = createContext(false);
 
 /** The horizontal padding of a screen, for lists that scroll themselves. */
 export function useScreenPadding(): number {
@@ -41,62 +44,64 @@ export function Screen({
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const paddingHorizontal = useScreenPadding();
+  const insets = useSafeAreaInsets();
+  const hasSafeArea = useContext(HasSafeAreaContext);
+  const safeAreaStyle = hasSafeArea
+    ? undefined
+    : { paddingTop: insets.top, paddingBottom: insets.bottom };
 
-  // SafeAreaView pads only the edges that it touches, so a screen fits inside or outside the shell.
   return (
-    <View className="flex-1 bg-background">
-      <SafeAreaView style={{ flex: 1 }}>
-        <View
-          className={`flex-row items-center gap-2.5 pb-3 ${isTablet ? 'pt-6' : 'pt-3'}`}
-          style={{ paddingHorizontal }}
-        >
-          {onBack && (
-            <IconButton
-              icon={ChevronLeft}
-              label={t('common.back')}
-              className="-ml-3 -mr-2"
-              onPress={onBack}
-            />
-          )}
-          <View className="min-h-13 flex-1 justify-center">
-            <Text
-              role="heading"
-              variant={onBack && !isTablet ? 'heading' : 'title'}
-              numberOfLines={2}
-            >
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="detail" tone="muted" numberOfLines={2}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
-          {actions}
-        </View>
-        {isScrollable ? (
-          <KeyboardAwareScrollView
-            bottomOffset={KEYBOARD_GAP}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
-              flexGrow: 1,
-              gap: 16,
-              paddingHorizontal,
-              paddingTop: 4,
-              paddingBottom: 24,
-            }}
+    <View className="flex-1 bg-background" style={safeAreaStyle}>
+      <View
+        className={`flex-row items-center gap-2.5 pb-3 ${isTablet ? 'pt-6' : 'pt-3'}`}
+        style={{ paddingHorizontal }}
+      >
+        {onBack && (
+          <IconButton
+            icon={ChevronLeft}
+            label={t('common.back')}
+            className="-ml-3 -mr-2"
+            onPress={onBack}
+          />
+        )}
+        <View className="min-h-13 flex-1 justify-center">
+          <Text
+            role="heading"
+            variant={onBack && !isTablet ? 'heading' : 'title'}
+            numberOfLines={2}
           >
-            {children}
-          </KeyboardAwareScrollView>
-        ) : (
-          <View className="flex-1">{children}</View>
-        )}
-        {footer && (
-          <View className="py-3" style={{ paddingHorizontal }}>
-            {footer}
-          </View>
-        )}
-      </SafeAreaView>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="detail" tone="muted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+      </View>
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={KEYBOARD_GAP}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{
+            flexGrow: 1,
+            gap: 16,
+            paddingHorizontal,
+            paddingTop: 4,
+            paddingBottom: 24,
+          }}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
+      {footer && (
+        <View className="py-3" style={{ paddingHorizontal }}>
+          {footer}
+        </View>
+      )}
     </View>
   );
 }

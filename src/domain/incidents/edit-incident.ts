@@ -9,30 +9,37 @@ export type IncidentDetails = Pick<
   'type' | 'category' | 'address' | 'lat' | 'lon'
 >;
 
+function pickNewDetails(
+  current: IncidentDetails,
+  edits: Partial<IncidentDetails>,
+): Partial<IncidentDetails> {
+  const { type, category, address, lat, lon } = { ...current, ...edits };
+  return {
+    ...(type !== current.type && { type, category }),
+    ...(address.trim() !== current.address.trim() && { address: address.trim() }),
+    ...((lat !== current.lat || lon !== current.lon) && { lat, lon }),
+  };
+}
+
+export function hasNewDetails(current: IncidentDetails, edits: Partial<IncidentDetails>): boolean {
+  return Object.keys(pickNewDetails(current, edits)).length > 0;
+}
+
 /** Writes only the details that differ, so another device's edit to the others survives. */
-export const updateIncidentDetails: Command<Partial<IncidentDetails>> = ({ incident }, details) => {
-  const { type, category, address, lat, lon } = { ...incident, ...details };
-  const hasNewType = type !== incident.type;
-  const hasNewAddress = address !== incident.address;
-  const hasNewPin = lat !== incident.lat || lon !== incident.lon;
+export const updateIncidentDetails: Command<Partial<IncidentDetails>> = ({ incident }, edits) => {
+  if (!hasNewDetails(incident, edits)) return null;
 
+  const fields = pickNewDetails(incident, edits);
+  const { type, address, lat } = fields;
   const descriptions = [
-    hasNewType && `type changed from ${incident.type} to ${type}`,
-    hasNewAddress && (address ? `address set to ${address}` : 'address removed'),
-    hasNewPin && (lat === null ? 'map pin removed' : 'map pin set'),
+    type !== undefined && `type changed from ${incident.type} to ${type}`,
+    address !== undefined && (address ? `address set to ${address}` : 'address removed'),
+    lat !== undefined && (lat === null ? 'map pin removed' : 'map pin set'),
   ].filter(Boolean);
-  if (descriptions.length === 0) return null;
-
   return {
     kind: 'incidentUpdated',
     text: `Incident ${descriptions.join(', ')}`,
-    changes: [
-      updateRecord('incident', incident.id, {
-        ...(hasNewType && { type, category }),
-        ...(hasNewAddress && { address }),
-        ...(hasNewPin && { lat, lon }),
-      }),
-    ],
+    changes: [updateRecord('incident', incident.id, fields)],
   };
 };
 

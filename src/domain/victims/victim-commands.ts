@@ -15,7 +15,7 @@ const DETAIL_NAMES = [
 
 export type VictimDetails = Pick<Victim, (typeof DETAIL_NAMES)[number]>;
 
-const NEW_VICTIM: Omit<VictimDetails, 'tag'> = {
+export const NEW_VICTIM: Omit<VictimDetails, 'tag'> = {
   triage: null,
   status: 'found',
   location: '',

@@ -5,7 +5,7 @@ import { Input, type InputProps } from '@/components/ui/input';
 
 import { type ControlledFieldProps, Field } from './field';
 
-type TextFieldProps<Values extends FieldValues> = ControlledFieldProps<
+export type TextFieldProps<Values extends FieldValues> = ControlledFieldProps<
   Values,
   string | null | undefined
 > &

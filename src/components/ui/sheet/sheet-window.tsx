@@ -12,6 +12,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ThemeScope } from '@/components/ui/theme';
+import { ToastHost } from '@/components/ui/toast';
 
 import { useModalQueue } from './sheet-provider';
 
@@ -64,6 +65,7 @@ function ModalWindow(baseLayer: Layer): ReactElement | null {
               </View>
             ))}
           </SetLayerContext>
+          <ToastHost edge="top" />
         </ThemeScope>
       </GestureHandlerRootView>
     </Modal>

@@ -1,0 +1,22 @@
+import { Redirect, Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { LockedScreen } from '@/components/auth/locked-screen';
+import { APP_OVERLAYS } from '@/components/shell/registry';
+import { SignedInProvider } from '@/hooks/signed-in-provider';
+import { useSessionStore } from '@/hooks/use-session-store';
+
+// Back from a link or a notification reaches the incident list.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SignedInLayout(): ReactElement {
+  const isLocked = useSessionStore((state) => state.status === 'locked');
+  return (
+    <SignedInProvider fallback={isLocked ? <LockedScreen /> : <Redirect href="/sign-in" />}>
+      <Stack screenOptions={{ headerShown: false }} />
+      {APP_OVERLAYS.map((Overlay, index) => (
+        <Overlay key={index} />
+      ))}
+    </SignedInProvider>
+  );
+}

@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { getApiError } from '@/api/errors';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { PasswordField, TextField } from '@/components/ui/form';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useSessionStore } from '@/hooks/use-session-store';
+
+import { AuthFrame } from './auth-frame';
+import { createNewPasswordSchema, PASSWORD_MIN_LENGTH } from './password-schema';
+
+export function InvitationScreen(): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const acceptInvitation = useSessionStore((state) => state.acceptInvitation);
+  const schema = z.object({
+    code: z.string().trim().min(1, t('auth.invitation.codeRequired')),
+    password: createNewPasswordSchema(t),
+  });
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { code: '', password: '' },
+  });
+  const submitError = formState.errors.root?.message;
+
+  const submitInvitation = handleSubmit(async (invitation) => {
+    try {
+      await acceptInvitation(invitation);
+    } catch (error) {
+      if (getApiError(error)?.code === 'invalidInvitation') {
+        setError('code', { message: t('auth.invitation.codeInvalid') });
+      } else {
+        setError('root', { message: getErrorMessage(error) });
+      }
+    }
+  });
+
+  return (
+    <AuthFrame title={t('auth.invitation.title')} description={t('auth.invitation.description')}>
+      {submitError && <Banner tone="danger" icon={CircleAlert} title={submitError} />}
+      <TextField
+        control={control}
+        name="code"
+        label={t('auth.invitation.code')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="one-time-code"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('auth.invitation.password')}
+        hint={t('auth.invitation.passwordHint', { count: PASSWORD_MIN_LENGTH })}
+        autoComplete="new-password"
+        returnKeyType="go"
+        onSubmitEditing={() => submitInvitation()}
+      />
+      <Button
+        label={t('auth.invitation.submit')}
+        isLoading={formState.isSubmitting}
+        className="mt-2"
+        onPress={submitInvitation}
+      />
+      <Button
+        variant="link"
+        label={t('auth.backToSignIn')}
+        onPress={() => router.dismissTo('/sign-in')}
+      />
+    </AuthFrame>
+  );
+}

@@ -1,0 +1,66 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Template } from '@/api/generated/types.gen';
+import { Banner } from '@/components/ui/banner';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { SkeletonList } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { useLayout } from '@/hooks/use-layout';
+import { useSettingsStatus } from '@/hooks/use-settings-status';
+
+import { CATEGORY_ICONS } from './category-icons';
+import { useActiveTemplates } from './use-active-templates';
+
+interface TemplateGridProps {
+  onSelect: (template: Template) => void;
+}
+
+export function TemplateGrid({ onSelect }: TemplateGridProps): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useLayout();
+  const templates = useActiveTemplates();
+  const status = useSettingsStatus();
+
+  if (templates.length === 0) {
+    return status === 'loading' ? (
+      <SkeletonList rowCount={2} />
+    ) : (
+      <Banner
+        tone="warning"
+        icon={CloudOff}
+        title={t('incidents.new.noTemplates')}
+        description={t('incidents.new.noTemplatesDescription')}
+      />
+    );
+  }
+
+  return (
+    <View className="-m-1 flex-row flex-wrap">
+      {templates.map((template) => (
+        <View key={template.id} className={isTablet ? 'w-1/3 p-1' : 'w-1/2 p-1'}>
+          <Card
+            aria-label={t('incidents.new.start', { type: template.incidentType })}
+            onPress={() => onSelect(template)}
+            className="min-h-[72px] grow flex-row items-center gap-2.5 bg-surface-raised px-3 py-2"
+          >
+            <Icon as={CATEGORY_ICONS[template.category]} size={24} tone="danger" />
+            <View className="flex-1">
+              <Text variant="subheading" numberOfLines={3}>
+                {template.incidentType}
+              </Text>
+              {isTablet && (
+                <Text variant="detail" tone="muted">
+                  {t('incidents.new.parInterval', { count: template.parIntervalMin })}
+                </Text>
+              )}
+            </View>
+          </Card>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,108 @@
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDashboard } from '@/components/dashboard/dashboard-context';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { SectionLabel } from '@/components/ui/section-label';
+import type { EntryGroup } from '@/domain/log/entry-kinds';
+import { ENTRY_GROUPS, listLogItems, type LogItem } from '@/domain/notes/log-items';
+import { deleteNote } from '@/domain/notes/notes';
+import { useIncidentState } from '@/hooks/use-incident-state';
+import { useIsReadOnly } from '@/hooks/use-is-read-only';
+import { useLayout } from '@/hooks/use-layout';
+import { useRunCommand } from '@/hooks/use-run-command';
+import { useSession } from '@/hooks/use-session';
+import { formatDate } from '@/lib/time';
+
+import { AddNoteSheet } from './add-note-sheet';
+import { LogFilter } from './log-filter';
+import { LogRow } from './log-row';
+
+/** New entries show while the list is at its top, and never move a list that is being read. */
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: 24 };
+
+export function LogTab(): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useLayout();
+  const { mode } = useDashboard();
+  const { member, department } = useSession();
+  const runCommand = useRunCommand();
+  const isReadOnly = useIsReadOnly();
+  const isClosed = useIncidentState(({ incident }) => incident.status === 'closed');
+  const items = useIncidentState(listLogItems);
+  const [selectedGroup, setSelectedGroup] = useState<EntryGroup | null>(null);
+  const [isAddingNote, setIsAddingNote] = useState(false);
+  const [deletingEntryId, setDeletingEntryId] = useState<string | null>(null);
+
+  const groups = useMemo(
+    () => ENTRY_GROUPS.filter((group) => items.some((item) => item.group === group)),
+    [items],
+  );
+  const visibleItems = useMemo(
+    () => (selectedGroup ? items.filter(({ group }) => group === selectedGroup) : items),
+    [items, selectedGroup],
+  );
+  const canDeleteNotes = mode === 'live' && (!isReadOnly || isClosed);
+
+  function renderItem({ item, index }: { item: LogItem; index: number }): ReactElement {
+    const { entry, withdrawal } = item;
+    const date = formatDate(entry.at, department.timezone);
+    const newerItem = visibleItems[index - 1];
+    const isNewDate = !newerItem || formatDate(newerItem.entry.at, department.timezone) !== date;
+    const isOwnNote = entry.kind === 'note' && entry.memberId === member.id && !withdrawal;
+    return (
+      <View className={index > 0 ? 'border-t border-outline' : undefined}>
+        {isNewDate && (
+          <SectionLabel
+            className={`border-b border-outline bg-surface-raised py-2 ${isTablet ? 'px-4' : 'px-3'}`}
+          >
+            {date}
+          </SectionLabel>
+        )}
+        <LogRow
+          item={item}
+          onDelete={canDeleteNotes && isOwnNote ? () => setDeletingEntryId(entry.id) : undefined}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View className={isTablet ? 'flex-1 gap-3 p-4' : 'flex-1 gap-3 p-3'}>
+      <View className="flex-row items-center gap-3">
+        <LogFilter groups={groups} selectedGroup={selectedGroup} onSelect={setSelectedGroup} />
+        {!isReadOnly && (
+          <Button icon={Plus} label={t('log.addNote')} onPress={() => setIsAddingNote(true)} />
+        )}
+      </View>
+      <Card className="flex-1 p-0">
+        <FlashList
+          key={selectedGroup}
+          data={visibleItems}
+          keyExtractor={({ entry }) => entry.id}
+          renderItem={renderItem}
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+        />
+      </Card>
+      {isAddingNote && <AddNoteSheet onClose={() => setIsAddingNote(false)} />}
+      {deletingEntryId !== null && (
+        <ConfirmSheet
+          isDestructive
+          title={t('log.deleteNote.title')}
+          message={t('log.deleteNote.message')}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => {
+            runCommand(deleteNote, { entryId: deletingEntryId }, { isAllowedWhenClosed: true });
+            setDeletingEntryId(null);
+          }}
+          onClose={() => setDeletingEntryId(null)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { useIsFocused } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HasSafeAreaContext } from '@/components/common/screen';
+import { OfflineBanner } from '@/components/sync/offline-banner';
+import { useLayout } from '@/hooks/use-layout';
+
+import { BottomBar } from './bottom-bar';
+import { listNavigationItems } from './navigation-items';
+import { Sidebar } from './sidebar';
+
+interface TabSceneProps {
+  children: ReactNode;
+}
+
+function TabScene({ children }: TabSceneProps): ReactElement {
+  const { isTablet } = useLayout();
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top, paddingBottom: isTablet ? insets.bottom : 0 }}
+    >
+      {isFocused && <OfflineBanner />}
+      <HasSafeAreaContext value>{children}</HasSafeAreaContext>
+    </View>
+  );
+}
+
+/** The app's destinations: a sidebar on a tablet, a bottom bar on a phone. */
+export function AppTabs(): ReactElement {
+  const { isTablet } = useLayout();
+  const NavigationBar = isTablet ? Sidebar : BottomBar;
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(props) => <NavigationBar items={listNavigationItems(props)} />}
+    >
+      <Tabs.Screen name="index" />
+    </Tabs>
+  );
+}

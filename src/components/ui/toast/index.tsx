@@ -1,0 +1,78 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { useToastStore } from '@/hooks/use-toast-store';
+
+const TAB_BAR_CLEARANCE = 78;
+const TOP_MARGIN = 8;
+
+const styles = StyleSheet.create({
+  host: { pointerEvents: 'box-none' },
+  toast: { boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)' },
+});
+
+interface ToastHostProps {
+  edge: 'top' | 'bottom';
+}
+
+export function ToastHost({ edge }: ToastHostProps): ReactElement | null {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+  const dismissToast = useToastStore((state) => state.dismissToast);
+
+  useEffect(() => {
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
+
+  if (!toast) return null;
+
+  const { action } = toast;
+  const isDanger = toast.tone === 'danger';
+  const tone = isDanger ? 'danger' : 'on-primary';
+  const position =
+    edge === 'top'
+      ? { top: insets.top + TOP_MARGIN }
+      : { bottom: insets.bottom + TAB_BAR_CLEARANCE };
+  return (
+    <View className="absolute left-0 right-0 items-center px-3" style={[styles.host, position]}>
+      <View
+        role={isDanger ? 'alert' : 'status'}
+        className={`min-h-13 w-full max-w-[480px] flex-row items-center rounded-control border ${isDanger ? 'border-danger-solid bg-danger-soft' : 'border-primary bg-primary'}`}
+        style={styles.toast}
+      >
+        <Pressable
+          role="none"
+          className="flex-1 flex-row items-center gap-2 self-stretch px-4 py-2"
+          onPress={() => dismissToast(toast.id)}
+        >
+          {isDanger && <Icon as={CircleAlert} tone={tone} />}
+          <Text tone={tone} numberOfLines={isDanger ? 4 : 2} className="flex-1 font-medium">
+            {toast.message}
+          </Text>
+        </Pressable>
+        {action && (
+          <Pressable
+            className="min-h-13 flex-row items-center gap-1.5 self-stretch px-4"
+            onPress={() => {
+              dismissToast(toast.id);
+              action.onPress();
+            }}
+          >
+            {action.label === t('common.undo') && <Icon as={Undo2} size={18} tone={tone} />}
+            <Text tone={tone} className="font-bold">
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import type { Tone } from '@/components/ui/text';
+import type { Triage } from '@/domain/victims/victims';
+
+interface TriageStyle {
+  tone: Tone;
+  tileClassName: string;
+}
+
+export const TRIAGE_STYLES: Record<Triage | 'none', TriageStyle> = {
+  immediate: { tone: 'danger', tileClassName: 'border-danger-solid/40 bg-danger-soft' },
+  delayed: { tone: 'warning', tileClassName: 'border-warning-solid/50 bg-warning-soft' },
+  minor: { tone: 'success', tileClassName: 'border-success-solid/40 bg-success-soft' },
+  deceased: { tone: 'on-scrim', tileClassName: 'border-outline-strong bg-scrim' },
+  none: { tone: 'muted', tileClassName: 'border-outline bg-surface-raised' },
+};

@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState } from '@/components/common/empty-state';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { listVictims, TRIAGE_LEVELS } from '@/domain/victims/victims';
+import { useIncidentState } from '@/hooks/use-incident-state';
+import { useIsReadOnly } from '@/hooks/use-is-read-only';
+import { useLayout } from '@/hooks/use-layout';
+
+import { TriageTile } from './triage-tile';
+import { VictimRow } from './victim-row';
+import { VictimSheet } from './victim-sheet';
+
+export function VictimsTab(): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useLayout();
+  const isReadOnly = useIsReadOnly();
+  const victims = useIncidentState(listVictims);
+  const [isAdding, setIsAdding] = useState(false);
+  const [openVictimId, setOpenVictimId] = useState<string | null>(null);
+  const openVictim = victims.find(({ id }) => id === openVictimId);
+  const transportedCount = victims.filter(({ status }) => status === 'transported').length;
+
+  const header = (
+    <View className="gap-3 pb-3">
+      <View className="min-h-13 flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text role="heading" variant="heading">
+            {t('victims.title')}
+          </Text>
+          <Text variant="detail" tone="muted">
+            {t('victims.summary', { count: victims.length, transportedCount })}
+          </Text>
+        </View>
+        {!isReadOnly && (
+          <Button
+            variant="outline"
+            icon={Plus}
+            label={t('victims.add')}
+            onPress={() => setIsAdding(true)}
+          />
+        )}
+      </View>
+      <View className={isTablet ? 'flex-row gap-3' : 'flex-row gap-2'}>
+        {TRIAGE_LEVELS.map((triage) => (
+          <TriageTile key={triage} triage={triage} />
+        ))}
+      </View>
+    </View>
+  );
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        data={victims}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={{ padding: isTablet ? 16 : 12 }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState
+            icon={HeartPulse}
+            title={t('victims.empty.title')}
+            description={t(isReadOnly ? 'victims.empty.readOnly' : 'victims.empty.description')}
+          />
+        }
+        renderItem={({ item }) => (
+          <View className="pb-2">
+            <VictimRow victim={item} onOpen={() => setOpenVictimId(item.id)} />
+          </View>
+        )}
+      />
+      {isAdding && <VictimSheet onClose={() => setIsAdding(false)} />}
+      {openVictim && <VictimSheet victim={openVictim} onClose={() => setOpenVictimId(null)} />}
+    </View>
+  );
+}
