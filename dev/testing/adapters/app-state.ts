@@ -1,0 +1,21 @@
+import type { AppStateAdapter } from '@/adapters/app-state/types';
+
+export interface TestAppState extends AppStateAdapter {
+  setForeground(isForeground: boolean): void;
+}
+
+export function createTestAppState(): TestAppState {
+  const listeners = new Set<(isForeground: boolean) => void>();
+  let isForeground = true;
+  return {
+    isForeground: () => isForeground,
+    setForeground(value) {
+      isForeground = value;
+      listeners.forEach((listener) => listener(value));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

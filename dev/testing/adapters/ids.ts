@@ -1,0 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
+import type { IdsAdapter } from '@/adapters/ids/types';
+
+export const testIds: IdsAdapter = { createId: () => randomUUID() };

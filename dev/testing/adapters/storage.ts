@@ -1,0 +1,21 @@
+import type { StorageAdapter } from '@/adapters/storage/types';
+
+export interface TestStorage extends StorageAdapter {
+  /** While true, `set` throws as it does on a full disk. */
+  isFull: boolean;
+}
+
+export function createTestStorage(): TestStorage {
+  const values = new Map<string, string>();
+  const storage: TestStorage = {
+    isFull: false,
+    getString: (key) => values.get(key),
+    set(key, value) {
+      if (storage.isFull) throw new Error(`Failed to set value for key "${key}"`);
+      values.set(key, value);
+    },
+    remove: (key) => void values.delete(key),
+    getAllKeys: () => [...values.keys()],
+  };
+  return storage;
+}

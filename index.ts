@@ -1,0 +1,8 @@
+import { nativeAdapters } from '@/adapters/native-adapters';
+import { parseApiUrl } from '@/lib/api-url';
+import { registerApp } from '@/register-app';
+
+registerApp({
+  adapters: nativeAdapters,
+  apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isHttpAllowed: __DEV__ }),
+});

@@ -1,0 +1,3 @@
+import type { ClockAdapter } from './types';
+
+export const nativeClock: ClockAdapter = { getTime: () => Date.now() };

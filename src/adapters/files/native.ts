@@ -1,0 +1,30 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FilesAdapter } from './types';
+
+// The system may purge `Paths.cache`, which would lose photos that wait for upload.
+function openDirectory(): Directory {
+  const directory = new Directory(Paths.document, 'files');
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+function findFile(name: string): File | null {
+  const file = new File(openDirectory(), name);
+  return file.exists ? file : null;
+}
+
+export const nativeFiles: FilesAdapter = {
+  async write(name, bytes) {
+    const file = new File(openDirectory(), name);
+    file.create({ overwrite: true });
+    file.write(bytes);
+  },
+  read: async (name) => findFile(name)?.bytes() ?? null,
+  getUri: async (name) => findFile(name)?.uri ?? null,
+  remove: async (name) => findFile(name)?.delete(),
+  listNames: async () =>
+    openDirectory()
+      .list()
+      .map((file) => file.name),
+};

@@ -1,0 +1,6 @@
+/** The platform keychain. Every method can reject while the device is locked. */
+export interface SecureStoreAdapter {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}

@@ -1,0 +1,8 @@
+/** Synchronous key-value storage that persists across restarts. */
+export interface StorageAdapter {
+  getString(key: string): string | undefined;
+  /** @throws When the value was not stored, for example because the disk is full. */
+  set(key: string, value: string): void;
+  remove(key: string): void;
+  getAllKeys(): string[];
+}

@@ -1,0 +1,44 @@
+export type Subscribe = (listener: () => void) => () => void;
+
+/** Calls `listener` when `signal` aborts. Returns a function that removes the listener. */
+export function onAbort(signal: AbortSignal, listener: () => void): () => void {
+  signal.addEventListener('abort', listener);
+  return () => signal.removeEventListener('abort', listener);
+}
+
+/** Resolves at the first event from any of `sources`, or when `signal` aborts. */
+export function waitForEvent(sources: Subscribe[], signal: AbortSignal): Promise<void> {
+  if (signal.aborted) return Promise.resolve();
+  return new Promise((resolve) => {
+    const unsubscribers = [onAbort(signal, finish), ...sources.map((source) => source(finish))];
+    function finish(): void {
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      resolve();
+    }
+  });
+}
+
+/** An event source that fires once, `delayMs` after subscription. */
+export function createTimeoutSource(delayMs: number): Subscribe {
+  return (listener) => {
+    const timeout = setTimeout(listener, delayMs);
+    return () => clearTimeout(timeout);
+  };
+}
+
+/** Runs `operation` with a signal that aborts with `signal` or at an event from `source`. */
+export async function runInterruptible<Result>(
+  operation: (signal: AbortSignal) => Promise<Result>,
+  source: Subscribe,
+  signal: AbortSignal,
+): Promise<Result> {
+  const controller = new AbortController();
+  const abort = (): void => controller.abort();
+  const unsubscribers = [onAbort(signal, abort), source(abort)];
+  if (signal.aborted) abort();
+  try {
+    return await operation(controller.signal);
+  } finally {
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }
+}

@@ -1,0 +1,17 @@
+import type { Subscribe } from './async';
+
+export interface Emitter {
+  subscribe: Subscribe;
+  emit(): void;
+}
+
+export function createEmitter(): Emitter {
+  const listeners = new Set<() => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emit: () => [...listeners].forEach((listener) => listener()),
+  };
+}

@@ -1,0 +1,76 @@
+import type { Member, UploadedLogEntry } from '@/api/generated/types.gen';
+import type { IncidentEntry } from '@/domain/log/types';
+
+import type { EntryCache } from '../incidents/entry-cache';
+import type { IncidentDownloader } from '../incidents/incident-downloader';
+import type { IncidentLogs } from '../incidents/incident-logs';
+import { isStartEntry } from '../incidents/start-entry';
+import type { WriteQueue } from '../queue/write-queue';
+import type { WriteReview } from '../queue/write-review';
+
+export interface RecoveryDependencies {
+  cache: EntryCache;
+  downloader: IncidentDownloader;
+  incidents: IncidentLogs;
+  queue: WriteQueue;
+  review: WriteReview;
+  getMember: () => Pick<Member, 'id' | 'role'>;
+}
+
+/** The rest is sent unchanged: its signature lets the server accept it from any uploader. */
+function buildUpload({ sequence, isRecovered, ...entry }: IncidentEntry): UploadedLogEntry {
+  return entry;
+}
+
+function compareUploadOrder(first: IncidentEntry, second: IncidentEntry): number {
+  return (
+    Number(isStartEntry(second)) - Number(isStartEntry(first)) ||
+    (first.sequence ?? 0) - (second.sequence ?? 0)
+  );
+}
+
+async function recoverIncident(
+  { cache, downloader, incidents, queue, getMember }: RecoveryDependencies,
+  incidentId: string,
+  signal: AbortSignal,
+): Promise<void> {
+  // Read before the request, so that an entry accepted meanwhile is not taken for a lost one.
+  const state = incidents.open(incidentId);
+  const member = getMember();
+  // The server hides another member's simulation, which would look like a lost incident.
+  if (!state || (state.incident.isSimulation && state.incident.createdByMemberId !== member.id))
+    return;
+
+  const serverLog = await downloader.fetchLog(incidentId, signal);
+  if (serverLog === 'deleted') return incidents.remove(incidentId);
+
+  const serverIds = new Set(serverLog === 'unknown' ? [] : serverLog.map(({ id }) => id));
+  const lostEntries = state.entries
+    .filter((entry) => entry.sequence !== undefined && !serverIds.has(entry.id))
+    .filter((entry) => entry.memberId === member.id || member.role !== 'member')
+    .sort(compareUploadOrder);
+  if (lostEntries.length === 0) return;
+
+  queue.prependEntries(lostEntries.map(buildUpload));
+  lostEntries.forEach(({ id }) => cache.removeEntry(incidentId, id));
+  incidents.rebuild(incidentId);
+}
+
+/**
+ * After a database restore, queues the cached entries that the server no longer has: the member's
+ * own and, for an officer or admin, everyone else's.
+ */
+export async function recoverEntries(
+  dependencies: RecoveryDependencies,
+  signal: AbortSignal,
+): Promise<void> {
+  const { cache, queue, review } = dependencies;
+  for (const incidentId of cache.listIncidentIds()) {
+    await recoverIncident(dependencies, incidentId, signal);
+  }
+  // An upload that ran before the restore was detected may have found its incident missing.
+  queue.store
+    .getState()
+    .refusedWrites.filter(({ refusal }) => refusal.code === 'notFound')
+    .forEach(({ id }) => review.retry(id));
+}

@@ -1,0 +1,11 @@
+import type { FeatureStoreContext } from './feature-store-context';
+import { createClosedIncidentsResource } from './incidents/closed-incidents-resource';
+
+export type FeatureStores = ReturnType<typeof createFeatureStores>;
+
+/** Creates every feature's store. Called once at each sign-in. */
+export function createFeatureStores(context: FeatureStoreContext) {
+  return {
+    closedIncidents: createClosedIncidentsResource(context),
+  };
+}
