@@ -18,6 +18,8 @@ function isIrreversible(change: Change): boolean {
     const { status, startedAt, deletedAt } = change.fields;
     return Boolean(status ?? startedAt ?? deletedAt);
   }
+  // A note record exists only to mark its note as deleted, which the user confirms first.
+  if (change.recordType === 'note') return true;
   return RESOLVE_ONLY_RECORD_TYPES.includes(change.recordType) && change.isInitial === true;
 }
 

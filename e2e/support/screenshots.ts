@@ -1,0 +1,42 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import { VIEWPORTS } from './devices';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const LAYOUT_DELAY_MS = 350;
+
+async function listAccessibilityViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    // These concern the preview's HTML document and keyboard scrolling; a device has neither.
+    .disableRules(['document-title', 'scrollable-region-focusable'])
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`),
+  );
+}
+
+/**
+ * Saves the page at both sizes of its layout, light and dark, as
+ * `screenshots/<name>-<width>-<scheme>.png`, and runs the accessibility check in both schemes.
+ */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  const isTablet = page.viewportSize()?.width === VIEWPORTS.tablet[0].width;
+  const [usualViewport, smallViewport] = VIEWPORTS[isTablet ? 'tablet' : 'phone'];
+
+  for (const viewport of [smallViewport, usualViewport]) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${name}-${viewport.width}-${colorScheme}.png`,
+      });
+      if (viewport !== usualViewport) continue;
+      expect
+        .soft(await listAccessibilityViolations(page), `accessibility of ${name}, ${colorScheme}`)
+        .toEqual([]);
+    }
+  }
+}
