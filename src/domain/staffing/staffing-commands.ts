@@ -20,22 +20,26 @@ function isValidDestination(state: IncidentState, unitOnSceneId: string | null):
   return unitOnSceneId === null || status !== 'released';
 }
 
-/** Checks people in to a unit, or with no unit when `unitOnSceneId` is null. */
-export const checkInPeople: Command<{
-  people: readonly PersonInput[];
-  unitOnSceneId: string | null;
-}> = (state, { people, unitOnSceneId }, { createId }) => {
-  const arrivals = people
-    .map((person) => ({ person, id: person.id ? getMembershipId(state, person.id) : createId() }))
-    .filter(({ id }) => !isPresent(state, id));
-  if (arrivals.length === 0 || !isValidDestination(state, unitOnSceneId)) return null;
+/** A crew stays as it is, and on the board, while a Mayday or a Missing is open for it. */
+export function hasOpenEmergency(state: IncidentState, person: Person): boolean {
+  const crewIds = [person.id, getPersonUnit(state, person)?.id];
+  return crewIds.some((crewId) => crewId && getUnitEmergency(state, crewId));
+}
+
+/** Checks a person in to a unit, or with no unit when `unitOnSceneId` is null. */
+export const checkInPerson: Command<{ person: PersonInput; unitOnSceneId: string | null }> = (
+  state,
+  { person, unitOnSceneId },
+  { createId },
+) => {
+  const personId = person.id ? getMembershipId(state, person.id) : createId();
+  if (isPresent(state, personId) || !isValidDestination(state, unitOnSceneId)) return null;
 
   const unit = getUnitSummary(state, unitOnSceneId);
-  const names = describePeople(arrivals.map(({ person }) => person));
   return {
     kind: 'personCheckedIn',
-    text: `${names} checked in${unit ? ` to ${unit.callSign}` : ''}`,
-    changes: arrivals.map(({ person, id }) => buildCheckIn(state, id, person, unitOnSceneId)),
+    text: `${describePeople([person])} checked in${unit ? ` to ${unit.callSign}` : ''}`,
+    changes: [buildCheckIn(state, personId, person, unitOnSceneId)],
   };
 };
 
@@ -44,7 +48,8 @@ export const movePerson: Command<{ personId: string; unitOnSceneId: string | nul
   { personId, unitOnSceneId },
 ) => {
   const person = listPeople(state).find(({ id }) => id === personId);
-  if (!person || !isValidDestination(state, unitOnSceneId)) return null;
+  if (!person || hasOpenEmergency(state, person)) return null;
+  if (!isValidDestination(state, unitOnSceneId)) return null;
   const source = getPersonUnit(state, person);
   const destination = getUnitSummary(state, unitOnSceneId);
   if (source === destination) return null;
@@ -57,14 +62,9 @@ export const movePerson: Command<{ personId: string; unitOnSceneId: string | nul
   };
 };
 
-/** Nobody leaves the count while a Mayday or a Missing is open for them or their crew. */
-export function canCheckOut(state: IncidentState, person: Person): boolean {
-  return getUnitEmergency(state, getPersonUnit(state, person)?.id ?? person.id) === null;
-}
-
 export const checkOutPerson: Command<{ personId: string }> = (state, { personId }, { at }) => {
   const person = listPeople(state).find(({ id }) => id === personId);
-  if (!person || !canCheckOut(state, person)) return null;
+  if (!person || hasOpenEmergency(state, person)) return null;
   const unit = getPersonUnit(state, person);
   return {
     kind: 'personCheckedOut',

@@ -26,6 +26,10 @@ export function isRitMissing(state: IncidentState): boolean {
   );
 }
 
+export function getDeployedRitTaskId(state: IncidentState): string {
+  return deriveId(state.incidentId, 'task', 'ritDeployed');
+}
+
 /** Sends a standing-by crew into the hazard zone. It goes on air now, so its timer restarts. */
 export const deployRit: Command<{ unitOnSceneId: string }> = (
   state,
@@ -35,7 +39,7 @@ export const deployRit: Command<{ unitOnSceneId: string }> = (
   const unit = getUnitSummary(state, unitOnSceneId);
   if (!unit?.task?.isRit) return null;
 
-  const taskId = deriveId(state.incidentId, 'task', 'ritDeployed');
+  const taskId = getDeployedRitTaskId(state);
   return {
     kind: 'taskAssigned',
     text: `${unit.callSign} deployed as RIT`,

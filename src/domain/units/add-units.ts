@@ -14,7 +14,8 @@ import { buildStatusChanges, describeStatus } from './set-unit-status';
 import type { UnitOnScene } from './types';
 import { findActiveUnit, getUnitSummary } from './unit-summary';
 
-export type ArrivalStatus = 'enroute' | 'onScene' | 'staged';
+export const ARRIVAL_STATUSES = ['onScene', 'enroute', 'staged'] as const;
+export type ArrivalStatus = (typeof ARRIVAL_STATUSES)[number];
 
 export interface UnitInput {
   /** The department's unit, or null for mutual aid. */

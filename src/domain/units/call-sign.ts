@@ -10,3 +10,10 @@ export function abbreviateCallSign(callSign: string): string {
   if (!/^\d/.test(number)) return callSign;
   return words.map((word) => [...word][0]?.toUpperCase()).join('') + number;
 }
+
+/** True when `search` is part of the call sign or of its abbreviation, so "e1" finds Engine 1. */
+export function matchesCallSign(callSign: string, search: string): boolean {
+  return [callSign, abbreviateCallSign(callSign)].some((spelling) =>
+    normalizeCallSign(spelling).includes(normalizeCallSign(search)),
+  );
+}

@@ -4,23 +4,25 @@ import { getUnitEmergency } from '@/domain/safety/unit-emergency';
 
 import type { Task, UnitOnScene, UnitStatus } from './types';
 
-/** Dispatch reports `enroute` and `onScene` late and repeatedly, so neither ends a task. */
-const STATUSES_THAT_KEEP_TASK: readonly UnitStatus[] = ['enroute', 'onScene', 'assigned'];
-
+/**
+ * A unit holds a task until `assignmentId` is cleared. Dispatch writes only `status`, so its report
+ * never takes a working crew off the board.
+ */
 export function getUnitTask(state: IncidentState, unit: UnitOnScene): Task | null {
-  if (!STATUSES_THAT_KEEP_TASK.includes(unit.status)) return null;
+  if (state.incident.status === 'closed') return null;
   const assignment = getRecord(state, 'assignment', unit.assignmentId);
   return getRecord(state, 'task', assignment?.taskId ?? null) ?? null;
 }
 
 /** Reconciles the stored status with the fields that other devices and CAD wrote beside it. */
 export function getUnitStatus(state: IncidentState, unit: UnitOnScene): UnitStatus {
+  // Also covers a unit from an entry that arrived after the close.
+  if (state.incident.status === 'closed') return 'released';
   if (getUnitTask(state, unit)) return 'assigned';
   if (unit.status === 'assigned') return 'available';
   if (unit.status === 'enroute' && unit.arrivedAt !== null) return 'onScene';
   // A release written without knowledge of a Mayday or a Missing must not hide that crew.
-  const isActive = state.incident.status === 'active';
-  if (unit.status === 'released' && isActive && getUnitEmergency(state, unit.id)) return 'onScene';
+  if (unit.status === 'released' && getUnitEmergency(state, unit.id)) return 'onScene';
   return unit.status;
 }
 

@@ -1,0 +1,125 @@
+import { hoursToMilliseconds } from 'date-fns';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useIncidentState } from '@/hooks/use-incident-state';
+import { useLayout } from '@/hooks/use-layout';
+import { useNow } from '@/hooks/use-now';
+import { formatElapsed, formatTime } from '@/lib/time';
+
+import { useDashboard } from './dashboard-context';
+import { DashboardMenu } from './dashboard-menu';
+import { HeaderReadout } from './header-readout';
+import { SlotList } from './slot-list';
+
+function IncidentClock(): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useLayout();
+  const { startedAt, closedAt } = useIncidentState((state) => state.incident);
+  const elapsedMs = useNow(
+    (now) => (closedAt ? Date.parse(closedAt) : now) - Date.parse(startedAt),
+  );
+  const time = formatElapsed(elapsedMs);
+  // With hours, the clock would push the Mayday button off a phone.
+  const isNarrow = !isTablet && elapsedMs >= hoursToMilliseconds(1);
+
+  return (
+    <Text
+      role="timer"
+      aria-label={t('dashboard.clockLabel', { time })}
+      variant={isNarrow ? 'title' : 'clock'}
+      isTabular
+      maxFontSizeMultiplier={1.1}
+    >
+      {time}
+    </Text>
+  );
+}
+
+interface IncidentTitleProps {
+  onBack: () => void;
+}
+
+function IncidentTitle({ onBack }: IncidentTitleProps): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useLayout();
+  const { timezone } = useDashboard();
+  const { address, type, startedAt, icName } = useIncidentState((state) => state.incident);
+  const details = isTablet
+    ? [address && type, t('dashboard.startedAt', { time: formatTime(startedAt, timezone) })]
+    : [icName ?? t('dashboard.noCommander'), address && type];
+
+  return (
+    <View className="flex-1 flex-row items-center">
+      <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
+      <View className="flex-1">
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          className={isTablet ? '' : 'text-lg'}
+        >
+          {address || type}
+        </Text>
+        <Text variant="detail" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function CommandReadout(): ReactElement {
+  const { t } = useTranslation();
+  const icName = useIncidentState((state) => state.incident.icName);
+  return (
+    <HeaderReadout label={t('dashboard.command')}>
+      <Text variant="heading" tone={icName ? 'default' : 'warning'} numberOfLines={1}>
+        {icName ?? t('dashboard.noCommander')}
+      </Text>
+    </HeaderReadout>
+  );
+}
+
+interface DashboardHeaderProps {
+  onBack: () => void;
+}
+
+export function DashboardHeader({ onBack }: DashboardHeaderProps): ReactElement {
+  const { isTablet } = useLayout();
+  const { registry } = useDashboard();
+
+  if (isTablet) {
+    return (
+      <View className="min-h-[76px] flex-row items-center gap-3.5 border-b border-outline py-2 pl-1.5 pr-3">
+        <IncidentTitle onBack={onBack} />
+        <IncidentClock />
+        <SlotList slots={registry.headerReadouts} />
+        <CommandReadout />
+        <SlotList slots={registry.headerToggles} />
+        <DashboardMenu />
+        <SlotList slots={registry.headerActions} />
+      </View>
+    );
+  }
+
+  return (
+    <View className="border-b border-outline pb-2">
+      <View className="flex-row items-center pr-1">
+        <IncidentTitle onBack={onBack} />
+        <DashboardMenu />
+      </View>
+      <View className="flex-row items-center gap-2 pl-4 pr-3">
+        <View className="flex-1 flex-row items-center gap-3">
+          <IncidentClock />
+          <SlotList slots={registry.headerReadouts} />
+        </View>
+        <SlotList slots={registry.headerActions} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { useDashboard } from './dashboard-context';
+import { SlotList } from './slot-list';
+
+/** Takes its height from the bottom of a tab, so a prompt neither covers nor moves a unit. */
+export function PromptDock(): ReactElement {
+  const { registry } = useDashboard();
+  return (
+    <ScrollView className="max-h-[45%] shrink-0 grow-0" contentContainerClassName="px-3">
+      <SlotList slots={registry.prompts} />
+    </ScrollView>
+  );
+}

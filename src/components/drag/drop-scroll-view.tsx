@@ -1,0 +1,55 @@
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useDropZone } from './drag-context';
+
+interface DropScrollViewProps {
+  contentClassName: string;
+  onWidthChange: (width: number) => void;
+  children: ReactNode;
+}
+
+/** The scrolling pane that holds a zone's `DropTarget`s. It scrolls when a drag rests at an edge. */
+export function DropScrollView({
+  contentClassName,
+  onWidthChange,
+  children,
+}: DropScrollViewProps): ReactElement {
+  const zone = useDropZone();
+  const viewportRef = useRef<View>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  useEffect(() => {
+    const viewport = viewportRef.current;
+    const scrollView = scrollViewRef.current;
+    const content = contentRef.current;
+    if (viewport && scrollView && content) zone.setViews({ viewport, scrollView, content });
+    return () => zone.setViews(null);
+  }, [zone]);
+
+  return (
+    <View
+      ref={viewportRef}
+      testID="drop-viewport"
+      collapsable={false}
+      className="flex-1"
+      onLayout={({ nativeEvent }) => {
+        onWidthChange(nativeEvent.layout.width);
+        zone.measure();
+      }}
+    >
+      <ScrollView
+        ref={scrollViewRef}
+        testID="drop-scroll-view"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => zone.setScrollOffset(nativeEvent.contentOffset.y)}
+        onContentSizeChange={zone.measure}
+      >
+        <View ref={contentRef} collapsable={false} className={contentClassName}>
+          {children}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
