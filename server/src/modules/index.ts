@@ -17,6 +17,9 @@ import { partnerRoutes } from './partners/routes.js';
 import { hydrantRoutes } from './hydrants/routes.js';
 import { preplanRoutes } from './preplans/routes.js';
 import { addressRoutes } from './addresses/routes.js';
+import { exportRoutes } from './exports/routes.js';
+import { sharingRoutes } from './sharing/routes.js';
+import { scenarioRoutes } from './scenarios/routes.js';
 
 /** Express matches in this order, so the busiest routes come first. */
 export const routes: Route[] = [
@@ -37,6 +40,9 @@ export const routes: Route[] = [
   ...hydrantRoutes,
   ...preplanRoutes,
   ...addressRoutes,
+  ...exportRoutes,
+  ...sharingRoutes,
+  ...scenarioRoutes,
 ];
 
 export const jobs: Job[] = [];
