@@ -1,6 +1,8 @@
 CREATE TYPE "public"."audit_category" AS ENUM('deletion', 'access', 'partner');--> statement-breakpoint
 CREATE TYPE "public"."incident_source" AS ENUM('manual', 'cad', 'simulation');--> statement-breakpoint
 CREATE TYPE "public"."incident_status" AS ENUM('closed', 'active');--> statement-breakpoint
+CREATE TYPE "public"."integration_error_code" AS ENUM('invalidKey', 'invalidMessage', 'addressNotAllowed', 'unreachable', 'timedOut', 'redirected', 'keyRefused', 'keyUnreadable', 'errorResponse');--> statement-breakpoint
+CREATE TYPE "public"."integration_kind" AS ENUM('cad', 'eoc');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('admin', 'officer', 'member');--> statement-breakpoint
 CREATE TYPE "public"."overlay_type" AS ENUM('streets', 'buildings', 'parks', 'addresses', 'other');--> statement-breakpoint
 CREATE TYPE "public"."preplan_kind" AS ENUM('hydrants', 'plan', 'overlay');--> statement-breakpoint
@@ -98,6 +100,35 @@ CREATE TABLE "incidents" (
 	"deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "cad_call_types" (
+	"department_id" uuid NOT NULL,
+	"call_type" text NOT NULL,
+	"template_id" uuid,
+	CONSTRAINT "cad_call_types_department_id_call_type_pk" PRIMARY KEY("department_id","call_type")
+);
+--> statement-breakpoint
+CREATE TABLE "integrations" (
+	"department_id" uuid NOT NULL,
+	"kind" "integration_kind" NOT NULL,
+	"key_hash" text NOT NULL,
+	"encrypted_key" text,
+	"url" text,
+	"key_set_at" timestamp (3) with time zone NOT NULL,
+	"last_message_at" timestamp (3) with time zone,
+	"last_message_text" text,
+	"last_error_at" timestamp (3) with time zone,
+	"last_error_code" "integration_error_code",
+	"last_error_detail" text,
+	CONSTRAINT "integrations_department_id_kind_pk" PRIMARY KEY("department_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "resource_requests" (
+	"department_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"incident_id" uuid NOT NULL,
+	CONSTRAINT "resource_requests_department_id_id_pk" PRIMARY KEY("department_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "inventory_items" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"department_id" uuid NOT NULL,
@@ -182,6 +213,12 @@ CREATE TABLE "preplans" (
 	"byte_count" integer NOT NULL,
 	"item_count" integer NOT NULL,
 	"uploaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "share_links" (
+	"incident_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "share_links_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
 CREATE TABLE "platoon_assignments" (
@@ -289,6 +326,11 @@ ALTER TABLE "files" ADD CONSTRAINT "files_department_id_departments_id_fk" FOREI
 ALTER TABLE "hydrants" ADD CONSTRAINT "hydrants_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hydrants" ADD CONSTRAINT "hydrants_preplan_id_preplans_id_fk" FOREIGN KEY ("preplan_id") REFERENCES "public"."preplans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cad_call_types" ADD CONSTRAINT "cad_call_types_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cad_call_types" ADD CONSTRAINT "cad_call_types_template_id_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "integrations" ADD CONSTRAINT "integrations_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "resource_requests" ADD CONSTRAINT "resource_requests_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "resource_requests" ADD CONSTRAINT "resource_requests_incident_id_incidents_id_fk" FOREIGN KEY ("incident_id") REFERENCES "public"."incidents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_items" ADD CONSTRAINT "inventory_items_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_shares" ADD CONSTRAINT "inventory_shares_item_id_inventory_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."inventory_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_shares" ADD CONSTRAINT "inventory_shares_partnership_id_partnerships_id_fk" FOREIGN KEY ("partnership_id") REFERENCES "public"."partnerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -302,6 +344,7 @@ ALTER TABLE "partnerships" ADD CONSTRAINT "partnerships_requester_department_id_
 ALTER TABLE "overlay_addresses" ADD CONSTRAINT "overlay_addresses_preplan_id_preplans_id_fk" FOREIGN KEY ("preplan_id") REFERENCES "public"."preplans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "preplans" ADD CONSTRAINT "preplans_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "preplans" ADD CONSTRAINT "preplans_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_links" ADD CONSTRAINT "share_links_incident_id_incidents_id_fk" FOREIGN KEY ("incident_id") REFERENCES "public"."incidents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "platoon_assignments" ADD CONSTRAINT "platoon_assignments_platoon_id_platoons_id_fk" FOREIGN KEY ("platoon_id") REFERENCES "public"."platoons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "platoon_assignments" ADD CONSTRAINT "platoon_assignments_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "platoon_assignments" ADD CONSTRAINT "platoon_assignments_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
