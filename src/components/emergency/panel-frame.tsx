@@ -1,0 +1,77 @@
+import PanelRightClose from 'lucide-react-native/icons/panel-right-close';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { SilenceButton } from '@/components/alerts/silence-button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useLayout } from '@/hooks/use-layout';
+
+interface PanelFrameProps {
+  /** The accessible name of the panel. */
+  label: string;
+  title: string;
+  subtitle: string;
+  /** One button that stays visible below the content. */
+  footer: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Holds an emergency's panel: beside the board on a tablet, and as a sheet on a phone. */
+export function PanelFrame({
+  label,
+  title,
+  subtitle,
+  footer,
+  onClose,
+  children,
+}: PanelFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useLayout();
+
+  if (!isTablet) {
+    const sheetFooter = (
+      <>
+        <SilenceButton variant="secondary" />
+        <View className="flex-1">{footer}</View>
+      </>
+    );
+    return (
+      <Sheet title={title} subtitle={subtitle} footer={sheetFooter} onClose={onClose}>
+        <View className="gap-2.5">{children}</View>
+      </Sheet>
+    );
+  }
+
+  return (
+    <View
+      role="complementary"
+      aria-label={label}
+      className="w-[33%] max-w-[420px] border-l border-outline bg-surface"
+    >
+      <View className="flex-row items-start py-1 pl-4 pr-1">
+        <View className="min-h-13 flex-1 justify-center py-1">
+          <Text role="heading" variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle !== '' && (
+            <Text tone="muted" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <IconButton
+          icon={PanelRightClose}
+          tone="muted"
+          label={t('mayday.hidePanel')}
+          onPress={onClose}
+        />
+      </View>
+      <ScrollView contentContainerClassName="gap-2.5 px-4 pb-2">{children}</ScrollView>
+      <View className="border-t border-outline px-4 py-2">{footer}</View>
+    </View>
+  );
+}
