@@ -143,6 +143,28 @@ CREATE TABLE "inventory_shares" (
 	CONSTRAINT "inventory_shares_item_id_partner_department_id_pk" PRIMARY KEY("item_id","partner_department_id")
 );
 --> statement-breakpoint
+CREATE TABLE "lesson_views" (
+	"member_id" uuid NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"watched_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "lesson_views_member_id_lesson_id_pk" PRIMARY KEY("member_id","lesson_id")
+);
+--> statement-breakpoint
+CREATE TABLE "lessons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"video_id" text NOT NULL,
+	"title" text NOT NULL,
+	"summary" text NOT NULL,
+	"built_in_position" integer,
+	"duration_sec" integer NOT NULL,
+	"video" "bytea" NOT NULL,
+	"video_checksum" text NOT NULL,
+	"thumbnail" "bytea",
+	"captions" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "lessons_videoId_unique" UNIQUE("video_id")
+);
+--> statement-breakpoint
 CREATE TABLE "log_entries" (
 	"department_id" uuid NOT NULL,
 	"sequence" bigint NOT NULL,
@@ -335,6 +357,8 @@ ALTER TABLE "inventory_items" ADD CONSTRAINT "inventory_items_department_id_depa
 ALTER TABLE "inventory_shares" ADD CONSTRAINT "inventory_shares_item_id_inventory_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."inventory_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_shares" ADD CONSTRAINT "inventory_shares_partnership_id_partnerships_id_fk" FOREIGN KEY ("partnership_id") REFERENCES "public"."partnerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_shares" ADD CONSTRAINT "inventory_shares_partner_department_id_departments_id_fk" FOREIGN KEY ("partner_department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_views" ADD CONSTRAINT "lesson_views_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_views" ADD CONSTRAINT "lesson_views_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_incident_id_incidents_id_fk" FOREIGN KEY ("incident_id") REFERENCES "public"."incidents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
