@@ -1,4 +1,4 @@
-CREATE TYPE "public"."audit_category" AS ENUM('deletion', 'access', 'partner');--> statement-breakpoint
+CREATE TYPE "public"."audit_category" AS ENUM('deletion', 'access', 'partner', 'integration');--> statement-breakpoint
 CREATE TYPE "public"."incident_source" AS ENUM('manual', 'cad', 'simulation');--> statement-breakpoint
 CREATE TYPE "public"."incident_status" AS ENUM('closed', 'active');--> statement-breakpoint
 CREATE TYPE "public"."integration_error_code" AS ENUM('invalidKey', 'invalidMessage', 'addressNotAllowed', 'unreachable', 'timedOut', 'redirected', 'keyRefused', 'keyUnreadable', 'errorResponse');--> statement-breakpoint
