@@ -1,3 +1,4 @@
+import { browserWebView } from './web-view';
 import { browserOrientation } from './orientation';
 import { nativeKeepAwake } from '@/adapters/keep-awake/native';
 import { browserPager } from './pager';
@@ -40,4 +41,5 @@ export const browserAdapters: Adapters = {
   pager: browserPager,
   keepAwake: nativeKeepAwake,
   orientation: browserOrientation,
+  webView: browserWebView,
 };

@@ -1,3 +1,4 @@
+import { createTestWebView } from './adapters/web-view';
 import { createTestOrientation } from './adapters/orientation';
 import { createTestKeepAwake } from './adapters/keep-awake';
 import { createTestPager } from './adapters/pager';
@@ -30,5 +31,6 @@ export function createTestAdapters() {
     pager: createTestPager(),
     keepAwake: createTestKeepAwake(),
     orientation: createTestOrientation(),
+    webView: createTestWebView(),
   } satisfies Adapters;
 }

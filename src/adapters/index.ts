@@ -1,3 +1,4 @@
+import type { WebViewAdapter } from './web-view/types';
 import type { OrientationAdapter } from './orientation/types';
 import type { KeepAwakeAdapter } from './keep-awake/types';
 import type { PagerAdapter } from './pager/types';
@@ -39,4 +40,5 @@ export interface Adapters {
   pager: PagerAdapter;
   keepAwake: KeepAwakeAdapter;
   orientation: OrientationAdapter;
+  webView: WebViewAdapter;
 }

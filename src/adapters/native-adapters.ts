@@ -1,3 +1,4 @@
+import { nativeWebView } from './web-view/native';
 import { nativeOrientation } from './orientation/native';
 import { nativeKeepAwake } from './keep-awake/native';
 import { nativePager } from './pager/native';
@@ -39,4 +40,5 @@ export const nativeAdapters: Adapters = {
   pager: nativePager,
   keepAwake: nativeKeepAwake,
   orientation: nativeOrientation,
+  webView: nativeWebView,
 };

@@ -1,5 +1,7 @@
 import type { FeatureStoreContext } from './feature-store-context';
 import { createClosedIncidentsResource } from './incidents/closed-incidents-resource';
+import { createAlertStores } from './alerts/alerts-store';
+import { createEmergencyPanelStore } from './emergency/emergency-panel-store';
 
 export type FeatureStores = ReturnType<typeof createFeatureStores>;
 
@@ -7,5 +9,7 @@ export type FeatureStores = ReturnType<typeof createFeatureStores>;
 export function createFeatureStores(context: FeatureStoreContext) {
   return {
     closedIncidents: createClosedIncidentsResource(context),
+    ...createAlertStores(context),
+    emergencyPanel: createEmergencyPanelStore(),
   };
 }

@@ -20,6 +20,7 @@ import { addressRoutes } from './addresses/routes.js';
 import { exportRoutes } from './exports/routes.js';
 import { sharingRoutes } from './sharing/routes.js';
 import { scenarioRoutes } from './scenarios/routes.js';
+import { lessonRoutes } from './lessons/routes.js';
 
 /** Express matches in this order, so the busiest routes come first. */
 export const routes: Route[] = [
@@ -43,6 +44,7 @@ export const routes: Route[] = [
   ...exportRoutes,
   ...sharingRoutes,
   ...scenarioRoutes,
+  ...lessonRoutes,
 ];
 
 export const jobs: Job[] = [];

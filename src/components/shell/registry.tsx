@@ -7,6 +7,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ComponentType } from 'react';
 
 import type { IconComponent } from '@/components/ui/icon';
+import { NotificationRouter } from '@/components/alerts/notification-router';
+import { OffscreenAlertBar } from '@/components/alerts/offscreen-alert-bar';
 
 export interface Destination {
   /** The file or directory in src/app/(app)/(tabs)/. */
@@ -31,7 +33,7 @@ export const DESTINATIONS: readonly Destination[] = [
 ];
 
 /** Mounted over every signed-in screen. */
-export const APP_OVERLAYS: readonly ComponentType[] = [];
+export const APP_OVERLAYS: readonly ComponentType[] = [NotificationRouter, OffscreenAlertBar];
 
 /** Shown at the foot of a tablet's sidebar, above the account. */
 export const SIDEBAR_CARDS: readonly ComponentType[] = [];

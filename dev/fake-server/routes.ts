@@ -1,0 +1,15 @@
+import type { FakeRoute } from './route';
+import { createAuthRoutes } from './routes/auth';
+import { createIncidentRoutes } from './routes/incidents';
+import { createSettingsRoutes } from './routes/settings';
+import { createSyncRoutes } from './routes/sync';
+
+/** Called once for each fake server, so a feature can keep its data in its factory's closure. */
+export function createFakeRoutes(): FakeRoute[] {
+  return [
+    ...createAuthRoutes(),
+    ...createIncidentRoutes(),
+    ...createSettingsRoutes(),
+    ...createSyncRoutes(),
+  ];
+}

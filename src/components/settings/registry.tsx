@@ -1,0 +1,82 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Handshake from 'lucide-react-native/icons/handshake';
+import History from 'lucide-react-native/icons/history';
+import Package from 'lucide-react-native/icons/package';
+import Truck from 'lucide-react-native/icons/truck';
+import Users from 'lucide-react-native/icons/users';
+
+import { AccountSection } from '@/components/account/account-section';
+import { AuditSection } from '@/components/audit/audit-section';
+import { DepartmentSection } from '@/components/department/department-section';
+import { InventorySection } from '@/components/inventory/inventory-section';
+import { PartnersSection } from '@/components/partners/partners-section';
+import { RosterSection } from '@/components/roster/roster-section';
+import { TemplatesSection } from '@/components/templates/templates-section';
+import { UnitsSection } from '@/components/units/units-section';
+
+import type { SettingsSection } from './types';
+
+/** The section that a tablet shows before one is chosen. */
+export const DEFAULT_SECTION_ID = 'department';
+
+export const SETTINGS_SECTIONS: readonly SettingsSection[] = [
+  {
+    id: 'account',
+    group: 'general',
+    icon: CircleUser,
+    labelKey: 'settings.account.title',
+    Component: AccountSection,
+  },
+  {
+    id: 'department',
+    group: 'general',
+    icon: Building2,
+    labelKey: 'settings.department.title',
+    Component: DepartmentSection,
+  },
+  {
+    id: 'units',
+    group: 'staffing',
+    icon: Truck,
+    labelKey: 'settings.units.title',
+    Component: UnitsSection,
+  },
+  {
+    id: 'roster',
+    group: 'staffing',
+    icon: Users,
+    labelKey: 'roster.title',
+    Component: RosterSection,
+  },
+  {
+    id: 'templates',
+    group: 'response',
+    icon: ClipboardList,
+    labelKey: 'templates.title',
+    Component: TemplatesSection,
+  },
+  {
+    id: 'inventory',
+    group: 'response',
+    icon: Package,
+    labelKey: 'inventory.title',
+    Component: InventorySection,
+  },
+  {
+    id: 'partners',
+    group: 'administration',
+    icon: Handshake,
+    labelKey: 'inventory.partners.title',
+    Component: PartnersSection,
+  },
+  {
+    id: 'audit',
+    group: 'administration',
+    icon: History,
+    labelKey: 'settings.audit.title',
+    Component: AuditSection,
+    isAdminOnly: true,
+  },
+];
