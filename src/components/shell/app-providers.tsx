@@ -9,8 +9,9 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { SheetProvider, useModalQueue } from '@/components/ui/sheet/sheet-provider';
-import { ToastHost } from '@/components/ui/toast';
+import { SheetProvider } from '@/components/ui/sheet/sheet-provider';
+import { ToastProvider } from '@/components/ui/toast/toast-provider';
+import { useOrientationLock } from '@/hooks/use-orientation-lock';
 import { useSessionStore } from '@/hooks/use-session-store';
 
 import { AppThemeProvider } from './app-theme-provider';
@@ -23,12 +24,6 @@ const FONTS = {
   Inter_800ExtraBold,
 };
 
-/** An open sheet covers the app's window and shows toasts itself. */
-function AppToastHost(): ReactElement | null {
-  const isSheetOpen = useModalQueue((state) => state.presentedId !== null);
-  return isSheetOpen ? null : <ToastHost edge="bottom" />;
-}
-
 interface AppProvidersProps {
   children: ReactNode;
 }
@@ -40,6 +35,7 @@ export function AppProviders({ children }: AppProvidersProps): ReactElement | nu
   // The system font is better than no app, so a font error also ends the wait.
   const isReady = (hasFonts || fontError !== null) && !isRestoringSession;
 
+  useOrientationLock();
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
@@ -50,8 +46,7 @@ export function AppProviders({ children }: AppProvidersProps): ReactElement | nu
       <KeyboardProvider>
         <AppThemeProvider>
           <SheetProvider>
-            {children}
-            <AppToastHost />
+            <ToastProvider>{children}</ToastProvider>
           </SheetProvider>
         </AppThemeProvider>
       </KeyboardProvider>

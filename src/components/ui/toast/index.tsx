@@ -20,9 +20,10 @@ const styles = StyleSheet.create({
 
 interface ToastHostProps {
   edge: 'top' | 'bottom';
+  clearance?: number;
 }
 
-export function ToastHost({ edge }: ToastHostProps): ReactElement | null {
+export function ToastHost({ edge, clearance = 0 }: ToastHostProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
@@ -40,7 +41,7 @@ export function ToastHost({ edge }: ToastHostProps): ReactElement | null {
   const position =
     edge === 'top'
       ? { top: insets.top + TOP_MARGIN }
-      : { bottom: insets.bottom + TAB_BAR_CLEARANCE };
+      : { bottom: insets.bottom + TAB_BAR_CLEARANCE + clearance };
   return (
     <View className="absolute left-0 right-0 items-center px-3" style={[styles.host, position]}>
       <View

@@ -132,7 +132,7 @@ describe('lesson media', () => {
   it('refuses a grant after two days', async () => {
     const { getPath } = await setUpLesson();
 
-    server.clock.set(new Date(server.clock.now().getTime() + 2 * 86_400_000));
+    server.clock.advance(2 * 86_400_000);
 
     await server.api.get(getPath('video')).expect(403);
   });
