@@ -1,0 +1,1 @@
+export { SharedListScreen as default } from '@/components/sharing/shared-list-screen';
