@@ -2,6 +2,7 @@ import type { FeatureStoreContext } from './feature-store-context';
 import { createClosedIncidentsResource } from './incidents/closed-incidents-resource';
 import { createAlertStores } from './alerts/alerts-store';
 import { createEmergencyPanelStore } from './emergency/emergency-panel-store';
+import { createSimulatorStore } from './simulator/simulator-store';
 
 export type FeatureStores = ReturnType<typeof createFeatureStores>;
 
@@ -11,5 +12,6 @@ export function createFeatureStores(context: FeatureStoreContext) {
     closedIncidents: createClosedIncidentsResource(context),
     ...createAlertStores(context),
     emergencyPanel: createEmergencyPanelStore(),
+    simulator: createSimulatorStore(context),
   };
 }

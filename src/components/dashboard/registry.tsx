@@ -35,6 +35,11 @@ import { VictimsTab } from '@/components/victims/victims-tab';
 import { listVictims } from '@/domain/victims/victims';
 
 import type { DashboardMode, DashboardRegistry } from './types';
+import { ShareToggle } from '@/components/sharing/share-toggle';
+import { SimulationBanner } from '@/components/simulator/simulation-banner';
+import { AfterActionBar } from '@/components/export/after-action-bar';
+import { EXPORT_ITEM } from '@/components/export/menu-item';
+import { END_SIMULATION_ITEM } from '@/components/simulator/menu-item';
 
 const ALL_MODES: DashboardMode[] = ['live', 'replay', 'shared'];
 const MEMBER_MODES: DashboardMode[] = ['live', 'replay'];
@@ -63,7 +68,7 @@ export const DASHBOARD_REGISTRY: DashboardRegistry = {
     { id: 'log', icon: ScrollText, Component: LogTab, modes: MEMBER_MODES },
   ],
   headerReadouts: [{ id: 'nextPar', Component: NextParReadout, modes: ALL_MODES }],
-  headerToggles: [],
+  headerToggles: [{ id: 'share', Component: ShareToggle }],
   headerActions: [{ id: 'mayday', Component: MaydayButton }],
   statusLeading: [{ id: 'strategy', Component: StrategyButton, modes: ALL_MODES }],
   statusTrailing: [
@@ -78,13 +83,21 @@ export const DASHBOARD_REGISTRY: DashboardRegistry = {
   banners: [
     { id: 'offline', Component: OfflineBanner },
     { id: 'backgroundAlerts', Component: BackgroundAlertsBanner },
+    { id: 'simulation', Component: SimulationBanner, modes: MEMBER_MODES },
   ],
   prompts: [
     { id: 'par', Component: ParPrompt },
     { id: 'checklist', Component: ChecklistPrompt },
   ],
   sidePanels: [{ id: 'emergency', Component: EmergencyPanel }],
-  footers: [],
+  footers: [{ id: 'afterAction', Component: AfterActionBar }],
   unitSheetSections: [],
-  menuItems: [INCIDENT_DETAILS_ITEM, ADD_TASK_ITEM, CLOSE_INCIDENT_ITEM, DELETE_INCIDENT_ITEM],
+  menuItems: [
+    INCIDENT_DETAILS_ITEM,
+    ADD_TASK_ITEM,
+    EXPORT_ITEM,
+    END_SIMULATION_ITEM,
+    CLOSE_INCIDENT_ITEM,
+    DELETE_INCIDENT_ITEM,
+  ],
 };
