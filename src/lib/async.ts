@@ -1,9 +1,17 @@
 export type Subscribe = (listener: () => void) => () => void;
 
+// One DOM listener for each signal: Node reports a leak above ten, and a session has more loops.
+const abortListeners = new WeakMap<AbortSignal, Set<() => void>>();
+
 /** Calls `listener` when `signal` aborts. Returns a function that removes the listener. */
 export function onAbort(signal: AbortSignal, listener: () => void): () => void {
-  signal.addEventListener('abort', listener);
-  return () => signal.removeEventListener('abort', listener);
+  const listeners = abortListeners.get(signal) ?? new Set();
+  if (!abortListeners.has(signal)) {
+    abortListeners.set(signal, listeners);
+    signal.addEventListener('abort', () => listeners.forEach((callback) => callback()));
+  }
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
 /** Resolves at the first event from any of `sources`, or when `signal` aborts. */

@@ -1,0 +1,68 @@
+import {
+  type AxiosAdapter,
+  AxiosError,
+  AxiosHeaders,
+  type AxiosResponse,
+  CanceledError,
+  type InternalAxiosRequestConfig,
+} from 'axios';
+
+import type { FakeRequest, FakeResponse } from './dispatch';
+
+/** Resolves to null when the connection fails. */
+export type RequestHandler = (
+  request: FakeRequest,
+  signal: AbortSignal,
+) => Promise<FakeResponse | null>;
+
+function toRequest({ data, headers, method, url }: InternalAxiosRequestConfig): FakeRequest {
+  const { pathname, searchParams } = new URL(url ?? '');
+  return {
+    method: (method ?? 'get').toUpperCase(),
+    pathname,
+    query: Object.fromEntries(searchParams),
+    body: typeof data === 'string' ? JSON.parse(data) : data,
+    token: String(headers.get('Authorization') ?? '').replace('Bearer ', ''),
+    ifNoneMatch: headers.get('If-None-Match')?.toString(),
+  };
+}
+
+function toAxiosResponse(
+  { status, body, etag }: FakeResponse,
+  config: InternalAxiosRequestConfig,
+): AxiosResponse {
+  const headers = new AxiosHeaders({ 'x-server-time': new Date().toISOString() });
+  if (etag) headers.set('etag', etag);
+  // axios parses JSON text, so the app never shares an object with the database.
+  const data = body instanceof Uint8Array ? Uint8Array.from(body).buffer : JSON.stringify(body);
+  return { status, statusText: '', headers, config, data };
+}
+
+/** An axios adapter with a real one's behavior on timeouts, cancellation and error statuses. */
+export function createFakeTransport(handleRequest: RequestHandler): AxiosAdapter {
+  return async (config) => {
+    const controller = new AbortController();
+    let interrupt: (error: Error) => void = () => undefined;
+    const interruption = new Promise<never>((_resolve, reject) => (interrupt = reject));
+    const cancel = (): void => interrupt(new CanceledError());
+    const timeout = setTimeout(
+      () => interrupt(new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, config)),
+      config.timeout,
+    );
+    config.signal?.addEventListener?.('abort', cancel);
+
+    try {
+      const handling = handleRequest(toRequest(config), controller.signal);
+      const fakeResponse = await Promise.race([interruption, handling]);
+      if (!fakeResponse) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+      const response = toAxiosResponse(fakeResponse, config);
+      if (config.validateStatus?.(response.status) ?? true) return response;
+      const message = `Request failed with status code ${response.status}`;
+      throw new AxiosError(message, AxiosError.ERR_BAD_RESPONSE, config, undefined, response);
+    } finally {
+      clearTimeout(timeout);
+      config.signal?.removeEventListener?.('abort', cancel);
+      controller.abort();
+    }
+  };
+}
