@@ -21,6 +21,11 @@ import { exportRoutes } from './exports/routes.js';
 import { sharingRoutes } from './sharing/routes.js';
 import { scenarioRoutes } from './scenarios/routes.js';
 import { lessonRoutes } from './lessons/routes.js';
+import { sceneUnitRoutes } from './scene-units/routes.js';
+import { integrationRoutes } from './integrations/routes.js';
+import { cadRoutes } from './cad/routes.js';
+import { eocRoutes } from './eoc/routes.js';
+import { deliverRequestJob } from './eoc/delivery.js';
 
 /** Express matches in this order, so the busiest routes come first. */
 export const routes: Route[] = [
@@ -45,6 +50,10 @@ export const routes: Route[] = [
   ...sharingRoutes,
   ...scenarioRoutes,
   ...lessonRoutes,
+  ...sceneUnitRoutes,
+  ...integrationRoutes,
+  ...cadRoutes,
+  ...eocRoutes,
 ];
 
-export const jobs: Job[] = [];
+export const jobs: Job[] = [deliverRequestJob];

@@ -10,6 +10,7 @@ import { simulatorChanges } from './records/simulator.js';
 import { transferChanges } from './records/transfers.js';
 import { unitChanges } from './records/units.js';
 import { victimChanges } from './records/victims.js';
+import { dispatchChanges } from './records/dispatch.js';
 
 export const changeSchema = z
   .discriminatedUnion('recordType', [
@@ -23,6 +24,7 @@ export const changeSchema = z
     ...transferChanges,
     ...resourceRequestChanges,
     ...simulatorChanges,
+    ...dispatchChanges,
   ])
   .meta({ id: 'Change' });
 

@@ -9,6 +9,7 @@ import { SIMULATOR_DEFAULTS } from './simulator';
 import { TRANSFER_DEFAULTS } from './transfers';
 import { UNIT_DEFAULTS } from './units';
 import { VICTIM_DEFAULTS } from './victims';
+import { DISPATCH_DEFAULTS } from './dispatch';
 
 export const RECORD_DEFAULTS: RecordDefaults<RecordType> = {
   ...INCIDENT_DEFAULTS,
@@ -21,4 +22,5 @@ export const RECORD_DEFAULTS: RecordDefaults<RecordType> = {
   ...TRANSFER_DEFAULTS,
   ...RESOURCE_REQUEST_DEFAULTS,
   ...SIMULATOR_DEFAULTS,
+  ...DISPATCH_DEFAULTS,
 };
