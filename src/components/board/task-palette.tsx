@@ -5,8 +5,10 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { Draggable } from '@/components/drag/draggable';
 import { AddTaskSheet } from '@/components/incidents/add-task-sheet';
+import { GuideHighlight } from '@/components/simulator/guide-highlight';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
+import { useToastClearance } from '@/components/ui/toast/toast-provider';
 import type { AssignTaskInput } from '@/domain/tasks/assign-task';
 import { listTasks } from '@/domain/tasks/tasks';
 import { useIncidentState } from '@/hooks/use-incident-state';
@@ -26,9 +28,12 @@ export function TaskPalette({ onAssign }: TaskPaletteProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const { width } = useWindowDimensions();
-  const { selectedTaskId, selectTask } = useDashboard();
+  const { activeTabId, selectedTaskId, selectTask } = useDashboard();
   const tasks = useIncidentState(listTasks);
   const [isAddingTask, setIsAddingTask] = useState(false);
+  const [height, setHeight] = useState(0);
+  // A toast on top of a phone's palette would turn the next tap on a task into Undo.
+  useToastClearance(!isTablet && activeTabId === 'tasks' ? height : 0);
   const selectedTask = tasks.find(({ id }) => id === selectedTaskId);
 
   const tabletClassName =
@@ -36,6 +41,7 @@ export function TaskPalette({ onAssign }: TaskPaletteProps): ReactElement {
   return (
     <View
       role="region"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       aria-label={t('board.palette.title')}
       className={`border-outline bg-surface ${isTablet ? tabletClassName : 'border-t'}`}
     >
@@ -84,6 +90,7 @@ export function TaskPalette({ onAssign }: TaskPaletteProps): ReactElement {
           onPress={() => setIsAddingTask(true)}
         />
       </ScrollView>
+      <GuideHighlight controls={['tasks']} />
       {isAddingTask && <AddTaskSheet onClose={() => setIsAddingTask(false)} />}
     </View>
   );

@@ -9,6 +9,7 @@ import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { PromptDock } from '@/components/dashboard/prompt-dock';
 import { DropZoneProvider } from '@/components/drag/drag-provider';
 import { LatestEntries } from '@/components/log/latest-entries';
+import { GuideHighlight } from '@/components/simulator/guide-highlight';
 import { Button } from '@/components/ui/button';
 import { listPeopleWithoutUnit } from '@/domain/staffing/people';
 import { listActiveUnits, listReleasedUnits } from '@/domain/units/unit-summary';
@@ -79,7 +80,10 @@ export function TasksTab(): ReactElement {
     <DropZoneProvider>
       <View className={isTablet ? 'flex-1 flex-row' : 'flex-1'}>
         <View className="flex-1">
-          <View className="flex-1 overflow-hidden">{renderUnits()}</View>
+          <View className="flex-1 overflow-hidden">
+            {renderUnits()}
+            <GuideHighlight controls={['units']} />
+          </View>
           {activeTabId === 'tasks' && <PromptDock />}
           {isTablet && !isCrowded && mode !== 'shared' && (
             <View className="px-4 pb-3.5 pt-1">

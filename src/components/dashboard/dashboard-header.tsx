@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { GuideHighlight } from '@/components/simulator/guide-highlight';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useIncidentState } from '@/hooks/use-incident-state';
@@ -28,15 +29,18 @@ function IncidentClock(): ReactElement {
   const isNarrow = !isTablet && elapsedMs >= hoursToMilliseconds(1);
 
   return (
-    <Text
-      role="timer"
-      aria-label={t('dashboard.clockLabel', { time })}
-      variant={isNarrow ? 'title' : 'clock'}
-      isTabular
-      maxFontSizeMultiplier={1.1}
-    >
-      {time}
-    </Text>
+    <View className="px-1">
+      <Text
+        role="timer"
+        aria-label={t('dashboard.clockLabel', { time })}
+        variant={isNarrow ? 'title' : 'clock'}
+        isTabular
+        maxFontSizeMultiplier={1.1}
+      >
+        {time}
+      </Text>
+      <GuideHighlight controls={['clock']} />
+    </View>
   );
 }
 
@@ -85,6 +89,16 @@ function CommandReadout(): ReactElement {
   );
 }
 
+function HeaderActions(): ReactElement {
+  const { registry } = useDashboard();
+  return (
+    <View className="flex-row gap-2">
+      <SlotList slots={registry.headerActions} />
+      <GuideHighlight controls={['mayday']} />
+    </View>
+  );
+}
+
 interface DashboardHeaderProps {
   onBack: () => void;
 }
@@ -102,7 +116,7 @@ export function DashboardHeader({ onBack }: DashboardHeaderProps): ReactElement 
         <CommandReadout />
         <SlotList slots={registry.headerToggles} />
         <DashboardMenu />
-        <SlotList slots={registry.headerActions} />
+        <HeaderActions />
       </View>
     );
   }
@@ -113,12 +127,12 @@ export function DashboardHeader({ onBack }: DashboardHeaderProps): ReactElement 
         <IncidentTitle onBack={onBack} />
         <DashboardMenu />
       </View>
-      <View className="flex-row items-center gap-2 pl-4 pr-3">
-        <View className="flex-1 flex-row items-center gap-3">
+      <View className="flex-row items-center gap-2 px-3">
+        <View className="flex-1 flex-row items-center gap-2">
           <IncidentClock />
           <SlotList slots={registry.headerReadouts} />
         </View>
-        <SlotList slots={registry.headerActions} />
+        <HeaderActions />
       </View>
     </View>
   );

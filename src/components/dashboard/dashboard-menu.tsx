@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ThemeControl } from '@/components/shell/theme-control';
+import { GuideHighlight } from '@/components/simulator/guide-highlight';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
@@ -45,12 +46,15 @@ export function DashboardMenu(): ReactElement {
 
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label={t('dashboard.menu')}
-        variant={isTablet ? 'secondary' : 'ghost'}
-        onPress={() => setIsOpen(true)}
-      />
+      <View>
+        <IconButton
+          icon={Ellipsis}
+          label={t('dashboard.menu')}
+          variant={isTablet ? 'secondary' : 'ghost'}
+          onPress={() => setIsOpen(true)}
+        />
+        <GuideHighlight controls={['menu']} />
+      </View>
       <Sheet isOpen={isOpen} size="sm" title={t('dashboard.menu')} onClose={() => setIsOpen(false)}>
         <ThemeControl />
         {!isTablet && <SlotList slots={registry.headerToggles} />}

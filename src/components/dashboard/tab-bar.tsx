@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { GuideHighlight } from '@/components/simulator/guide-highlight';
 import { CountBadge } from '@/components/ui/badge';
 import { Icon, type IconComponent } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
@@ -72,6 +73,7 @@ function TabButton({ label, icon, tabs, onPress }: TabButtonProps): ReactElement
       >
         {label}
       </Text>
+      <GuideHighlight controls={tabs.map(({ id }) => `${id}Tab`)} />
     </Pressable>
   );
 }
@@ -109,17 +111,19 @@ export function TabBar(): ReactElement | null {
       <Sheet isOpen={isMoreOpen} title={t('dashboard.more')} onClose={() => setIsMoreOpen(false)}>
         <View className="-mx-5 -mb-4">
           {moreTabs.map((tab) => (
-            <ListRow
-              key={tab.id}
-              title={t(`dashboard.tabs.${tab.id}`)}
-              icon={tab.icon}
-              trailing={<TabsBadge tabs={[tab]} />}
-              hasDivider
-              onPress={() => {
-                setIsMoreOpen(false);
-                selectTab(tab.id);
-              }}
-            />
+            <View key={tab.id}>
+              <ListRow
+                title={t(`dashboard.tabs.${tab.id}`)}
+                icon={tab.icon}
+                trailing={<TabsBadge tabs={[tab]} />}
+                hasDivider
+                onPress={() => {
+                  setIsMoreOpen(false);
+                  selectTab(tab.id);
+                }}
+              />
+              <GuideHighlight controls={[`${tab.id}Tab`]} />
+            </View>
           ))}
         </View>
       </Sheet>
