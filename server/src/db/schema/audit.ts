@@ -4,7 +4,12 @@ import { timestamptz } from '../columns.js';
 import { departments } from './departments.js';
 import { members } from './members.js';
 
-export const auditCategory = pgEnum('audit_category', ['deletion', 'access', 'partner']);
+export const auditCategory = pgEnum('audit_category', [
+  'deletion',
+  'access',
+  'partner',
+  'integration',
+]);
 
 export const auditEvents = pgTable(
   'audit_events',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { departmentSchema } from '../departments/schemas.js';
+import { integrationKindSchema } from '../integrations/schemas.js';
 import { inventoryItemSchema, partnerItemSchema } from '../inventory/schemas.js';
 import { memberSchema } from '../members/schemas.js';
 import { partnerSchema } from '../partners/schemas.js';
@@ -19,6 +20,7 @@ export const settingsSchema = z
     inventoryItems: z.array(inventoryItemSchema),
     partners: z.array(partnerSchema),
     partnerItems: z.array(partnerItemSchema),
+    linkedIntegrations: z.array(integrationKindSchema),
   })
   .meta({ id: 'Settings' });
 

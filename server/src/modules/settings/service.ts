@@ -4,6 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import { type Database, getOnlyRow, runTransaction } from '../../db/database.js';
 import { departments } from '../../db/schema/departments.js';
 import { toDepartment } from '../departments/schemas.js';
+import { listLinkedIntegrations } from '../integrations/queries.js';
 import { listInventoryItems, listPartnerItems } from '../inventory/queries.js';
 import { listMembers } from '../members/service.js';
 import { listPartners } from '../partners/queries.js';
@@ -34,6 +35,7 @@ export function loadSettings(
       inventoryItems: await listInventoryItems(transaction, departmentId),
       partners: await listPartners(transaction, departmentId),
       partnerItems: await listPartnerItems(transaction, departmentId),
+      linkedIntegrations: await listLinkedIntegrations(transaction, departmentId),
     };
   });
 }
