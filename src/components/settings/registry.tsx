@@ -1,4 +1,5 @@
 import Building2 from 'lucide-react-native/icons/building-2';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Handshake from 'lucide-react-native/icons/handshake';
@@ -13,6 +14,7 @@ import { DepartmentSection } from '@/components/department/department-section';
 import { InventorySection } from '@/components/inventory/inventory-section';
 import { PartnersSection } from '@/components/partners/partners-section';
 import { RosterSection } from '@/components/roster/roster-section';
+import { ShiftsSection } from '@/components/shifts/shifts-section';
 import { TemplatesSection } from '@/components/templates/templates-section';
 import { UnitsSection } from '@/components/units/units-section';
 

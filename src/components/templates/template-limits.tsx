@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Template } from '@/api/generated';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+
+interface TemplateLimitsProps {
+  template: Template;
+}
+
+export function TemplateLimits({ template }: TemplateLimitsProps): ReactElement {
+  const { t } = useTranslation();
+  const limits = [
+    { key: 'par', minutes: template.parIntervalMin, tone: 'default' },
+    { key: 'warning', minutes: template.unitTimerWarnMin, tone: 'warning' },
+    { key: 'alarm', minutes: template.unitTimerAlarmMin, tone: 'danger' },
+  ] as const;
+
+  return (
+    <Card className="flex-row p-0">
+      {limits.map(({ key, minutes, tone }, index) => (
+        <View
+          key={key}
+          accessible
+          className={`flex-1 justify-between gap-0.5 px-3.5 py-3 ${index > 0 ? 'border-l border-outline' : ''}`}
+        >
+          <Text variant="detail" tone="muted">
+            {t(`templates.limits.${key}`)}
+          </Text>
+          <Text variant="heading" tone={tone} isTabular>
+            {t('templates.minutes', { minutes })}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}

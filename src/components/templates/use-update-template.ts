@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Template } from '@/api/generated';
+import { useQueueSettingsEdit } from '@/hooks/use-queue-settings-edit';
+
+/** The returned function gives false when the edit was not stored. */
+export function useUpdateTemplate({
+  id,
+  incidentType,
+}: Template): (fields: Partial<Template>) => boolean {
+  const { t } = useTranslation();
+  const queueEdit = useQueueSettingsEdit();
+  const summary = t('templates.editSummary', { incidentType });
+  return (fields) => queueEdit({ action: 'update', collection: 'templates', id, fields, summary });
+}
