@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { createMember, createUnit, updateMember } from '@/api/generated/sdk.gen';
+import { createMember, createUnit, getSettings, updateMember } from '@/api/generated/sdk.gen';
 import type { NewMember, UnitType } from '@/api/generated/types.gen';
 
+import { activateAccount } from './accounts';
 import type { SeedContext } from './types';
 
 const RANKS: Record<string, Pick<NewMember, 'rank' | 'role'>> = {
@@ -33,6 +34,11 @@ const UNITS: [callSign: string, type: UnitType, capacity: number, defaultCrew: s
 
 const MEMBERS_WITHOUT_UNIT = ['DC Robin Ellis', 'FF Chris Doyle', 'FF Amara Okafor'];
 
+const ACCOUNT_NAMES: Partial<Record<string, string>> = {
+  'Ana Ortiz': 'captain',
+  'Grace Kim': 'firefighter',
+};
+
 /** Adds people written as "Capt Ana Ortiz", and returns their ids. */
 export async function seedMembers({ admin }: SeedContext, people: string[]): Promise<string[]> {
   const members = people.map((person) => {
@@ -59,5 +65,11 @@ export async function seedRoster(context: SeedContext): Promise<void> {
       client,
       body: { id: randomUUID(), callSign, type, capacity, defaultCrewMemberIds },
     });
+  }
+
+  for (const { id, name } of (await getSettings({ client })).data.members) {
+    const accountName = ACCOUNT_NAMES[name];
+    if (accountName)
+      await activateAccount(context.admin, id, `${accountName}@${context.emailDomain}`);
   }
 }

@@ -4,7 +4,7 @@ import { and, eq, gt, isNull, type SQL } from 'drizzle-orm';
 import { departments } from '../../db/schema/departments.js';
 import { partnerCodes, partnerships } from '../../db/schema/partners.js';
 import { httpErrors } from '../../http/errors.js';
-import { createShortCode, hashShortCode } from '../../lib/short-code.js';
+import { createCode, hashCode } from '../../lib/one-time-code.js';
 import { auditSettingsWrite, recordAuditEvent } from '../audit/service.js';
 import { runThrottled } from '../auth/throttle.js';
 import {
@@ -44,7 +44,7 @@ async function getPartner({ dependencies, session }: WriteRequest, id: string): 
 }
 
 function matchLiveCode(code: string, now: Date): SQL | undefined {
-  return and(eq(partnerCodes.codeHash, hashShortCode(code)), gt(partnerCodes.expiresAt, now));
+  return and(eq(partnerCodes.codeHash, hashCode(code)), gt(partnerCodes.expiresAt, now));
 }
 
 /** Replaces the department's earlier code. */
@@ -52,9 +52,9 @@ export async function createPartnerCode({
   dependencies,
   session,
 }: WriteRequest): Promise<PartnerCode> {
-  const code = createShortCode();
+  const code = createCode();
   const expiresAt = addDays(dependencies.clock.now(), CODE_LIFETIME_DAYS);
-  const columns = { codeHash: hashShortCode(code), expiresAt };
+  const columns = { codeHash: hashCode(code), expiresAt };
   await dependencies.database
     .insert(partnerCodes)
     .values({ departmentId: session.departmentId, ...columns })
