@@ -47,6 +47,14 @@ export class FakeApiError extends Error {
   }
 }
 
+/** What a route returns to answer with a file instead of JSON. Header names are lower case. */
+export class FakeFile {
+  constructor(
+    readonly bytes: Uint8Array,
+    readonly headers: Record<string, string>,
+  ) {}
+}
+
 /** Types a route by its operation: `defineFakeRoute<GetSettingsData, GetSettingsResponse>`. */
 export function defineFakeRoute<Data extends OperationData, Response>(
   route: FakeRoute<Data, Response>,

@@ -8,6 +8,7 @@ import {
 } from 'axios';
 
 import type { FakeRequest, FakeResponse } from './dispatch';
+import { FakeFile } from './route';
 
 /** Resolves to null when the connection fails. */
 export type RequestHandler = (
@@ -34,7 +35,8 @@ function toAxiosResponse(
   const headers = new AxiosHeaders({ 'x-server-time': new Date().toISOString() });
   if (etag) headers.set('etag', etag);
   // axios parses JSON text, so the app never shares an object with the database.
-  const data = body instanceof Uint8Array ? Uint8Array.from(body).buffer : JSON.stringify(body);
+  const data = body instanceof FakeFile ? Uint8Array.from(body.bytes).buffer : JSON.stringify(body);
+  if (body instanceof FakeFile) headers.set(body.headers);
   return { status, statusText: '', headers, config, data };
 }
 

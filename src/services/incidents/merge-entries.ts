@@ -10,11 +10,19 @@ export interface EntryUpdate {
   previousEntry: IncidentEntry | undefined;
 }
 
+/** Compares JSON values. The server does not keep the order of keys. */
+function isDeepEqual(first: unknown, second: unknown): boolean {
+  if (!(first instanceof Object) || !(second instanceof Object)) return first === second;
+  const keys = new Set([...Object.keys(first), ...Object.keys(second)]);
+  return [...keys].every((key) => isDeepEqual(Reflect.get(first, key), Reflect.get(second, key)));
+}
+
+/** False when the server clamped the time, or stored another device's entry with the same id. */
 function hasSameEffect(first: IncidentEntry, second: IncidentEntry): boolean {
   return (
     first.at === second.at &&
     first.memberId === second.memberId &&
-    first.deviceTime === second.deviceTime
+    isDeepEqual(first.changes, second.changes)
   );
 }
 

@@ -36,7 +36,10 @@ export function runUploader(
   const { client, connection, incidents, queue, review, syncPosition } = dependencies;
 
   function acceptEntries(entries: StoredLogEntry[]): void {
-    syncPosition.addReceipts(entries);
+    // Sync delivers a tombstone in place of a deleted incident's entries.
+    syncPosition.addReceipts(
+      entries.filter(({ incidentId }) => incidents.open(incidentId)?.incident.deletedAt === null),
+    );
     incidents.addStoredEntries(entries);
   }
 
