@@ -1,3 +1,4 @@
+import { browserDateTimePicker } from './date-time-picker';
 import { browserWebView } from './web-view';
 import { browserOrientation } from './orientation';
 import { nativeKeepAwake } from '@/adapters/keep-awake/native';
@@ -42,4 +43,5 @@ export const browserAdapters: Adapters = {
   keepAwake: nativeKeepAwake,
   orientation: browserOrientation,
   webView: browserWebView,
+  dateTimePicker: browserDateTimePicker,
 };

@@ -3,6 +3,9 @@ import { createAuthRoutes } from './routes/auth';
 import { createIncidentRoutes } from './routes/incidents';
 import { createSettingsRoutes } from './routes/settings';
 import { createSyncRoutes } from './routes/sync';
+import { createLessonRoutes } from './routes/lessons';
+import { createScenarioRoutes } from './routes/scenarios';
+import { createSharingRoutes } from './routes/sharing';
 
 /** Called once for each fake server, so a feature can keep its data in its factory's closure. */
 export function createFakeRoutes(): FakeRoute[] {
@@ -11,5 +14,8 @@ export function createFakeRoutes(): FakeRoute[] {
     ...createIncidentRoutes(),
     ...createSettingsRoutes(),
     ...createSyncRoutes(),
+    ...createLessonRoutes(),
+    ...createScenarioRoutes(),
+    ...createSharingRoutes(),
   ];
 }

@@ -1,11 +1,28 @@
 import { queryDatabase } from '../stack/database';
 import { createDepartment, type ServerAddress, setSubscription } from './accounts';
+import { seedAlderFire } from './alder-fire';
+import { seedBirchFire } from './birch-fire';
+import type { IncidentWriter } from './incident-writer';
+import { seedInventory } from './inventory';
+import { seedOtherIncidents } from './other-incidents';
+import { seedRoster } from './roster';
+import { addSafetyRecords } from './safety';
+import { shareIncident } from './sharing';
+import { seedShifts } from './shifts';
 import type { SeedContext } from './types';
+
+export interface DemoDepartment extends SeedContext {
+  /** The active house fire at 418 Alder Street. */
+  alderFire: IncidentWriter;
+}
 
 const EMAIL_DOMAIN = 'bugle.test';
 
 export const DEMO_LOGINS = [
   { email: `chief@${EMAIL_DOMAIN}`, description: 'admin of Alder Creek Fire' },
+  { email: `captain@${EMAIL_DOMAIN}`, description: 'officer of Alder Creek Fire' },
+  { email: `firefighter@${EMAIL_DOMAIN}`, description: 'member of Alder Creek Fire' },
+  { email: `partner@${EMAIL_DOMAIN}`, description: 'admin of a partner department' },
   { email: `empty@${EMAIL_DOMAIN}`, description: 'admin of a new, empty department' },
   { email: `inactive@${EMAIL_DOMAIN}`, description: 'inactive subscription' },
 ];
@@ -25,7 +42,7 @@ export async function hasDemoData(server: ServerAddress): Promise<boolean> {
 export async function seedDemoDepartment(
   server: ServerAddress,
   emailDomain: string,
-): Promise<SeedContext> {
+): Promise<DemoDepartment> {
   const admin = await createDepartment(server, {
     name: 'Alder Creek Fire',
     timezone: getLocalTimezone(),
@@ -33,7 +50,17 @@ export async function seedDemoDepartment(
     adminEmail: `chief@${emailDomain}`,
   });
   const context = { server, admin, emailDomain };
-  return context;
+  await seedRoster(context);
+  await seedShifts(context);
+  await seedInventory(context);
+  await seedOtherIncidents(context);
+  await seedBirchFire(context);
+
+  const alderFire = await seedAlderFire(context);
+  addSafetyRecords(alderFire);
+  await alderFire.upload();
+  await shareIncident(context, alderFire);
+  return { ...context, alderFire };
 }
 
 export async function seedDemoData(server: ServerAddress): Promise<void> {

@@ -1,3 +1,4 @@
+import { createTestDateTimePicker } from './adapters/date-time-picker';
 import { createTestWebView } from './adapters/web-view';
 import { createTestOrientation } from './adapters/orientation';
 import { createTestKeepAwake } from './adapters/keep-awake';
@@ -32,5 +33,6 @@ export function createTestAdapters() {
     keepAwake: createTestKeepAwake(),
     orientation: createTestOrientation(),
     webView: createTestWebView(),
+    dateTimePicker: createTestDateTimePicker(),
   } satisfies Adapters;
 }

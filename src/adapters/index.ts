@@ -1,3 +1,4 @@
+import type { DateTimePickerAdapter } from './date-time-picker/types';
 import type { WebViewAdapter } from './web-view/types';
 import type { OrientationAdapter } from './orientation/types';
 import type { KeepAwakeAdapter } from './keep-awake/types';
@@ -41,4 +42,5 @@ export interface Adapters {
   keepAwake: KeepAwakeAdapter;
   orientation: OrientationAdapter;
   webView: WebViewAdapter;
+  dateTimePicker: DateTimePickerAdapter;
 }

@@ -1,3 +1,4 @@
+import { nativeDateTimePicker } from './date-time-picker/native';
 import { nativeWebView } from './web-view/native';
 import { nativeOrientation } from './orientation/native';
 import { nativeKeepAwake } from './keep-awake/native';
@@ -41,4 +42,5 @@ export const nativeAdapters: Adapters = {
   keepAwake: nativeKeepAwake,
   orientation: nativeOrientation,
   webView: nativeWebView,
+  dateTimePicker: nativeDateTimePicker,
 };
