@@ -1,0 +1,112 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { createTestDepartment, type TestUser } from '../../../testing/test-department.js';
+import { fetchPdfPages } from '../../../testing/test-exports.js';
+import { getMinuteTime, startWorkingFire } from '../../../testing/test-fireground.js';
+import {
+  appendEntry,
+  buildEntry,
+  buildIncidentChange,
+  closeIncident,
+  postEntries,
+} from '../../../testing/test-incident.js';
+import { useTestServer } from '../../../testing/test-server.js';
+
+const server = useTestServer();
+let admin: TestUser;
+let incidentId: string;
+
+beforeEach(async () => {
+  ({ admin } = await createTestDepartment(server));
+  server.clock.set(getMinuteTime(20 * 60));
+  incidentId = await startWorkingFire(admin);
+});
+
+async function fetchPdfText(format?: 'ics214'): Promise<string> {
+  return (await fetchPdfPages(admin, incidentId, format)).join(' ');
+}
+
+describe('PDF incident report', () => {
+  it.each([
+    ['the start with its offset', 'Mar 14, 2026 10:00:00 UTC-04:00'],
+    ['a unit, its accented crew and its times', 'Engine 1 2 Łukasz Nguyễn, 1 unnamed – – 10:04:00'],
+    ['an assignment', 'Engine 1 Fire attack High 10:05:00'],
+    ['a benchmark with its NERIS name', 'Water on fire water_on_fire 10:07:00 0:07:00'],
+    ['the NERIS time of command', 'command_established 10:00:00'],
+    ['a PAR', '10:13:00 Manual 1 of 1 10:14:00 All accounted for'],
+    ['a Mayday', '10:15:00 Engine 1 Who: FF Kim What: Fell through the floor – Not resolved'],
+    ['a victim', 'Jane Roe Immediate 10:09:00 Rear bedroom Transported'],
+    ['a photo that has not uploaded', 'Not yet uploaded from its device Photo 1 · 10:12:00'],
+    ['a log entry', '10:10:00 0:10:00 Owner suspects arson Dana Morgan'],
+    ['that an active incident is preliminary', 'Preliminary, still active'],
+  ])('prints %s', async (_subject, expectedText) => {
+    expect(await fetchPdfText()).toContain(expectedText);
+  });
+
+  it("ends each commander's term when the next one begins", async () => {
+    const changes = [buildIncidentChange(incidentId, { icName: 'DC Ellis' })];
+    await appendEntry(admin, incidentId, {
+      at: getMinuteTime(20),
+      text: 'Command transferred',
+      changes,
+    });
+    await closeIncident(admin, incidentId, getMinuteTime(50));
+
+    expect(await fetchPdfText()).toContain(
+      'Dana Morgan 10:00:00 10:20:00 Incident started DC Ellis 10:20:00 10:50:00',
+    );
+  });
+
+  it('dates a time that falls after midnight', async () => {
+    await appendEntry(admin, incidentId, { at: getMinuteTime(15 * 60), text: 'Rekindle' });
+
+    expect(await fetchPdfText()).toContain('Mar 15 01:00:00 15:00:00 Rekindle');
+  });
+
+  it('numbers every page', async () => {
+    const entries = Array.from({ length: 100 }, () => buildEntry(admin, incidentId));
+    await postEntries(admin, incidentId, entries);
+
+    const pages = await fetchPdfPages(admin, incidentId);
+
+    expect(pages.length).toBeGreaterThan(3);
+    pages.forEach((page, index) => expect(page).toContain(`Page ${index + 1} of ${pages.length}`));
+  });
+
+  it('loses no line of a note that is taller than a page', async () => {
+    const lines = Array.from({ length: 200 }, (_, index) => `line-${index}`);
+    await appendEntry(admin, incidentId, { text: lines.join('\n') });
+
+    expect((await fetchPdfText()).match(/line-\d+/g)).toEqual(lines);
+  });
+
+  it('loses no character of a word that is wider than its column', async () => {
+    await appendEntry(admin, incidentId, { text: 'Ø'.repeat(500) });
+
+    expect((await fetchPdfText()).match(/Ø/g)).toHaveLength(500);
+  });
+});
+
+describe('ICS 214', () => {
+  it.each([
+    ['the incident name', '1. Incident Name 418 Alder Street Structure fire'],
+    ['the operational period', 'From Mar 14, 2026 10:00:00 UTC-04:00'],
+    ['the commander', '3. Name Dana Morgan 4. ICS Position Incident Commander'],
+    ['the resources', 'Engine 1: Łukasz Nguyễn, 1 unnamed Engine Riverton Fire'],
+    ['the activities', '03/14/2026 10:05 Engine 1 assigned Fire attack'],
+    ['the preparer', '8. Prepared by Dana Morgan'],
+  ])('fills in %s', async (_subject, expectedText) => {
+    expect(await fetchPdfText('ics214')).toContain(expectedText);
+  });
+
+  it('leaves out an action that was undone', async () => {
+    const entry = await appendEntry(admin, incidentId, { text: 'Ladder 9 on scene' });
+    await appendEntry(admin, incidentId, {
+      kind: 'undo',
+      text: 'Undone: Ladder 9 on scene',
+      undoesEntryId: entry.id,
+    });
+
+    expect(await fetchPdfText('ics214')).not.toContain('Ladder 9');
+  });
+});

@@ -1,0 +1,198 @@
+import { hoursToMilliseconds } from 'date-fns';
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { shareLinks } from '../../../db/schema/sharing.js';
+import {
+  createTestDepartment,
+  type TestDepartment,
+  type TestUser,
+} from '../../../testing/test-department.js';
+import {
+  appendEntry,
+  buildIncidentChange,
+  closeIncident,
+  fetchLog,
+  postEntry,
+  startIncident,
+} from '../../../testing/test-incident.js';
+import { useTestServer } from '../../../testing/test-server.js';
+import { sharedIncidentListSchema, type ShareLink, shareLinkSchema } from '../schemas.js';
+
+const server = useTestServer();
+let department: TestDepartment;
+let admin: TestUser;
+let incidentId: string;
+
+beforeEach(async () => {
+  department = await createTestDepartment(server);
+  admin = department.admin;
+  incidentId = await startIncident(admin);
+});
+
+async function startSharing(user = admin, id = incidentId): Promise<ShareLink> {
+  return shareLinkSchema.parse((await user.api.post(`/incidents/${id}/share`).expect(200)).body);
+}
+
+async function stopSharing(): Promise<void> {
+  await admin.api.delete(`/incidents/${incidentId}/share`).expect(204);
+}
+
+async function listSharedIds(user: TestUser): Promise<string[]> {
+  const { incidents } = sharedIncidentListSchema.parse(
+    (await user.api.get('/shared').expect(200)).body,
+  );
+  return incidents.map((incident) => incident.incidentId);
+}
+
+describe('starting to share', () => {
+  it('gives a link that works with no session', async () => {
+    const { token, url } = await startSharing();
+
+    await server.api.get(`/shared/${token}`).expect(200);
+    await server.api.get(url.replace(server.url, '')).expect(200).expect('Content-Type', /html/);
+  });
+
+  it('gives concurrent requests one link and one log entry', async () => {
+    const [first, second] = await Promise.all([startSharing(), startSharing()]);
+
+    expect(second).toEqual(first);
+    expect((await fetchLog(admin, incidentId)).map(({ kind }) => kind)).toEqual([
+      'started',
+      'sharingStarted',
+    ]);
+  });
+
+  it('is allowed to an IC who is not an officer', async () => {
+    const member = await department.signIn('member');
+
+    await startSharing(member, await startIncident(member));
+  });
+
+  it.each(['post', 'delete'] as const)('refuses %s from any other member', async (method) => {
+    const member = await department.signIn('member');
+
+    await member.api[method](`/incidents/${incidentId}/share`).expect(403);
+  });
+
+  it("does not find another department's incident", async () => {
+    const { admin: outsider } = await createTestDepartment(server);
+
+    await outsider.api.post(`/incidents/${incidentId}/share`).expect(404);
+  });
+
+  it('cannot be done with a log entry', async () => {
+    const changes = [buildIncidentChange(incidentId, { isShared: true })];
+
+    expect(await postEntry(admin, incidentId, { changes })).toMatchObject({ status: 'rejected' });
+  });
+
+  it('keeps the token out of the incident log and the request log', async () => {
+    const { token } = await startSharing();
+    await server.api.get(`/shared/${token}`).expect(200);
+    await server.api.get(`/shared/${token}/report`).expect(200);
+
+    expect(JSON.stringify([await fetchLog(admin, incidentId), server.logLines])).not.toContain(
+      token,
+    );
+  });
+});
+
+describe('the end of a link', () => {
+  it('comes at once when sharing stops', async () => {
+    const { token } = await startSharing();
+
+    await stopSharing();
+
+    await server.api.get(`/shared/${token}`).expect(404);
+    await server.api.get(`/shared/${token}/report`).expect(404, /This link no longer works/);
+  });
+
+  it('is final when sharing starts again', async () => {
+    const { token } = await startSharing();
+    await stopSharing();
+
+    await startSharing();
+
+    await server.api.get(`/shared/${token}`).expect(404);
+  });
+
+  it('is final when a restore brings its row back', async () => {
+    const { token } = await startSharing();
+    await stopSharing();
+
+    await server.dependencies.database.insert(shareLinks).values({ incidentId, token });
+
+    await server.api.get(`/shared/${token}`).expect(404);
+  });
+
+  it('is logged once when the request is repeated', async () => {
+    await startSharing();
+    await stopSharing();
+    await stopSharing();
+
+    expect(
+      (await fetchLog(admin, incidentId)).filter(({ kind }) => kind === 'sharingStopped'),
+    ).toHaveLength(1);
+  });
+
+  it('comes 24 hours after the incident closes', async () => {
+    const { token } = await startSharing();
+    await closeIncident(admin, incidentId);
+
+    server.clock.advance(hoursToMilliseconds(24) - 1);
+    await server.api.get(`/shared/${token}`).expect(200);
+    server.clock.advance(1);
+    await server.api.get(`/shared/${token}`).expect(404);
+  });
+
+  it('cannot be extended by sharing again', async () => {
+    await closeIncident(admin, incidentId);
+    server.clock.advance(hoursToMilliseconds(24));
+
+    await admin.api.post(`/incidents/${incidentId}/share`).expect(409, /sharingExpired/);
+  });
+
+  it('comes when the incident is deleted', async () => {
+    const { token } = await startSharing();
+    const changes = [
+      buildIncidentChange(incidentId, { deletedAt: server.clock.now().toISOString() }),
+    ];
+
+    await appendEntry(admin, incidentId, { kind: 'incidentDeleted', changes });
+
+    await server.api.get(`/shared/${token}`).expect(404);
+  });
+});
+
+describe('GET /shared', () => {
+  it('lists only the incidents that have sharing on', async () => {
+    await startIncident(admin);
+    await startSharing();
+
+    expect(await listSharedIds(await department.signIn('member'))).toEqual([incidentId]);
+  });
+
+  it("leaves out another department's links", async () => {
+    await startSharing();
+
+    expect(await listSharedIds((await createTestDepartment(server)).admin)).toEqual([]);
+  });
+
+  it('requires a session', async () => {
+    await server.api.get('/shared').expect(401);
+  });
+});
+
+describe('an unknown token', () => {
+  it('is not found when it holds a NUL', async () => {
+    await server.api.get('/shared/abc%00def').expect(404);
+  });
+
+  it('is throttled without affecting a working link', async () => {
+    const { token } = await startSharing();
+    for (let index = 0; index < 100; index += 1) await server.api.get(`/shared/unknown-${index}`);
+
+    await server.api.get('/shared/unknown').expect(429);
+    await server.api.get(`/shared/${token}`).expect(200);
+  });
+});

@@ -1,0 +1,123 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { createTestDepartment, type TestUser } from '../../../testing/test-department.js';
+import { getMinuteTime, startWorkingFire } from '../../../testing/test-fireground.js';
+import { appendEntry, buildIncidentChange, closeIncident } from '../../../testing/test-incident.js';
+import { useTestServer } from '../../../testing/test-server.js';
+import { type SharedDashboard, sharedDashboardSchema, shareLinkSchema } from '../schemas.js';
+
+const server = useTestServer();
+let admin: TestUser;
+let incidentId: string;
+let token: string;
+
+beforeEach(async () => {
+  ({ admin } = await createTestDepartment(server));
+  server.clock.set(getMinuteTime(16));
+  incidentId = await startWorkingFire(admin);
+  ({ token } = shareLinkSchema.parse(
+    (await admin.api.post(`/incidents/${incidentId}/share`)).body,
+  ));
+});
+
+async function fetchDashboard(): Promise<SharedDashboard> {
+  return sharedDashboardSchema
+    .strict()
+    .parse((await server.api.get(`/shared/${token}`).expect(200)).body);
+}
+
+async function fetchPage(): Promise<string> {
+  return (await server.api.get(`/shared/${token}/report`).expect(200)).text;
+}
+
+async function fetchPageText(): Promise<string> {
+  return (await fetchPage()).replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' ');
+}
+
+describe("a viewer's responses", () => {
+  it.each([
+    ["a victim's tag", 'Jane Roe'],
+    ["a victim's location", 'Rear bedroom'],
+    ["a victim's destination", 'St. Anne'],
+    ['a note', 'arson'],
+    ["a marker's note", '4417'],
+    ['who called the Mayday', 'Kim'],
+    ['what happened in the Mayday', 'Fell through'],
+    ['log text', 'on scene with'],
+  ])('do not hold %s', async (_subject, privateText) => {
+    expect(JSON.stringify(await fetchDashboard()) + (await fetchPage())).not.toContain(privateText);
+  });
+
+  it('do not hold a member id or a department id', async () => {
+    const responses = JSON.stringify(await fetchDashboard()) + (await fetchPage());
+
+    expect(responses).not.toMatch(new RegExp(`${admin.member.id}|${admin.member.departmentId}`));
+  });
+
+  it('hold no victim, photo or marker record', async () => {
+    const { records } = await fetchDashboard();
+
+    expect([...new Set(records.map(({ recordType }) => recordType))]).toEqual([
+      'incident',
+      'unitOnScene',
+      'crewMembership',
+      'task',
+      'assignment',
+      'benchmark',
+      'parCheck',
+      'parResult',
+      'mayday',
+    ]);
+  });
+
+  it('hold victim counts', async () => {
+    expect((await fetchDashboard()).victimCounts).toEqual({
+      total: 1,
+      immediate: 1,
+      delayed: 0,
+      minor: 0,
+      deceased: 0,
+      transported: 1,
+    });
+  });
+
+  it('are never cached', async () => {
+    await server.api.get(`/shared/${token}`).expect('Cache-Control', 'no-store');
+    await server.api.get(`/shared/${token}/report`).expect('Cache-Control', 'no-store');
+  });
+});
+
+describe('a share token', () => {
+  it('is not a session', async () => {
+    await server.api
+      .get(`/incidents/${incidentId}/log`)
+      .auth(token, { type: 'bearer' })
+      .expect(401);
+  });
+});
+
+describe('the situation report', () => {
+  it.each([
+    ['a unit with its timer and task', 'Engine 1 12:00 ▲ Fire attack Crew of 2'],
+    ['an open Mayday', 'MAYDAY 01:00 Engine 1'],
+    ['the head count in the hazard zone', 'In hazard zone 2'],
+    ["a benchmark in the department's zone", 'Water on fire ✓ 10:07'],
+    ['victim counts', 'Total 1 Immediate 1 Transported 1'],
+    ['the age of its data', 'Updated 0 s ago Last change 10:16:00'],
+  ])('shows %s', async (_subject, expectedText) => {
+    expect(await fetchPageText()).toContain(expectedText);
+  });
+
+  it('says when the incident closed', async () => {
+    await closeIncident(admin, incidentId, getMinuteTime(16));
+
+    expect(await fetchPageText()).toContain('This incident closed at 10:16');
+  });
+
+  it('shows markup in an address as text', async () => {
+    const changes = [buildIncidentChange(incidentId, { address: '<b>1 Elm</b> & Oak' })];
+    await appendEntry(admin, incidentId, { at: getMinuteTime(16), changes });
+
+    expect(await fetchPage()).toContain('<h1>&#60;b&#62;1 Elm&#60;/b&#62; &#38; Oak</h1>');
+  });
+});
