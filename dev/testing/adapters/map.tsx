@@ -55,7 +55,7 @@ export function createTestMap(): TestMap {
     getCamera: () => movedCamera ?? map.getProps().initialCamera,
     downloadRegion: async (request) => {
       if (map.isDownloadFailing) throw new Error(`region ${request.name} failed to download`);
-      request.onProgress(1);
+      request.onProgress?.(1);
       map.regions.set(request.name, request);
     },
     listRegions: async () => [...map.regions.keys()].map((name) => ({ name, isComplete: true })),

@@ -32,7 +32,7 @@ function downloadPack(request: TileRegionRequest, colorScheme: MapColorScheme): 
           maxZoom: request.maxZoom,
         },
         (_pack, status) => {
-          request.onProgress(status.percentage / 100);
+          request.onProgress?.(status.percentage / 100);
           if (status.state === OfflinePackDownloadState.Complete) resolve();
         },
         (_pack, error) => reject(new Error(`offline pack ${name} failed: ${error.message}`)),
@@ -52,7 +52,7 @@ export async function downloadRegion(request: TileRegionRequest): Promise<void> 
   await deleteRegion(request.name);
   for (const [index, colorScheme] of COLOR_SCHEMES.entries()) {
     const onProgress = (fraction: number): void =>
-      request.onProgress((index + fraction) / COLOR_SCHEMES.length);
+      request.onProgress?.((index + fraction) / COLOR_SCHEMES.length);
     await downloadPack({ ...request, onProgress }, colorScheme);
   }
 }

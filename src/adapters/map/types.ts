@@ -6,13 +6,18 @@ import type { Camera } from '@/lib/geo/viewport';
 
 export type MapColorScheme = 'light' | 'dark';
 
+export type MapExpression = readonly [
+  '==' | 'all' | 'get' | 'geometry-type',
+  ...(MapExpression | string)[],
+];
+
 /** The subset of a Mapbox Style Specification layer that the app uses. */
 export interface MapLayer {
   id: string;
   type: 'fill' | 'line' | 'circle' | 'symbol';
   source: string;
   minzoom?: number;
-  filter?: ['==', ['get', string], string];
+  filter?: MapExpression;
   layout?: Record<string, unknown>;
   paint: Record<string, unknown>;
 }
@@ -54,7 +59,7 @@ export interface TileRegionRequest {
   name: string;
   bounds: Bounds;
   maxZoom: number;
-  onProgress: (fraction: number) => void;
+  onProgress?: (fraction: number) => void;
 }
 
 export interface TileRegion {

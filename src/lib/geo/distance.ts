@@ -2,6 +2,7 @@ import type { Bounds, Position } from './position';
 
 const EARTH_RADIUS_METERS = 6_371_000;
 const METERS_PER_FOOT = 0.3048;
+const METERS_PER_MILE = 1_609.344;
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
@@ -59,4 +60,16 @@ export function getBoundsAround(center: Position, radiusMeters: number): Bounds 
   const northEast = offsetPosition(center, radiusMeters, radiusMeters);
   const southWest = offsetPosition(center, -radiusMeters, -radiusMeters);
   return { north: northEast.lat, east: northEast.lon, south: southWest.lat, west: southWest.lon };
+}
+
+/** The width and height of `bounds`, rounded up to whole miles. */
+export function getSizeMiles({ north, south, east, west }: Bounds): {
+  width: number;
+  height: number;
+} {
+  const corner = { lat: south, lon: west };
+  return {
+    width: Math.ceil(getDistanceMeters(corner, { lat: south, lon: east }) / METERS_PER_MILE),
+    height: Math.ceil(getDistanceMeters(corner, { lat: north, lon: west }) / METERS_PER_MILE),
+  };
 }

@@ -32,3 +32,8 @@ export function formatPosition({ lat, lon }: Position): string {
 export function isSamePosition(a: Position | null, b: Position | null): boolean {
   return a?.lat === b?.lat && a?.lon === b?.lon;
 }
+
+/** The planar midpoint, for positions on one screen. */
+export function getMidpoint(a: Position, b: Position): Position {
+  return { lat: (a.lat + b.lat) / 2, lon: (a.lon + b.lon) / 2 };
+}

@@ -57,3 +57,19 @@ export function getAnchoredCamera(
   );
   return { center, zoom };
 }
+
+/** The candidate drawn nearest to `point` within `radius` points, or else the position under it. */
+export function snapToPosition(
+  viewport: Viewport,
+  point: ScreenPoint,
+  candidates: readonly Position[],
+  radius: number,
+): Position {
+  let best = { position: unprojectPoint(viewport, point), distance: radius };
+  for (const { lat, lon } of candidates) {
+    const { x, y } = projectPosition(viewport, { lat, lon });
+    const distance = Math.hypot(x - point.x, y - point.y);
+    if (distance <= best.distance) best = { position: { lat, lon }, distance };
+  }
+  return best.position;
+}

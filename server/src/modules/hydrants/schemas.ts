@@ -102,7 +102,6 @@ export const hydrantPreviewSchema = z
     mapping: columnMappingSchema,
     rowCount: z.int(),
     validCount: z.int(),
-    outOfServiceCount: z.int(),
     missingFlowCount: z.int(),
     rowErrors: z.array(rowErrorSchema).describe('At most the first 5,000.'),
     rejectionCode: z.enum(FILE_ERROR_CODES).nullable(),

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import { runTransaction } from '../../db/database.js';
 import type { SettingsWrite, WriteRequest } from '../settings/settings-write.js';
-import { notifyResourceChanged } from '../sync/resources.js';
+import { notifyResourceChanged } from '../sync/notifications.js';
 
 export type MapDataWrite = SettingsWrite;
 

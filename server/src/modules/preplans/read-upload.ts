@@ -66,13 +66,11 @@ function readOverlay(content: Buffer): CheckedUpload {
     rowErrors,
     saveItems: async ({ transaction }, preplanId) => {
       for (let start = 0; start < addresses.length; start += ADDRESS_BATCH_SIZE) {
-        const rows = addresses
-          .slice(start, start + ADDRESS_BATCH_SIZE)
-          .map((item) => ({
-            ...item,
-            preplanId,
-            normalizedAddress: normalizeAddress(item.address),
-          }));
+        const rows = addresses.slice(start, start + ADDRESS_BATCH_SIZE).map((item) => ({
+          ...item,
+          preplanId,
+          normalizedAddress: normalizeAddress(item.address),
+        }));
         await transaction.insert(overlayAddresses).values(rows);
       }
       return featureCount;

@@ -57,10 +57,8 @@ export function readCsvTable(fileText: string): SourceTable {
       step: ({ data: cells, errors, meta }) => {
         // A stray quote swallows the lines after it, which would drop hydrants unreported.
         if (errors.length > 0) {
-          throw createFileError(
-            'fileHasBrokenQuote',
-            `line ${lineNumber} has an unclosed or misplaced quote`,
-          );
+          const message = `line ${lineNumber} has an unclosed or misplaced quote`;
+          throw createFileError('fileHasBrokenQuote', message, [{ lineNumber, message }]);
         }
         if (rowOffset > 0 && !isBlankRow(cells)) {
           const getValue = (column: string): string =>

@@ -14,7 +14,6 @@ export function previewHydrantFile(bytes: Uint8Array, mapping?: ColumnMapping): 
     mapping: file.mapping,
     rowCount: file.rowCount,
     validCount,
-    outOfServiceCount: file.hydrants.filter((hydrant) => !hydrant.isInService).length,
     missingFlowCount,
     rowErrors: file.rowErrors,
     rejectionCode: file.rejection?.code ?? null,

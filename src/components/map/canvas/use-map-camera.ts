@@ -1,0 +1,77 @@
+import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+import type { MapHandle } from '@/adapters/map/types';
+import type { Position } from '@/lib/geo/position';
+import type { Camera, Viewport } from '@/lib/geo/viewport';
+
+/** About 400 m across a tablet: the fire, its exposures and the nearest hydrants. */
+const SCENE_ZOOM = 17;
+const DISTRICT_ZOOM = 14;
+const COUNTRY_CAMERA: Camera = { center: { lat: 39.8, lon: -98.6 }, zoom: 3 };
+const MOVE_DURATION_MS = 400;
+const VIEWPORT_THROTTLE_MS = 200;
+
+export interface CameraControls {
+  initialCamera: Camera;
+  mapRef: RefObject<MapHandle | null>;
+  /** The exact view at this moment. */
+  getViewport: () => Viewport;
+  moveCamera: (camera: Camera, durationMs?: number) => void;
+  centerOn: (position: Position) => void;
+  onCameraChange: (camera: Camera) => void;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+export interface MapCamera {
+  controls: CameraControls;
+  /** Trails the exact view by up to 200 ms, so that a pan does not render on every frame. */
+  viewport: Viewport;
+}
+
+export function getHomeCamera(
+  scene: Position | null,
+  districtCenter: Position | undefined,
+): Camera {
+  if (scene) return { center: scene, zoom: SCENE_ZOOM };
+  return districtCenter ? { center: districtCenter, zoom: DISTRICT_ZOOM } : COUNTRY_CAMERA;
+}
+
+export function useMapCamera(homeCamera: Camera): MapCamera {
+  const [initialCamera] = useState(homeCamera);
+  const [viewport, setViewport] = useState<Viewport>({ ...initialCamera, width: 0, height: 0 });
+  const mapRef = useRef<MapHandle>(null);
+  const viewportRef = useRef(viewport);
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  useEffect(() => () => clearTimeout(timerRef.current), []);
+
+  const controls = useMemo<CameraControls>(() => {
+    const moveCamera = (camera: Camera, durationMs = MOVE_DURATION_MS): void =>
+      mapRef.current?.moveCamera(camera, durationMs);
+    return {
+      initialCamera,
+      mapRef,
+      getViewport: () => viewportRef.current,
+      moveCamera,
+      centerOn: (center) => moveCamera({ center, zoom: SCENE_ZOOM }),
+      onCameraChange: (camera) => {
+        viewportRef.current = { ...viewportRef.current, ...camera };
+        timerRef.current ??= setTimeout(() => {
+          timerRef.current = undefined;
+          setViewport(viewportRef.current);
+        }, VIEWPORT_THROTTLE_MS);
+      },
+      onLayout: ({ nativeEvent: { layout } }) => {
+        viewportRef.current = {
+          ...viewportRef.current,
+          width: layout.width,
+          height: layout.height,
+        };
+        setViewport(viewportRef.current);
+      },
+    };
+  }, [initialCamera]);
+
+  return { controls, viewport };
+}

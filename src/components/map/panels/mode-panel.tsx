@@ -1,0 +1,123 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import type { Measurement } from '@/domain/map/measurement';
+import { useIsReadOnly } from '@/hooks/use-is-read-only';
+import type { Position } from '@/lib/geo/position';
+
+import type { CameraControls } from '../canvas/use-map-camera';
+import { formatPlacement } from '../placement';
+import type { SceneItem } from '../scene-items';
+import { BROWSE_MODE, type MapMode } from '../use-map-mode';
+import { InstructionPanel } from './instruction-panel';
+import { ItemPanel } from './item-panel';
+import { MeasurePanel } from './measure-panel';
+import { NearestHydrantCard } from './nearest-hydrant-card';
+
+interface ModePanelProps {
+  mode: MapMode;
+  scene: Position | null;
+  controls: CameraControls;
+  selectedItem: SceneItem | undefined;
+  measurement: Measurement | null;
+  onModeChange: (mode: MapMode) => void;
+  onPlace: (position: Position) => void;
+}
+
+/** The bottom panel for the map's current mode. */
+export function ModePanel({
+  mode,
+  scene,
+  controls,
+  selectedItem,
+  measurement,
+  onModeChange,
+  onPlace,
+}: ModePanelProps): ReactElement {
+  const { t } = useTranslation();
+  const isReadOnly = useIsReadOnly();
+  const exitMode = (): void => onModeChange(BROWSE_MODE);
+
+  if (measurement) {
+    return (
+      <MeasurePanel
+        measurement={measurement}
+        onClear={() => onModeChange({ type: 'measure', line: null })}
+        onLogged={exitMode}
+      />
+    );
+  }
+  if (mode.type === 'measure') {
+    return (
+      <InstructionPanel
+        title={t(mode.line ? 'map.measure.tapEnd' : 'map.measure.swipe')}
+        description={t('map.measure.hint')}
+      >
+        <Button label={t('common.done')} variant="secondary" className="grow" onPress={exitMode} />
+      </InstructionPanel>
+    );
+  }
+  if (mode.type === 'place') {
+    return (
+      <InstructionPanel
+        title={t('map.place.title', { name: formatPlacement(t, mode.placement) })}
+        description={t('map.place.hint')}
+      >
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          className="grow"
+          onPress={exitMode}
+        />
+        <Button
+          label={t('map.place.atCrosshair')}
+          className="grow"
+          onPress={() => onPlace(controls.getViewport().center)}
+        />
+      </InstructionPanel>
+    );
+  }
+  if (selectedItem) {
+    return (
+      <ItemPanel
+        key={selectedItem.id}
+        item={selectedItem}
+        scene={scene}
+        onMove={(placement) => onModeChange({ type: 'place', placement })}
+        onMeasure={
+          scene
+            ? () =>
+                onModeChange({ type: 'measure', line: { from: scene, to: selectedItem.position } })
+            : undefined
+        }
+        onClose={exitMode}
+      />
+    );
+  }
+  if (!scene) {
+    return (
+      <InstructionPanel
+        title={t('map.noPin.title')}
+        description={t(isReadOnly ? 'map.noPin.readOnly' : 'map.noPin.description')}
+      >
+        {!isReadOnly && (
+          <Button
+            label={t('map.noPin.action')}
+            className="grow"
+            onPress={() => onModeChange({ type: 'place', placement: { type: 'incident' } })}
+          />
+        )}
+      </InstructionPanel>
+    );
+  }
+  return (
+    <NearestHydrantCard
+      scene={scene}
+      onSelect={(hydrant) => {
+        controls.centerOn(hydrant);
+        onModeChange({ type: 'browse', selectedId: hydrant.id });
+      }}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { abbreviateCallSign } from '@/domain/units/call-sign';
+import { PIN_COLORS } from '@/lib/map-colors';
+
+import { MAP_STYLES } from '../map-styles';
+
+interface UnitSymbolProps {
+  callSign: string;
+}
+
+export function UnitSymbol({ callSign }: UnitSymbolProps): ReactElement {
+  return (
+    <View
+      aria-hidden
+      className="max-w-24 rounded-lg border-2 px-2 py-0.5"
+      style={[MAP_STYLES.pin, { backgroundColor: PIN_COLORS.unit }]}
+    >
+      <Text
+        variant="detail"
+        tone="on-scrim"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        className="font-bold"
+      >
+        {abbreviateCallSign(callSign)}
+      </Text>
+    </View>
+  );
+}

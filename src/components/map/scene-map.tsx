@@ -1,0 +1,159 @@
+import { type ReactElement, useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import type { MapPin } from '@/adapters/map/types';
+import { NearbyPlanCard } from '@/components/preplans/nearby-plan-card';
+import { measureLine } from '@/domain/map/measurement';
+import { useIsReadOnly } from '@/hooks/use-is-read-only';
+import { useLayout } from '@/hooks/use-layout';
+import { useHydrants } from '@/hooks/use-map-data';
+import { useRunCommand } from '@/hooks/use-run-command';
+import { getMidpoint, isSamePosition, type Position } from '@/lib/geo/position';
+
+import { CenterCrosshair } from './canvas/center-crosshair';
+import { MapCanvas } from './canvas/map-canvas';
+import { MAP_STYLES } from './map-styles';
+import { MapToolbar } from './map-toolbar';
+import { MeasureSurface } from './measure-surface';
+import { ModePanel } from './panels/mode-panel';
+import { DistanceLabel } from './pins/distance-label';
+import { ScenePin } from './pins/scene-pin';
+import { type Placement, runPlacement } from './placement';
+import type { SceneItem } from './scene-items';
+import { AddToMapSheet } from './sheets/add-to-map-sheet';
+import { LayersSheet } from './sheets/layers-sheet';
+import { BROWSE_MODE, useMapMode } from './use-map-mode';
+import { useSceneCamera } from './use-scene-camera';
+import { useVisibleLayers } from './use-visible-layers';
+
+type OpenSheet = { type: 'layers' } | { type: 'add'; position: Position | null } | null;
+
+interface SceneMapProps {
+  scene: Position | null;
+}
+
+export function SceneMap({ scene }: SceneMapProps): ReactElement {
+  const { isTablet } = useLayout();
+  const isReadOnly = useIsReadOnly();
+  const runCommand = useRunCommand();
+  const hydrants = useHydrants();
+  const { controls, viewport, recenter } = useSceneCamera(scene);
+  const [mode, setMode] = useMapMode();
+  const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
+  const [hiddenLayerIds, setHiddenLayerIds] = useState<readonly string[]>([]);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const { overlays, hydrantDots, items } = useVisibleLayers(scene, viewport, hiddenLayerIds);
+
+  const line = mode.type === 'measure' ? mode.line : null;
+  const measurement =
+    line && !isSamePosition(line.from, line.to) ? measureLine(line, hydrants) : null;
+  const selectedItem = items.find(({ id }) => mode.type === 'browse' && id === mode.selectedId);
+  const hasPanel = mode.type !== 'browse' || selectedItem !== undefined;
+  const placement = mode.type === 'place' ? mode.placement : null;
+
+  // Stable while measuring, so that a swipe does not render every pin on every frame.
+  const pressMap = useCallback(
+    (position: Position, selectedId?: string) => {
+      if (placement) runPlacement(runCommand, placement, position);
+      setMode(placement ? BROWSE_MODE : { type: 'browse', selectedId });
+    },
+    [placement, runCommand, setMode],
+  );
+  const pressPin = useCallback((item: SceneItem) => pressMap(item.position, item.id), [pressMap]);
+
+  function longPressMap(position: Position): void {
+    if (placement) pressMap(position);
+    else if (!isReadOnly) setOpenSheet({ type: 'add', position });
+  }
+
+  function startPlacement(nextPlacement: Placement, position: Position | null): void {
+    setOpenSheet(null);
+    if (position) runPlacement(runCommand, nextPlacement, position);
+    setMode(position ? BROWSE_MODE : { type: 'place', placement: nextPlacement });
+  }
+
+  const pins: MapPin[] = items.map((item) => ({
+    id: item.id,
+    position: item.position,
+    element: <ScenePin item={item} isSelected={item === selectedItem} onPress={pressPin} />,
+  }));
+  if (line && measurement) {
+    pins.push({
+      id: 'distance',
+      position: getMidpoint(line.from, line.to),
+      element: <DistanceLabel feet={measurement.feet} />,
+    });
+  }
+
+  return (
+    <View className="flex-1 overflow-hidden">
+      <MapCanvas
+        controls={controls}
+        overlays={overlays}
+        hydrantDots={hydrantDots}
+        pins={pins}
+        incidentPosition={scene}
+        measuredLine={line}
+        bottomInset={panelHeight}
+        onPress={pressMap}
+        onLongPress={longPressMap}
+      />
+      {placement && <CenterCrosshair />}
+      {mode.type === 'measure' && (
+        <MeasureSurface
+          controls={controls}
+          snapPositions={items.map(({ position }) => position)}
+          line={line}
+          onChange={(nextLine) => setMode({ type: 'measure', line: nextLine })}
+        />
+      )}
+      <View
+        className="absolute inset-x-0 top-0 flex-row items-start gap-2 p-3.5"
+        style={MAP_STYLES.passThrough}
+      >
+        <View className="flex-1 items-start" style={MAP_STYLES.passThrough}>
+          {(isTablet || !hasPanel) && <NearbyPlanCard />}
+        </View>
+        <MapToolbar
+          isMeasuring={mode.type === 'measure'}
+          hasPanel={hasPanel}
+          onOpenLayers={() => setOpenSheet({ type: 'layers' })}
+          onRecenter={recenter}
+          onAdd={() => setOpenSheet({ type: 'add', position: null })}
+          onToggleMeasure={() =>
+            setMode(mode.type === 'measure' ? BROWSE_MODE : { type: 'measure', line: null })
+          }
+        />
+      </View>
+      <View
+        className="absolute inset-x-0 bottom-0 px-3.5 pb-3.5"
+        style={MAP_STYLES.passThrough}
+        onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+      >
+        <ModePanel
+          mode={mode}
+          scene={scene}
+          controls={controls}
+          selectedItem={selectedItem}
+          measurement={measurement}
+          onModeChange={setMode}
+          onPlace={pressMap}
+        />
+      </View>
+      {openSheet?.type === 'layers' && (
+        <LayersSheet
+          hiddenLayerIds={hiddenLayerIds}
+          onChange={setHiddenLayerIds}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet?.type === 'add' && (
+        <AddToMapSheet
+          hasPosition={openSheet.position !== null}
+          onSelect={(selection) => startPlacement(selection, openSheet.position)}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </View>
+  );
+}

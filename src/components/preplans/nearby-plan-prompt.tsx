@@ -1,0 +1,41 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDashboard } from '@/components/dashboard/dashboard-context';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { useFeatureStores } from '@/hooks/use-feature-stores';
+import { useIncidentState } from '@/hooks/use-incident-state';
+import { useStoreSelector } from '@/hooks/use-store-selector';
+
+import { NearbyPlanButton } from './nearby-plan-button';
+import { useNearbyPlans } from './use-nearby-plans';
+
+/** Tells the IC on the Tasks tab that the building has a plan. The Map tab always shows it. */
+export function NearbyPlanPrompt(): ReactElement | null {
+  const { t } = useTranslation();
+  const { activeTabId } = useDashboard();
+  const incident = useIncidentState((state) => state.incident);
+  const [nearbyPlan] = useNearbyPlans();
+  const { dismissedKeys, dismissPrompt } = useStoreSelector(
+    useFeatureStores().map.planPrompts,
+    (state) => state,
+  );
+
+  if (!nearbyPlan || activeTabId !== 'tasks' || incident.status !== 'active') return null;
+  const key = `${incident.id}/${nearbyPlan.plan.id}`;
+  if (dismissedKeys.includes(key)) return null;
+
+  return (
+    <Card className="my-1.5 flex-row items-center p-0 pr-1">
+      <NearbyPlanButton nearbyPlan={nearbyPlan} />
+      <IconButton
+        icon={X}
+        tone="muted"
+        label={t('preplans.nearby.dismiss')}
+        onPress={() => dismissPrompt(key)}
+      />
+    </Card>
+  );
+}
