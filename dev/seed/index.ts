@@ -4,6 +4,7 @@ import { seedAlderFire } from './alder-fire';
 import { seedBirchFire } from './birch-fire';
 import type { IncidentWriter } from './incident-writer';
 import { seedInventory } from './inventory';
+import { addMapRecords, seedDistrict } from './map';
 import { seedOtherIncidents } from './other-incidents';
 import { seedRoster } from './roster';
 import { addSafetyRecords } from './safety';
@@ -53,11 +54,13 @@ export async function seedDemoDepartment(
   await seedRoster(context);
   await seedShifts(context);
   await seedInventory(context);
+  await seedDistrict(context);
   await seedOtherIncidents(context);
   await seedBirchFire(context);
 
   const alderFire = await seedAlderFire(context);
   addSafetyRecords(alderFire);
+  addMapRecords(alderFire);
   await alderFire.upload();
   await shareIncident(context, alderFire);
   return { ...context, alderFire };

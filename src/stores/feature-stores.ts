@@ -3,6 +3,7 @@ import { createClosedIncidentsResource } from './incidents/closed-incidents-reso
 import { createAlertStores } from './alerts/alerts-store';
 import { createEmergencyPanelStore } from './emergency/emergency-panel-store';
 import { createSimulatorStore } from './simulator/simulator-store';
+import { createMapStores } from './map/map-stores';
 
 export type FeatureStores = ReturnType<typeof createFeatureStores>;
 
@@ -13,5 +14,6 @@ export function createFeatureStores(context: FeatureStoreContext) {
     ...createAlertStores(context),
     emergencyPanel: createEmergencyPanelStore(),
     simulator: createSimulatorStore(context),
+    map: createMapStores(context),
   };
 }

@@ -40,6 +40,10 @@ import { SimulationBanner } from '@/components/simulator/simulation-banner';
 import { AfterActionBar } from '@/components/export/after-action-bar';
 import { EXPORT_ITEM } from '@/components/export/menu-item';
 import { END_SIMULATION_ITEM } from '@/components/simulator/menu-item';
+import MapIcon from 'lucide-react-native/icons/map';
+import { MapTab } from '@/components/map/map-tab';
+import { IncidentTileCache } from '@/components/offline-map/incident-tile-cache';
+import { NearbyPlanPrompt } from '@/components/preplans/nearby-plan-prompt';
 
 const ALL_MODES: DashboardMode[] = ['live', 'replay', 'shared'];
 const MEMBER_MODES: DashboardMode[] = ['live', 'replay'];
@@ -48,6 +52,7 @@ const MEMBER_MODES: DashboardMode[] = ['live', 'replay'];
 export const DASHBOARD_REGISTRY: DashboardRegistry = {
   tabs: [
     { id: 'tasks', icon: LayoutGrid, Component: TasksTab, modes: ALL_MODES },
+    { id: 'map', icon: MapIcon, Component: MapTab, modes: MEMBER_MODES },
     { id: 'par', icon: Users, Component: ParTab, getBadge: getParBadge, modes: MEMBER_MODES },
     { id: 'divisions', icon: Network, Component: DivisionsTab, modes: ALL_MODES },
     { id: 'benchmarks', icon: Flag, Component: BenchmarksTab, modes: ALL_MODES },
@@ -84,10 +89,12 @@ export const DASHBOARD_REGISTRY: DashboardRegistry = {
     { id: 'offline', Component: OfflineBanner },
     { id: 'backgroundAlerts', Component: BackgroundAlertsBanner },
     { id: 'simulation', Component: SimulationBanner, modes: MEMBER_MODES },
+    { id: 'incidentTileCache', Component: IncidentTileCache },
   ],
   prompts: [
     { id: 'par', Component: ParPrompt },
     { id: 'checklist', Component: ChecklistPrompt },
+    { id: 'nearbyPlan', Component: NearbyPlanPrompt },
   ],
   sidePanels: [{ id: 'emergency', Component: EmergencyPanel }],
   footers: [{ id: 'afterAction', Component: AfterActionBar }],

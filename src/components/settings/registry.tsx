@@ -19,6 +19,12 @@ import { TemplatesSection } from '@/components/templates/templates-section';
 import { UnitsSection } from '@/components/units/units-section';
 
 import type { SettingsSection } from './types';
+import Droplet from 'lucide-react-native/icons/droplet';
+import FileText from 'lucide-react-native/icons/file-text';
+import MapIcon from 'lucide-react-native/icons/map';
+import { HydrantsSection } from '@/components/hydrants/hydrants-section';
+import { PreplansSection } from '@/components/preplans/preplans-section';
+import { OfflineMapSection } from '@/components/offline-map/offline-map-section';
 
 /** The section that a tablet shows before one is chosen. */
 export const DEFAULT_SECTION_ID = 'department';
@@ -58,6 +64,27 @@ export const SETTINGS_SECTIONS: readonly SettingsSection[] = [
     icon: ClipboardList,
     labelKey: 'templates.title',
     Component: TemplatesSection,
+  },
+  {
+    id: 'hydrants',
+    group: 'response',
+    icon: Droplet,
+    labelKey: 'hydrants.title',
+    Component: HydrantsSection,
+  },
+  {
+    id: 'preplans',
+    group: 'response',
+    icon: FileText,
+    labelKey: 'preplans.title',
+    Component: PreplansSection,
+  },
+  {
+    id: 'offline-map',
+    group: 'response',
+    icon: MapIcon,
+    labelKey: 'map.offline.title',
+    Component: OfflineMapSection,
   },
   {
     id: 'inventory',

@@ -9,6 +9,7 @@ import type { ComponentType } from 'react';
 import type { IconComponent } from '@/components/ui/icon';
 import { NotificationRouter } from '@/components/alerts/notification-router';
 import { OffscreenAlertBar } from '@/components/alerts/offscreen-alert-bar';
+import { ReadyForOffline } from '@/components/offline-map/ready-for-offline';
 
 export interface Destination {
   /** The file or directory in src/app/(app)/(tabs)/. */
@@ -36,4 +37,4 @@ export const DESTINATIONS: readonly Destination[] = [
 export const APP_OVERLAYS: readonly ComponentType[] = [NotificationRouter, OffscreenAlertBar];
 
 /** Shown at the foot of a tablet's sidebar, above the account. */
-export const SIDEBAR_CARDS: readonly ComponentType[] = [];
+export const SIDEBAR_CARDS: readonly ComponentType[] = [ReadyForOffline];
