@@ -212,6 +212,13 @@ CREATE TABLE "partnerships" (
 	"confirmed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "photo_images" (
+	"incident_id" uuid NOT NULL,
+	"photo_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	CONSTRAINT "photo_images_incident_id_photo_id_pk" PRIMARY KEY("incident_id","photo_id")
+);
+--> statement-breakpoint
 CREATE TABLE "overlay_addresses" (
 	"preplan_id" uuid NOT NULL,
 	"address" text NOT NULL,
@@ -365,6 +372,8 @@ ALTER TABLE "members" ADD CONSTRAINT "members_department_id_departments_id_fk" F
 ALTER TABLE "partner_codes" ADD CONSTRAINT "partner_codes_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partnerships" ADD CONSTRAINT "partnerships_issuer_department_id_departments_id_fk" FOREIGN KEY ("issuer_department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partnerships" ADD CONSTRAINT "partnerships_requester_department_id_departments_id_fk" FOREIGN KEY ("requester_department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_images" ADD CONSTRAINT "photo_images_incident_id_incidents_id_fk" FOREIGN KEY ("incident_id") REFERENCES "public"."incidents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_images" ADD CONSTRAINT "photo_images_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "overlay_addresses" ADD CONSTRAINT "overlay_addresses_preplan_id_preplans_id_fk" FOREIGN KEY ("preplan_id") REFERENCES "public"."preplans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "preplans" ADD CONSTRAINT "preplans_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "preplans" ADD CONSTRAINT "preplans_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
