@@ -1,3 +1,4 @@
+import { nativePhotoPicker } from '@/adapters/photo-picker/native';
 import { browserDateTimePicker } from './date-time-picker';
 import { browserWebView } from './web-view';
 import { browserOrientation } from './orientation';
@@ -44,4 +45,5 @@ export const browserAdapters: Adapters = {
   orientation: browserOrientation,
   webView: browserWebView,
   dateTimePicker: browserDateTimePicker,
+  photoPicker: nativePhotoPicker,
 };

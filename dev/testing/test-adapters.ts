@@ -1,3 +1,4 @@
+import { createTestPhotoPicker } from './adapters/photo-picker';
 import { createTestDateTimePicker } from './adapters/date-time-picker';
 import { createTestWebView } from './adapters/web-view';
 import { createTestOrientation } from './adapters/orientation';
@@ -34,5 +35,6 @@ export function createTestAdapters() {
     orientation: createTestOrientation(),
     webView: createTestWebView(),
     dateTimePicker: createTestDateTimePicker(),
+    photoPicker: createTestPhotoPicker(),
   } satisfies Adapters;
 }

@@ -1,3 +1,4 @@
+import type { PhotoPickerAdapter } from './photo-picker/types';
 import type { DateTimePickerAdapter } from './date-time-picker/types';
 import type { WebViewAdapter } from './web-view/types';
 import type { OrientationAdapter } from './orientation/types';
@@ -43,4 +44,5 @@ export interface Adapters {
   orientation: OrientationAdapter;
   webView: WebViewAdapter;
   dateTimePicker: DateTimePickerAdapter;
+  photoPicker: PhotoPickerAdapter;
 }

@@ -1,3 +1,4 @@
+import { nativePhotoPicker } from './photo-picker/native';
 import { nativeDateTimePicker } from './date-time-picker/native';
 import { nativeWebView } from './web-view/native';
 import { nativeOrientation } from './orientation/native';
@@ -43,4 +44,5 @@ export const nativeAdapters: Adapters = {
   orientation: nativeOrientation,
   webView: nativeWebView,
   dateTimePicker: nativeDateTimePicker,
+  photoPicker: nativePhotoPicker,
 };

@@ -26,6 +26,9 @@ import { integrationRoutes } from './integrations/routes.js';
 import { cadRoutes } from './cad/routes.js';
 import { eocRoutes } from './eoc/routes.js';
 import { deliverRequestJob } from './eoc/delivery.js';
+import { photoRoutes } from './photos/routes.js';
+import { transferRoutes } from './transfers/routes.js';
+import { expireTransferJob } from './transfers/expiry-job.js';
 
 /** Express matches in this order, so the busiest routes come first. */
 export const routes: Route[] = [
@@ -54,6 +57,8 @@ export const routes: Route[] = [
   ...integrationRoutes,
   ...cadRoutes,
   ...eocRoutes,
+  ...photoRoutes,
+  ...transferRoutes,
 ];
 
-export const jobs: Job[] = [deliverRequestJob];
+export const jobs: Job[] = [deliverRequestJob, expireTransferJob];
