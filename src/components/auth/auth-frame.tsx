@@ -4,7 +4,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Image, type ImageStyle, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +16,15 @@ import { useLayout } from '@/hooks/use-layout';
 /** Leaves room for the submit button below the focused field. */
 const KEYBOARD_GAP = 96;
 
+const WATERMARK_STYLE: ImageStyle = {
+  position: 'absolute',
+  top: -20,
+  right: -70,
+  width: 560,
+  height: 560,
+  opacity: 0.07,
+};
+
 const FEATURES = [
   { icon: Timer, labelKey: 'auth.hero.assign' },
   { icon: Users, labelKey: 'auth.hero.par' },
@@ -26,7 +35,12 @@ const FEATURES = [
 function HeroPanel(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="m-4 mr-0 w-[44%] justify-between rounded-[24px] border border-outline bg-scrim p-10">
+    <View className="m-4 mr-0 w-[44%] justify-between overflow-hidden rounded-[24px] border border-outline bg-hero p-10">
+      <Image
+        aria-hidden
+        source={require('../../../assets/splash-icon.png')}
+        style={WATERMARK_STYLE}
+      />
       <View className="flex-row items-center gap-3.5">
         <Logo size={56} />
         <Text variant="title" tone="on-scrim">

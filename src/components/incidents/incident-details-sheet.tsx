@@ -2,10 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LocationField } from '@/components/location/location-field';
+import type { LocationValue } from '@/components/location/use-location-input';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Field } from '@/components/ui/form';
-import { Input } from '@/components/ui/input';
 import { Sheet } from '@/components/ui/sheet';
 import {
   hasNewDetails,
@@ -38,11 +39,7 @@ export function IncidentDetailsSheet({ onClose }: IncidentDetailsSheetProps): Re
   );
   categoriesByType.set(incident.type, incident.category);
 
-  function editLocation({
-    address,
-    lat,
-    lon,
-  }: Pick<IncidentDetails, 'address' | 'lat' | 'lon'>): void {
+  function editLocation({ address, lat, lon }: LocationValue): void {
     const hasMoved = lat !== details.lat || lon !== details.lon;
     setEdits({
       ...edits,
@@ -63,13 +60,10 @@ export function IncidentDetailsSheet({ onClose }: IncidentDetailsSheetProps): Re
       onClose={onClose}
       footer={<Button label={t('common.save')} className="flex-1" onPress={saveDetails} />}
     >
-      <Field label={t('incidents.details.address')}>
-        <Input
-          label={t('incidents.details.address')}
-          value={details.address}
-          onChangeText={(address) => editLocation({ ...details, address })}
-        />
-      </Field>
+      <LocationField
+        value={{ address: details.address, lat: details.lat, lon: details.lon }}
+        onChange={editLocation}
+      />
       <Field label={t('incidents.details.type')} hint={t('incidents.details.typeHint')}>
         <View
           role="radiogroup"

@@ -5,10 +5,11 @@ import Flame from 'lucide-react-native/icons/flame';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/empty-state';
 import { useScreenPadding } from '@/components/common/screen';
+import { SetupList } from '@/components/department/setup-list';
 import { Banner } from '@/components/ui/banner';
 import { SectionLabel } from '@/components/ui/section-label';
 import { SkeletonList } from '@/components/ui/skeleton';
@@ -87,7 +88,12 @@ export function IncidentList({ search }: IncidentListProps): ReactElement {
         description={t('incidents.noMatches.description', { search })}
       />
     ) : (
-      <EmptyState icon={Flame} title={t('incidents.empty')} />
+      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingHorizontal, paddingTop: 4 }}>
+        <EmptyState icon={Flame} title={t('incidents.empty')} />
+        <View className="w-full max-w-2xl self-center pb-6">
+          <SetupList />
+        </View>
+      </ScrollView>
     );
   }
 

@@ -36,7 +36,7 @@ export function IncidentsScreen(): ReactElement {
       onChangeText={setSearch}
       maxLength={SEARCH_MAX_LENGTH}
       autoFocus={!isTablet}
-      className={isTablet ? 'w-[280px]' : 'mx-4 mb-2'}
+      className={isTablet ? 'w-[300px]' : 'mx-4 mb-2'}
     />
   );
   const newIncidentButton = (

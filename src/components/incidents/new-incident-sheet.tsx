@@ -2,16 +2,16 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Template } from '@/api/generated/types.gen';
+import { LocationField } from '@/components/location/location-field';
+import type { LocationValue } from '@/components/location/use-location-input';
 import { Field } from '@/components/ui/form';
-import { Input } from '@/components/ui/input';
 import { Sheet } from '@/components/ui/sheet';
-import type { IncidentDetails } from '@/domain/incidents/edit-incident';
 import { startIncident } from '@/domain/incidents/start-incident';
 import { useStartIncident } from '@/hooks/use-start-incident';
 
 import { TemplateGrid } from './template-grid';
 
-const NO_LOCATION: Pick<IncidentDetails, 'address' | 'lat' | 'lon'> = {
+const NO_LOCATION: LocationValue = {
   address: '',
   lat: null,
   lon: null,
@@ -46,13 +46,7 @@ export function NewIncidentSheet({ onStarted, onClose }: NewIncidentSheetProps):
       isDirty={location.address.trim() !== '' || location.lat !== null}
       onClose={onClose}
     >
-      <Field label={t('incidents.details.address')}>
-        <Input
-          label={t('incidents.details.address')}
-          value={location.address}
-          onChangeText={(address) => setLocation({ ...location, address })}
-        />
-      </Field>
+      <LocationField value={location} onChange={setLocation} />
       <Field label={t('incidents.new.chooseType')}>
         <TemplateGrid onSelect={startWithTemplate} />
       </Field>

@@ -57,6 +57,11 @@ export function LogRow({ item, onDelete }: LogRowProps): ReactElement {
   // The server stamps the author's name, so a queued entry has none yet.
   const authorName = entry.memberName ?? (entry.memberId === member.id ? member.name : null);
   const tone = getTextTone(item);
+  const time = (
+    <Text isTabular variant="detail" tone="muted" className="font-medium leading-[21px]">
+      {formatTimeWithSeconds(entry.at, department.timezone)}
+    </Text>
+  );
 
   return (
     <View className="flex-row items-start">
@@ -64,9 +69,7 @@ export function LogRow({ item, onDelete }: LogRowProps): ReactElement {
         accessible
         className={`flex-1 flex-row items-start py-3 ${isTablet ? 'gap-3.5 px-4' : 'gap-2.5 px-3'}`}
       >
-        <Text isTabular variant="detail" tone="muted" className="leading-[21px]">
-          {formatTimeWithSeconds(entry.at, department.timezone)}
-        </Text>
+        {isTablet && time}
         <View className="pt-px">
           <Icon as={GROUP_ICONS[group]} size={18} tone={tone === 'default' ? 'muted' : tone} />
         </View>
@@ -78,6 +81,7 @@ export function LogRow({ item, onDelete }: LogRowProps): ReactElement {
             {entry.text}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            {!isTablet && time}
             {withdrawal && <Badge label={t(`log.marks.${withdrawal}`)} />}
             {entry.isLate && <Badge tone="warning" label={t('log.marks.late')} />}
             {entry.sequence === undefined && (

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useMemo, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { IconButton } from '@/components/ui/icon-button';
 import { SectionLabel } from '@/components/ui/section-label';
 import type { EntryGroup } from '@/domain/log/entry-kinds';
 import { ENTRY_GROUPS, listLogItems, type LogItem } from '@/domain/notes/log-items';
@@ -23,8 +24,7 @@ import { AddNoteSheet } from './add-note-sheet';
 import { LogFilter } from './log-filter';
 import { LogRow } from './log-row';
 
-/** New entries show while the list is at its top, and never move a list that is being read. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 24 };
+const TOP_THRESHOLD = 24;
 
 export function LogTab(): ReactElement {
   const { t } = useTranslation();
@@ -39,6 +39,10 @@ export function LogTab(): ReactElement {
   const [isAddingNote, setIsAddingNote] = useState(false);
   const [deletingEntryId, setDeletingEntryId] = useState<string | null>(null);
 
+  // New entries appear while the list is at its top, and never move a list that is being read.
+  const [isAtTop, setIsAtTop] = useState(true);
+  const listRef = useRef<FlashListRef<LogItem>>(null);
+
   const groups = useMemo(
     () => ENTRY_GROUPS.filter((group) => items.some((item) => item.group === group)),
     [items],
@@ -47,7 +51,19 @@ export function LogTab(): ReactElement {
     () => (selectedGroup ? items.filter(({ group }) => group === selectedGroup) : items),
     [items, selectedGroup],
   );
+  const AddNoteButton = isTablet ? Button : IconButton;
   const canDeleteNotes = mode === 'live' && (!isReadOnly || isClosed);
+
+  function showGroup(group: EntryGroup | null): void {
+    setSelectedGroup(group);
+    setIsAtTop(true);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function startNote(): void {
+    showGroup(selectedGroup === 'notes' ? 'notes' : null);
+    setIsAddingNote(true);
+  }
 
   function renderItem({ item, index }: { item: LogItem; index: number }): ReactElement {
     const { entry, withdrawal } = item;
@@ -75,18 +91,24 @@ export function LogTab(): ReactElement {
   return (
     <View className={isTablet ? 'flex-1 gap-3 p-4' : 'flex-1 gap-3 p-3'}>
       <View className="flex-row items-center gap-3">
-        <LogFilter groups={groups} selectedGroup={selectedGroup} onSelect={setSelectedGroup} />
+        <LogFilter groups={groups} selectedGroup={selectedGroup} onSelect={showGroup} />
         {!isReadOnly && (
-          <Button icon={Plus} label={t('log.addNote')} onPress={() => setIsAddingNote(true)} />
+          <AddNoteButton
+            variant="primary"
+            icon={MessageSquarePlus}
+            label={t('log.addNote')}
+            onPress={startNote}
+          />
         )}
       </View>
       <Card className="flex-1 p-0">
         <FlashList
-          key={selectedGroup}
+          ref={listRef}
           data={visibleItems}
           keyExtractor={({ entry }) => entry.id}
           renderItem={renderItem}
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          maintainVisibleContentPosition={{ disabled: isAtTop }}
+          onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y < TOP_THRESHOLD)}
         />
       </Card>
       {isAddingNote && <AddNoteSheet onClose={() => setIsAddingNote(false)} />}

@@ -8,6 +8,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useSession } from '@/hooks/use-session';
+import { useSettings } from '@/hooks/use-settings';
 
 import { SignOutButton } from './sign-out-button';
 import { ThemeControl } from './theme-control';
@@ -15,6 +16,11 @@ import { ThemeControl } from './theme-control';
 export function AccountButton(): ReactElement {
   const { t } = useTranslation();
   const { member, department } = useSession();
+  const platoonLabel = useSettings(
+    ({ platoons }) =>
+      platoons.find(({ assignments }) => assignments.some(({ memberId }) => memberId === member.id))
+        ?.label,
+  );
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -29,7 +35,7 @@ export function AccountButton(): ReactElement {
             {member.name}
           </Text>
           <Text variant="detail" tone="muted" numberOfLines={1}>
-            {member.rank || member.email}
+            {[member.rank, platoonLabel].filter(Boolean).join(' · ') || member.email}
           </Text>
         </View>
       </Pressable>

@@ -46,10 +46,10 @@ export function VictimRow({ victim, onOpen }: VictimRowProps): ReactElement {
         disabled={isReadOnly}
         accessibilityHint={t('victims.editHint')}
         onPress={onOpen}
-        className="flex-1 flex-row items-center gap-3 p-2.5"
+        className={`flex-1 flex-row items-center ${isTablet ? 'gap-3 p-2.5' : 'gap-2.5 p-2'}`}
       >
         <View
-          className={`min-h-14 w-[84px] items-center justify-center rounded-control border px-1 ${tileClassName}`}
+          className={`min-h-14 items-center justify-center rounded-control border px-1 ${isTablet ? 'w-24' : 'w-[76px]'} ${tileClassName}`}
         >
           <Text variant="heading" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
             {victim.label}
@@ -59,7 +59,7 @@ export function VictimRow({ victim, onOpen }: VictimRowProps): ReactElement {
           </Text>
         </View>
         <View className="flex-1">
-          <Text variant="subheading" isTabular>
+          <Text variant={isTablet ? 'subheading' : 'body'} isTabular className="font-semibold">
             {t('victims.statusAt', {
               status: t(`victims.status.${victim.status}`),
               time: formatTime(victim.fieldWrites.status?.at ?? victim.foundAt, timezone),
@@ -78,16 +78,14 @@ export function VictimRow({ victim, onOpen }: VictimRowProps): ReactElement {
       {nextStatus && !isReadOnly && (
         <Button
           variant="secondary"
-          label={
-            isTablet
-              ? t('victims.markStatus', { status: t(`victims.status.${nextStatus}`).toLowerCase() })
-              : t(`victims.status.${nextStatus}`)
-          }
+          label={t('victims.markStatus', {
+            status: t(`victims.status.${nextStatus}`).toLowerCase(),
+          })}
           aria-label={t('victims.markVictimStatus', {
             label: victim.label,
             status: t(`victims.status.${nextStatus}`).toLowerCase(),
           })}
-          className={isTablet ? 'mr-2.5 min-w-44' : 'mr-2.5 px-2.5'}
+          className={isTablet ? 'mr-2.5 min-w-44' : 'mr-2 w-[104px] px-1'}
           onPress={() => runCommand(updateVictim, { victimId: victim.id, status: nextStatus })}
         />
       )}

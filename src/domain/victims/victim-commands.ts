@@ -34,11 +34,16 @@ export function pickChangedDetails(
   return Object.fromEntries(changedNames.map((name) => [name, details[name]]));
 }
 
-/** A change of triage or status to deceased sets the other too, so the totals agree with both. */
-function alignDeceased(details: Partial<VictimDetails>): Partial<VictimDetails> {
+/** Keeps triage and status in agreement on whether the victim is deceased. */
+function alignDeceased(
+  current: VictimDetails,
+  edits: Partial<VictimDetails>,
+): Partial<VictimDetails> {
+  const details = pickChangedDetails(current, edits);
   if (details.status === 'deceased') return { ...details, triage: 'deceased' };
   if (details.triage === 'deceased') return { status: 'deceased', ...details };
-  return details;
+  const isTagCorrected = details.triage !== undefined && current.status === 'deceased';
+  return isTagCorrected ? { status: 'found', ...details } : details;
 }
 
 function describeDetails(state: IncidentState, details: Partial<VictimDetails>): string[] {
@@ -58,7 +63,7 @@ function describeDetails(state: IncidentState, details: Partial<VictimDetails>):
 /** The id is random, never derived from the tag, so equal tags cannot merge two victims. */
 export const addVictim: Command<Partial<VictimDetails>> = (state, input, { at, createId }) => {
   const tag = input.tag || getNextTag(state);
-  const details = alignDeceased(pickChangedDetails({ ...NEW_VICTIM, tag }, { ...input, tag }));
+  const details = alignDeceased({ ...NEW_VICTIM, tag }, { ...input, tag });
   return {
     kind: 'victimAdded',
     text: [`Victim ${tag} found`, ...describeDetails(state, details)].join(', '),
@@ -76,7 +81,7 @@ export const updateVictim: Command<{ victimId: string } & Partial<VictimDetails>
   const victim = getVictim(state, victimId);
   if (!victim) return null;
 
-  const details = pickChangedDetails(victim, alignDeceased(pickChangedDetails(victim, input)));
+  const details = pickChangedDetails(victim, alignDeceased(victim, input));
   const descriptions = describeDetails(state, details);
   if (descriptions.length === 0) return null;
   return {

@@ -4,7 +4,6 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { Icon, type IconComponent } from '@/components/ui/icon';
 import { MAX_FONT_SCALE } from '@/components/ui/text';
-import { useThemeColors } from '@/hooks/use-theme-colors';
 
 const containerStyle = tva({
   base: 'min-h-13 flex-row items-center rounded-control border border-outline bg-surface',
@@ -16,7 +15,7 @@ const containerStyle = tva({
 });
 
 const textInputStyle = tva({
-  base: 'min-w-0 flex-1 self-stretch px-3.5 py-3 font-normal text-[16px] text-text outline-none',
+  base: 'min-w-0 flex-1 self-stretch px-3.5 py-3 font-normal text-[16px] text-text outline-none placeholder:text-text-muted',
   variants: { hasIcon: { true: 'pl-2.5' }, isMultiline: { true: 'min-h-28' } },
 });
 
@@ -39,7 +38,6 @@ export function Input({
   onBlur,
   ...props
 }: InputProps): ReactElement {
-  const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
   const isDisabled = props.editable === false;
   return (
@@ -51,7 +49,6 @@ export function Input({
       )}
       <TextInput
         aria-label={label}
-        placeholderTextColor={colors['text-muted']}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={textInputStyle({ hasIcon: Boolean(icon), isMultiline: props.multiline })}

@@ -65,7 +65,7 @@ export function ListRow({
   );
   return onPress ? (
     <Pressable
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
       onPress={onPress}
       className={rowClassName}

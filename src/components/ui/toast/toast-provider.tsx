@@ -1,7 +1,9 @@
 import {
   createContext,
+  type Dispatch,
   type ReactElement,
   type ReactNode,
+  type SetStateAction,
   useContext,
   useEffect,
   useState,
@@ -11,7 +13,7 @@ import { useModalQueue } from '@/components/ui/sheet/sheet-provider';
 
 import { ToastHost } from '.';
 
-const SetClearanceContext = createContext<(clearance: number) => void>(() => undefined);
+const SetClearanceContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
 
 interface ToastProviderProps {
   children: ReactNode;
@@ -29,11 +31,11 @@ export function ToastProvider({ children }: ToastProviderProps): ReactElement {
   );
 }
 
-/** While mounted, raises toasts by `clearance` points, off controls docked above the tab bar. */
-export function useToastClearance(clearance: number): void {
+/** Raises toasts by `height`, off a control docked above the tab bar. Several calls add up. */
+export function useToastClearance(height: number): void {
   const setClearance = useContext(SetClearanceContext);
   useEffect(() => {
-    setClearance(clearance);
-    return () => setClearance(0);
-  }, [clearance, setClearance]);
+    setClearance((total) => total + height);
+    return () => setClearance((total) => total - height);
+  }, [height, setClearance]);
 }

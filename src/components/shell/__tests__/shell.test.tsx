@@ -1,0 +1,82 @@
+import { buildTemplate } from '@dev/testing/builders/template';
+import { pressControl } from '@dev/testing/interactions';
+import { renderApp } from '@dev/testing/render-app';
+import { screen } from '@testing-library/react-native';
+
+import { Text } from '@/components/ui/text';
+
+import * as rootLayout from '../../../app/_layout';
+
+describe('app shell', () => {
+  it.each(['tablet', 'phone'] as const)('moves between destinations on a %s', async (layout) => {
+    const app = await renderApp({ layout });
+
+    await pressControl('Training', 'tab');
+
+    expect(app.getPathname()).toBe('/training');
+    expect(screen.getByRole('tab', { name: 'Training' })).toBeSelected();
+  });
+
+  it('keeps the theme override across a restart', async () => {
+    const app = await renderApp();
+    await pressControl('Account: Dana Morgan');
+    await pressControl('Dark', 'radio');
+
+    await app.restart();
+    await pressControl('Account: Dana Morgan');
+
+    expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  });
+
+  it('offers the incident list for an unknown link', async () => {
+    const app = await renderApp({ route: '/no-such-page' });
+
+    await pressControl('Go to incidents');
+
+    expect(app.getPathname()).toBe('/');
+  });
+});
+
+describe('sign-out', () => {
+  it('returns to sign-in after a confirmation', async () => {
+    const app = await renderApp();
+    await pressControl('Account: Dana Morgan');
+    await pressControl('Sign out');
+
+    await pressControl('Sign out');
+
+    expect(app.getPathname()).toBe('/sign-in');
+  });
+
+  it('warns about changes that are not sent', async () => {
+    const app = await renderApp({ settings: { templates: [buildTemplate()] } });
+    await app.setConnected(false);
+    await pressControl('New incident');
+    await pressControl('Start Structure fire');
+    await pressControl('Back');
+    await pressControl('Account: Dana Morgan');
+
+    await pressControl('Sign out');
+
+    expect(screen.getByText('1 change hasn’t been sent')).toBeOnTheScreen();
+  });
+});
+
+describe('error boundary', () => {
+  it('replaces a screen that throws, and reloads it', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    let isBroken = true;
+    function FragileScreen() {
+      if (isBroken) throw new Error('render failed');
+      return <Text>Recovered</Text>;
+    }
+    await renderApp({ routes: { _layout: rootLayout, index: FragileScreen } });
+    expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
+
+    isBroken = false;
+    await pressControl('Reload');
+
+    expect(screen.getByText('Recovered')).toBeOnTheScreen();
+    consoleError.mockRestore();
+  });
+});
