@@ -53,11 +53,12 @@ function describeRoute(route: Route): RouteConfig {
   };
 }
 
-export function buildOpenApiDocument(routes: Route[]): object {
+/** `extraSchemas` are named schemas that clients need although no route refers to them. */
+export function buildOpenApiDocument(routes: Route[], extraSchemas: z.ZodType[]): object {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'sessionToken', { type: 'http', scheme: 'bearer' });
   for (const route of routes) registry.registerPath(describeRoute(route));
-  return new OpenApiGeneratorV31(registry.definitions, {
+  return new OpenApiGeneratorV31([...registry.definitions, ...extraSchemas], {
     sortComponents: 'alphabetically',
   }).generateDocument({ openapi: '3.1.0', info: { title: 'Bugle API', version: '1' } });
 }

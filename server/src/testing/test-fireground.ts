@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { updateRecord } from '../modules/log/build-change.js';
 import type { Change, RecordFields, RecordType } from '../modules/log/changes.js';
 import { TEST_START_TIME } from './test-clock.js';
 import type { TestUser } from './test-department.js';
@@ -15,8 +16,7 @@ export function buildChange<Type extends RecordType>(
   fields: RecordFields<Type>,
   recordId: string = randomUUID(),
 ): Change {
-  // The signature ties fields to recordType; TypeScript cannot narrow a union by a generic key.
-  return { recordType, recordId, fields } as Change;
+  return updateRecord(recordType, recordId, fields);
 }
 
 /**

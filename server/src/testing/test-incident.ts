@@ -13,7 +13,8 @@ import {
 } from '../modules/log/schemas.js';
 import { buildIncidentSummary, type IncidentSummary } from '../modules/log/summary.js';
 import { TEST_START_TIME } from './test-clock.js';
-import type { TestUser } from './test-department.js';
+import { createTestDepartment, type TestDepartment, type TestUser } from './test-department.js';
+import type { TestServer } from './test-server.js';
 
 /** Builds a note by `user`, unless `overrides` makes it something else. */
 export function buildEntry(
@@ -67,6 +68,14 @@ export async function startIncident(
   const entry = buildStartedEntry(user, fields);
   await user.api.post('/incidents').send({ entry }).expect(200);
   return entry.incidentId;
+}
+
+/** Creates a department whose admin commands one active incident. */
+export async function createTestIncident(
+  server: TestServer,
+): Promise<TestDepartment & { incidentId: string }> {
+  const department = await createTestDepartment(server);
+  return { ...department, incidentId: await startIncident(department.admin) };
 }
 
 export async function postEntries(

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { type Database, getOnlyRow, runTransaction } from '../../db/database.js';
 import { isUniqueViolation } from '../../db/errors.js';
@@ -6,6 +6,7 @@ import { departments } from '../../db/schema/departments.js';
 import { MEMBER_EMAIL_INDEX, members } from '../../db/schema/members.js';
 import { syncStates } from '../../db/schema/sync.js';
 import { httpErrors } from '../../http/errors.js';
+import { recordAuditEvent } from '../audit/service.js';
 import { createInvitation } from '../auth/invitations.js';
 import { notifyResourceChanged } from '../sync/notifications.js';
 import { seedBuiltInTemplates } from '../templates/service.js';
@@ -17,7 +18,7 @@ export interface NewDepartment {
   adminEmail: string;
 }
 
-export interface CreatedDepartment {
+export interface IssuedInvitation {
   departmentId: string;
   invitationCode: string;
 }
@@ -27,7 +28,7 @@ export async function createDepartment(
   database: Database,
   { name, timezone, adminName, adminEmail }: NewDepartment,
   now: Date,
-): Promise<CreatedDepartment> {
+): Promise<IssuedInvitation> {
   try {
     return await runTransaction(database, async (transaction) => {
       const { id: departmentId } = getOnlyRow(
@@ -48,6 +49,32 @@ export async function createDepartment(
     if (!isUniqueViolation(error, MEMBER_EMAIL_INDEX)) throw error;
     throw httpErrors.conflict(`adminEmail ${adminEmail} already belongs to a member`);
   }
+}
+
+/** For a department whose only admin has lost their password or let their first code expire. */
+export function inviteMemberAsProvider(
+  database: Database,
+  email: string,
+  now: Date,
+): Promise<IssuedInvitation> {
+  return runTransaction(database, async (transaction) => {
+    const [member] = await transaction
+      .select()
+      .from(members)
+      .where(and(eq(members.email, email), eq(members.isActive, true)));
+    if (!member) throw httpErrors.notFound('Active member', email);
+    const { departmentId } = member;
+    const { code } = await createInvitation(transaction, member.id, now);
+    const text = `The provider issued a sign-in code for ${member.name}`;
+    await recordAuditEvent(transaction, {
+      departmentId,
+      actorMemberId: null,
+      at: now,
+      category: 'access',
+      text,
+    });
+    return { departmentId, invitationCode: code };
+  });
 }
 
 export async function setSubscription(

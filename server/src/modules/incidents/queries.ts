@@ -4,6 +4,7 @@ import { definePreparedQuery, type QueryExecutor, type Transaction } from '../..
 import { type IncidentRow, incidents } from '../../db/schema/incidents.js';
 import { httpErrors } from '../../http/errors.js';
 import type { Session } from '../auth/sessions.js';
+import { logErrors } from '../log/errors.js';
 import { lockDepartmentLog } from '../log/storage.js';
 import {
   formatListCursor,
@@ -42,7 +43,8 @@ export async function getIncidentRow(
   incidentId: string,
 ): Promise<IncidentRow> {
   const incident = await findIncidentRow(executor, departmentId, incidentId);
-  if (!incident || incident.deletedAt) throw httpErrors.notFound('Incident', incidentId);
+  if (!incident) throw httpErrors.notFound('Incident', incidentId);
+  if (incident.deletedAt) throw logErrors.incidentDeleted(incidentId);
   return incident;
 }
 

@@ -12,7 +12,12 @@ import type { LogEntry } from './schemas.js';
 export type Author = Pick<MemberRow, 'id' | 'name' | 'role'>;
 type IncidentFields = RecordFields<'incident'>;
 
-const SERVER_RECORD_TYPES: readonly RecordType[] = ['transfer', 'resourceRequest'];
+const SERVER_RECORD_TYPES: readonly RecordType[] = [
+  'transfer',
+  'resourceRequest',
+  'dispatch',
+  'dispatchUnit',
+];
 const RESOLVE_ONLY_RECORD_TYPES: readonly RecordType[] = ['mayday', 'missingAlert'];
 /** Only the member who created one of these may delete or restore it. */
 const OWNED_RECORD_TYPES: readonly RecordType[] = ['note', 'photo', 'marker'];
@@ -94,7 +99,7 @@ export function authorizeEntry(entry: LogEntry, incident: IncidentRow, author: A
   for (const fields of listIncidentFields(entry)) authorizeIncidentFields(fields, incident, author);
 }
 
-function isDeletion(change: Change): boolean {
+export function isDeletion(change: Change): boolean {
   const isDeletable = change.recordType === 'incident' || requiresOwnership(change);
   return isDeletable && Boolean(change.fields.deletedAt) && Object.keys(change.fields).length === 1;
 }

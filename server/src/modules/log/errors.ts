@@ -10,7 +10,7 @@ export const logErrors = {
   incidentClosed: (incidentId: string): ApiError =>
     new ApiError(409, 'incidentClosed', `Incident ${incidentId} is closed`),
   incidentDeleted: (incidentId: string): ApiError =>
-    new ApiError(409, 'incidentDeleted', `Incident ${incidentId} is deleted`),
+    new ApiError(404, 'incidentDeleted', `Incident ${incidentId} is deleted`),
   dependencyRejected: (id: string): ApiError =>
     new ApiError(409, 'dependencyRejected', `The entry that creates ${id} was rejected`),
 };

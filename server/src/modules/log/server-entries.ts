@@ -13,6 +13,8 @@ export interface ServerEntryDraft {
   kind: string;
   text: string;
   changes: Change[];
+  /** Defaults to a random id. The caller ensures that no entry has it yet. */
+  id?: string;
   /** Defaults to now. */
   at?: string;
 }
@@ -30,7 +32,7 @@ export async function appendServerEntry(
   transaction: Transaction,
   dependencies: LogDependencies,
   incident: IncidentReference,
-  { author, kind, text, changes, at }: ServerEntryDraft,
+  { author, kind, text, changes, id, at }: ServerEntryDraft,
 ): Promise<StoredLogEntry> {
   const writer = await LogWriter.open(
     transaction,
@@ -40,7 +42,7 @@ export async function appendServerEntry(
   );
   const now = dependencies.clock.now().toISOString();
   const entry = logEntrySchema.parse({
-    id: randomUUID(),
+    id: id ?? randomUUID(),
     incidentId: incident.id,
     at: at ?? now,
     deviceTime: now,

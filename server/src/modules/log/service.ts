@@ -4,6 +4,7 @@ import { ApiError, httpErrors } from '../../http/errors.js';
 import { idSchema } from '../../lib/schemas.js';
 import type { Session } from '../auth/sessions.js';
 import { createEntryAcceptor } from './accept-entry.js';
+import { auditDeletions } from './audit-deletions.js';
 import { logErrors } from './errors.js';
 import { LogWriter } from './log-writer.js';
 import { parseEntry } from './parse-entry.js';
@@ -52,6 +53,7 @@ export function appendEntries(
       if (missingId !== undefined) throw logErrors.dependencyRejected(missingId);
 
       const storedEntry = await writer.append(await acceptEntry({ ...entry, incidentId }));
+      await auditDeletions(writer, session, storedEntry);
       storedEntries.set(entry.id, storedEntry);
       for (const change of entry.changes) existingRecordIds?.add(change.recordId);
       return storedEntry;
