@@ -32,7 +32,7 @@ function toAxiosResponse(
   { status, body, etag }: FakeResponse,
   config: InternalAxiosRequestConfig,
 ): AxiosResponse {
-  const headers = new AxiosHeaders({ 'x-server-time': new Date().toISOString() });
+  const headers = new AxiosHeaders({ 'x-server-time': String(Date.now()) });
   if (etag) headers.set('etag', etag);
   // axios parses JSON text, so the app never shares an object with the database.
   const data = body instanceof FakeFile ? Uint8Array.from(body.bytes).buffer : JSON.stringify(body);

@@ -35,7 +35,7 @@ export interface RenderAppOptions {
   server?: FakeServer;
   adapters?: TestAdapters;
   /** Route components by file name, which replace the app's routes. */
-  routes?: Record<string, ComponentType>;
+  routes?: Record<string, ComponentType | { default: ComponentType }>;
 }
 
 export interface RenderedApp {

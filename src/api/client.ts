@@ -53,7 +53,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       const message = `Response to ${config.url} (status ${status}) is not from the API`;
       throw new AxiosError(message, AxiosError.ERR_NETWORK, config);
     }
-    const serverTime = Date.parse(headers[SERVER_TIME_HEADER]);
+    const serverTime = Number(headers[SERVER_TIME_HEADER]);
     const sentAt = sendTimes.get(config);
     if (serverTime > 0 && sentAt !== undefined) options.onServerTime({ serverTime, sentAt });
 
