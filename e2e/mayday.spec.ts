@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { fetchIncidentState } from '../dev/seed/incident-writer';
 import { getUnitCard, seedUnit } from './support/board';
 import { LAYOUTS } from './support/devices';
@@ -11,17 +13,24 @@ const EMERGENCY_KINDS = [
   'evacuationOrdered',
   'evacuationUpdated',
 ];
-const TAB_IDS = [
-  'tasks',
-  'map',
-  'par',
-  'divisions',
-  'benchmarks',
-  'victims',
-  'checklists',
-  'photos',
-  'log',
+const TAB_NAMES = [
+  'Tasks',
+  'Map',
+  'PAR',
+  'Divisions',
+  'Benchmarks',
+  'Victims',
+  'Checklists',
+  'Photos',
+  'Log',
 ];
+
+async function selectTab(page: Page, name: string): Promise<void> {
+  const tab = page.getByRole('tab', { name, exact: true });
+  if (await tab.isVisible()) return tab.click();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
 
 test('a house fire runs through two Maydays and an evacuation, partly offline', async ({
   admin,
@@ -126,11 +135,12 @@ for (const layout of LAYOUTS) {
     const incident = await seedHouseFire(admin, 22);
     seedUnit(incident, 'Engine 4', { crew: ['Lee Shaw', 'Ken Ito'], task: 'RIT', minute: 18 });
     await incident.upload();
-    const page = await openDevice({ session: admin, layout });
+    const page = await openDevice({ session: admin, layout, path: `/incidents/${incident.id}` });
+    await expect(getButton(page, 'Declare a Mayday')).toBeVisible();
 
-    for (const tabId of TAB_IDS) {
-      await test.step(tabId, async () => {
-        await page.goto(`/incidents/${incident.id}?tab=${tabId}`);
+    for (const tabName of TAB_NAMES) {
+      await test.step(tabName, async () => {
+        await selectTab(page, tabName);
         for (const [callSign, location] of [
           ['Engine 1', 'Floor 1'],
           ['Ladder 1', 'Floor 2'],

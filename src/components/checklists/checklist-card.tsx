@@ -37,7 +37,7 @@ export function ChecklistCard({ checklist }: ChecklistCardProps): ReactElement {
     <Card
       role="group"
       aria-label={name}
-      className={isDue ? 'border-warning-solid pb-0 pt-3' : 'pb-0 pt-3'}
+      className={isDue ? 'grow border-warning-solid pb-0 pt-3' : 'grow pb-0 pt-3'}
     >
       <View className="flex-row items-center gap-3 pb-3">
         <View className="flex-1">

@@ -13,19 +13,13 @@ import {
   listPromptedChecklists,
   postponeChecklists,
 } from '@/domain/checklists/checklists';
-import { getOpenEvacuation } from '@/domain/evacuation/open-evacuation';
-import type { IncidentState } from '@/domain/log/types';
 import { getCurrentPar } from '@/domain/par/current-par';
-import { hasOpenMayday } from '@/domain/safety/open-emergencies';
+import { hasOpenEmergency } from '@/domain/safety/emergency-alerts';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useRunCommand } from '@/hooks/use-run-command';
 
 import { ChecklistItemList } from './checklist-item-list';
-
-function hasEmergency(state: IncidentState): boolean {
-  return hasOpenMayday(state) || getOpenEvacuation(state) !== undefined;
-}
 
 function PromptedChecklist(): ReactElement {
   const { t } = useTranslation();
@@ -92,6 +86,6 @@ function PromptedChecklist(): ReactElement {
 /** Offers the newest triggered checklist. It waits for a Mayday, an evacuation or a PAR to end. */
 export function ChecklistPrompt(): ReactElement | null {
   const isReadOnly = useIsReadOnly();
-  const isEmergency = useIncidentState(hasEmergency);
+  const isEmergency = useIncidentState(hasOpenEmergency);
   return isReadOnly || isEmergency ? null : <PromptedChecklist />;
 }

@@ -67,7 +67,11 @@ export function MaydayPanel({ mayday, onClose }: MaydayPanelProps): ReactElement
       ) : (
         <>
           <MaydayFacts mayday={mayday} />
-          {crewDetails !== '' && <Text className="font-medium">{crewDetails}</Text>}
+          {crewDetails !== '' && (
+            <Text variant="detail" className="font-medium">
+              {crewDetails}
+            </Text>
+          )}
         </>
       )}
       {!isReadOnly && (

@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import {
   type MissingResolution,
   resolveMissing,
@@ -66,17 +66,20 @@ export function MissingSheet({ missingCrew, onClose }: MissingSheetProps): React
       onClose={onClose}
       footer={
         <>
+          {!hasMayday && (
+            <Button
+              label={t('par.missingSheet.declareMayday')}
+              icon={Siren}
+              variant="danger"
+              className="flex-[2]"
+              onPress={() => declareMayday({ crewId, who: missingNames })}
+            />
+          )}
           <Button
-            label={t('par.missingSheet.markedInError')}
-            variant="secondary"
-            className="flex-1 px-2"
-            onPress={() => resolve('markedInError')}
-          />
-          <Button
-            label={t('par.missingSheet.found')}
+            label={t('common.done')}
             variant="secondary"
             className="flex-1"
-            onPress={() => resolve('found')}
+            onPress={onClose}
           />
         </>
       }
@@ -115,17 +118,23 @@ export function MissingSheet({ missingCrew, onClose }: MissingSheetProps): React
           </View>
         </View>
       )}
-      {!hasMayday && (
-        <Button
-          label={t('par.missingSheet.declareMayday')}
-          icon={Siren}
-          variant="danger"
-          onPress={() => declareMayday({ crewId, who: missingNames })}
-        />
-      )}
-      <Text variant="detail" tone="muted">
-        {t('par.missingSheet.hint')}
-      </Text>
+      {/* Not in the footer, where a tap that means "close this sheet" would clear the alert. */}
+      <View className="gap-2">
+        <SectionLabel>{t('par.missingSheet.resolve')}</SectionLabel>
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label={t('par.missingSheet.found')}
+            icon={CircleCheck}
+            variant="outline"
+            onPress={() => resolve('found')}
+          />
+          <Button
+            label={t('par.missingSheet.markedInError')}
+            variant="outline"
+            onPress={() => resolve('markedInError')}
+          />
+        </View>
+      </View>
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CardGrid } from '@/components/common/card-grid';
 import { SectionLabel } from '@/components/ui/section-label';
 import type { ParRow } from '@/domain/par/current-par';
 import { type Crew, CREW_GROUPS } from '@/domain/safety/crews';
@@ -13,9 +14,10 @@ import { AnsweredRow, PendingRow } from './par-crew-row';
 interface ParCrewListProps {
   rows: readonly ParRow[];
   isOverdue: boolean;
+  columnCount: number;
 }
 
-export function ParCrewList({ rows, isOverdue }: ParCrewListProps): ReactElement {
+export function ParCrewList({ rows, isOverdue, columnCount }: ParCrewListProps): ReactElement {
   const { t } = useTranslation();
   const setMissingCrewId = useEmergencyPanel((state) => state.setMissingCrewId);
   const [correctedCrew, setCorrectedCrew] = useState<Crew | null>(null);
@@ -37,7 +39,9 @@ export function ParCrewList({ rows, isOverdue }: ParCrewListProps): ReactElement
       {CREW_GROUPS.filter((group) => rows.some((row) => row.group === group)).map((group) => (
         <View key={group} className="gap-2">
           <SectionLabel>{t(`par.groups.${group}`)}</SectionLabel>
-          {rows.filter((row) => row.group === group).map(renderRow)}
+          <CardGrid columnCount={columnCount}>
+            {rows.filter((row) => row.group === group).map(renderRow)}
+          </CardGrid>
         </View>
       ))}
       {correctedCrew && (

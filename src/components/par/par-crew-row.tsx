@@ -20,7 +20,7 @@ import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { formatTimeWithSeconds } from '@/lib/time';
 
 const rowStyle = tva({
-  base: 'min-h-[72px] flex-row items-center gap-2 rounded-card border border-outline bg-surface py-2 pl-3.5 pr-2.5',
+  base: 'min-h-[72px] grow flex-row items-center gap-2 rounded-card border border-outline bg-surface py-2 pl-3.5 pr-2.5',
   variants: {
     isOverdue: { true: 'border-warning-solid bg-warning-soft' },
     isMissing: { true: 'border-danger-solid bg-danger-soft' },
@@ -45,7 +45,7 @@ function CrewLabel({ row: { crew, state, hasMayday }, detail }: CrewLabelProps):
         <Text variant="detail" tone="muted" numberOfLines={1}>
           {hasMayday && (
             <Text variant="detail" tone="danger" className="font-bold">
-              {`${t('mayday.label')} `}
+              {detail ? `${t('mayday.label')} · ` : t('mayday.label')}
             </Text>
           )}
           {detail}
@@ -62,14 +62,16 @@ interface PendingRowProps {
 
 export function PendingRow({ row, isOverdue }: PendingRowProps): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const isReadOnly = useIsReadOnly();
   const runCommand = useRunCommand();
   const { markMissing } = useEmergencyCommands();
   const { id: crewId, name, division, group, lastNames } = row.crew;
+  const hasNames = group !== 'noUnit' && (isTablet || !division);
   const detail = joinDetails(
     isOverdue && t('par.noAnswer'),
     division?.name,
-    group !== 'noUnit' && lastNames.join(', '),
+    hasNames && lastNames.join(', '),
   );
   return (
     <View className={rowStyle({ isOverdue })}>

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { MaydayHistory } from '@/components/mayday/mayday-history';
 import { getCurrentPar } from '@/domain/par/current-par';
+import { useColumnCount } from '@/hooks/use-column-count';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useLayout } from '@/hooks/use-layout';
 
@@ -12,20 +13,29 @@ import { ParHeader } from './par-header';
 import { ParHistory } from './par-history';
 import { useIsParOverdue } from './par-status';
 
+const MIN_COLUMN_WIDTH = 440;
+
 export function ParTab(): ReactElement {
   const { isTablet } = useLayout();
+  const { columnCount, onLayout } = useColumnCount(MIN_COLUMN_WIDTH);
   const par = useIncidentState(getCurrentPar);
   const isOverdue = useIsParOverdue(par);
+  const header = par && <ParHeader par={par} isOverdue={isOverdue} />;
   return (
-    <View className={isTablet ? 'w-full max-w-[820px] flex-1 self-center px-4' : 'flex-1 px-3'}>
-      {par && (
-        <View className="pt-2">
-          <ParHeader par={par} isOverdue={isOverdue} />
-        </View>
-      )}
+    <View className="flex-1" onLayout={onLayout}>
+      {isTablet && header && <View className="px-4 pb-1 pt-2">{header}</View>}
       {/* A new PAR starts at the top, where the hazard zone is. The padding clears the toast. */}
-      <ScrollView key={par?.check.id} className="mt-3" contentContainerClassName="grow gap-4 pb-20">
-        {par ? <ParCrewList rows={par.rows} isOverdue={isOverdue} /> : <ParEmptyState />}
+      <ScrollView
+        key={par?.check.id}
+        contentContainerClassName={`grow gap-3 pb-20 pt-2 ${isTablet ? 'px-4' : 'px-3'}`}
+      >
+        {/* A phone has no height to spare for a fixed header under the emergency bars. */}
+        {!isTablet && header}
+        {par ? (
+          <ParCrewList rows={par.rows} isOverdue={isOverdue} columnCount={columnCount} />
+        ) : (
+          <ParEmptyState />
+        )}
         <MaydayHistory />
         <ParHistory />
       </ScrollView>

@@ -17,3 +17,8 @@ export function planEmergencyAlerts(state: IncidentState): PlannedAlert[] {
   const { id, orderedAt } = evacuation;
   return [...alerts, { id, kind: 'evacuation', at: Date.parse(orderedAt), subject: '' }];
 }
+
+/** True during a Mayday or an evacuation, when routine prompts wait. */
+export function hasOpenEmergency(state: IncidentState): boolean {
+  return planEmergencyAlerts(state).length > 0;
+}
