@@ -29,7 +29,8 @@ export function useCommandRunner(incidentId: string): RunCommand {
 
     function showEntryToast(entry: LogEntry): void {
       const undo = { label: t('common.undo'), onPress: () => runCommand(undoOrExplain, entry.id) };
-      showToast({ message: entry.text, action: isUndoable(entry) ? undo : undefined });
+      const canUndo = isUndoable(entry) && getReadOnlyMessage(false) === null;
+      showToast({ message: entry.text, action: canUndo ? undo : undefined });
     }
 
     const undoOrExplain: Command<string> = (state, entryId, context) => {

@@ -1,6 +1,5 @@
+import type { FilesAdapter } from '@/adapters/files/types';
 import type { ApiClient } from '@/api/client';
-import type { Subscribe } from '@/lib/async';
-import { createEmitter } from '@/lib/emitter';
 
 import type { ServerClock } from './clock/server-clock';
 import type { Connection } from './connection/connection';
@@ -9,6 +8,7 @@ import { createEntryWriter, type EntryWriter } from './incidents/entry-writer';
 import { createIncidentDownloader, type IncidentDownloader } from './incidents/incident-downloader';
 import { createIncidentLogs, type IncidentLogs } from './incidents/incident-logs';
 import { createWriteAccess, type WriteAccess } from './incidents/write-access';
+import { type PhotoService, startPhotoService } from './photos/photo-service';
 import { runUploader } from './queue/uploader';
 import { createWriteQueue, type WriteQueue } from './queue/write-queue';
 import { createWriteReview, type WriteReview } from './queue/write-review';
@@ -32,6 +32,7 @@ export interface DepartmentServices {
   cache: EntryCache;
   downloader: IncidentDownloader;
   incidents: IncidentLogs;
+  photos: PhotoService;
   queue: WriteQueue;
   resources: { open<Data>(definition: ResourceDefinition<Data>): CachedResource<Data> };
   review: WriteReview;
@@ -42,8 +43,6 @@ export interface DepartmentServices {
   writeAccess: WriteAccess;
   writer: EntryWriter;
   getSession(): Session;
-  /** Fires when the server's database has been restored from a backup. */
-  onRestoreDetected: Subscribe;
   /** Aborts at sign-out. */
   signal: AbortSignal;
 }
@@ -52,6 +51,7 @@ interface DepartmentDependencies {
   client: ApiClient;
   clock: ServerClock;
   connection: Connection;
+  filesAdapter: FilesAdapter;
   storage: VersionedStorage;
   createId: () => string;
   getDeviceTime: () => number;
@@ -71,14 +71,20 @@ export function createDepartmentServices(
   const incidents = createIncidentLogs(cache, queue, clock);
   const review = createWriteReview(queue, incidents);
   const downloader = createIncidentDownloader(client, cache, incidents);
-  const restoreDetected = createEmitter();
   const shared = {
     ...dependencies,
     ...{ queue, cache, syncPosition, incidents, review, downloader },
     getMember: () => getSession().member,
   };
 
-  const sync = startSyncLoop({ ...shared, onRestoreDetected: restoreDetected.emit }, signal);
+  const { department } = getSession();
+  const writer = createEntryWriter(shared);
+  const photoStorage = storage.createScope('photos');
+  const photos = startPhotoService(
+    { ...shared, writer, departmentId: department.id, storage: photoStorage },
+    signal,
+  );
+  const sync = startSyncLoop({ ...shared, onRestoreDetected: photos.uploadAgain }, signal);
   const resourceDependencies = {
     client,
     connection,
@@ -88,7 +94,6 @@ export function createDepartmentServices(
   const resources: DepartmentServices['resources'] = {
     open: (definition) => openCachedResource(definition, resourceDependencies, signal),
   };
-  const { department } = getSession();
   const settings = createSettingsResource(resources.open(SETTINGS_RESOURCE), queue, department);
   void runUploader({ ...shared, onRequestAccepted: settings.applyAcceptedRequest }, signal);
 
@@ -96,6 +101,7 @@ export function createDepartmentServices(
     cache,
     downloader,
     incidents,
+    photos,
     queue,
     resources,
     review,
@@ -103,9 +109,8 @@ export function createDepartmentServices(
     storage,
     sync,
     writeAccess: createWriteAccess(connection, incidents, signal),
-    writer: createEntryWriter(shared),
+    writer,
     getSession,
-    onRestoreDetected: restoreDetected.subscribe,
     signal,
   };
 }

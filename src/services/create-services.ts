@@ -93,7 +93,16 @@ export function createServices({ adapters, apiUrl, httpAdapter }: ServiceOptions
       openDepartment(getSession, signal) {
         const storage = serverStorage.createScope(getSession().department.id);
         return createDepartmentServices(
-          { client, clock, connection, storage, createId, getDeviceTime, getSession },
+          {
+            client,
+            clock,
+            connection,
+            storage,
+            createId,
+            getDeviceTime,
+            getSession,
+            filesAdapter: adapters.files,
+          },
           signal,
         );
       },

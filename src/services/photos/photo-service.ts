@@ -1,0 +1,129 @@
+import type { FilesAdapter } from '@/adapters/files/types';
+import type { ApiClient } from '@/api/client';
+import { getPermanentError } from '@/api/errors';
+import { getPhotoImage, uploadPhotoImage } from '@/api/generated/sdk.gen';
+import type { LogEntry } from '@/api/generated/types.gen';
+import { addPhoto, type AddPhotoInput } from '@/domain/photos/photos';
+import { waitForEvent } from '@/lib/async';
+
+import type { Connection } from '../connection/connection';
+import { runRetryLoop } from '../connection/retry-loop';
+import type { EntryCache } from '../incidents/entry-cache';
+import type { EntryWriter } from '../incidents/entry-writer';
+import type { IncidentLogs } from '../incidents/incident-logs';
+import type { WriteQueue } from '../queue/write-queue';
+import type { VersionedStorage } from '../storage/versioned-storage';
+import { createPhotoFiles, type PhotoFiles, type PhotoReference } from './photo-files';
+
+const TRANSFER_TIMEOUT_MS = 120_000;
+
+/** Stores, uploads and downloads photo images. Uploads run apart from the log and never delay it. */
+export interface PhotoService {
+  files: PhotoFiles;
+  /** Stores the image, then writes its entry. @throws When either was not stored. */
+  add(
+    incidentId: string,
+    photo: Omit<AddPhotoInput, 'photoId'>,
+    jpeg: Uint8Array,
+  ): Promise<LogEntry | null>;
+  /** Downloads the image unless the device has it. Resolves to null while the server has none. */
+  loadUri(reference: PhotoReference, signal?: AbortSignal): Promise<string | null>;
+  /** Queues this device's own images again, after a database restore. */
+  uploadAgain(): void;
+}
+
+interface PhotoDependencies {
+  cache: EntryCache;
+  client: ApiClient;
+  connection: Connection;
+  departmentId: string;
+  filesAdapter: FilesAdapter;
+  incidents: IncidentLogs;
+  queue: WriteQueue;
+  storage: VersionedStorage;
+  writer: EntryWriter;
+  createId: () => string;
+}
+
+export function startPhotoService(
+  dependencies: PhotoDependencies,
+  signal: AbortSignal,
+): PhotoService {
+  const { cache, client, connection, incidents, queue, writer, createId } = dependencies;
+  const files = createPhotoFiles({
+    ...dependencies,
+    adapter: dependencies.filesAdapter,
+    findIncidentId: (photoId) =>
+      cache.listIncidentIds().find((id) => incidents.open(id)?.records.photo.has(photoId)),
+  });
+  /** Photos whose image is stored and whose entry is not yet. */
+  const addingIds = new Set<string>();
+
+  async function uploadImage(path: PhotoReference, stepSignal: AbortSignal): Promise<void> {
+    const bytes = await files.read(path.photoId);
+    if (!bytes) return files.remove(path.photoId);
+    try {
+      // React Native cannot build a Blob from bytes, and its XMLHttpRequest sends an ArrayBuffer.
+      const body = Uint8Array.from(bytes).buffer as unknown as Blob;
+      await uploadPhotoImage({
+        client,
+        path,
+        body,
+        signal: stepSignal,
+        timeout: TRANSFER_TIMEOUT_MS,
+      });
+      files.setStatus(path.photoId, 'uploaded');
+    } catch (error) {
+      if (!getPermanentError(error)) throw error;
+      files.setStatus(path.photoId, 'refused');
+    }
+  }
+
+  /** Uploads one image whose entry the server has, or removes one that nothing shows any more. */
+  async function runStep(stepSignal: AbortSignal): Promise<void> {
+    for (const [photoId, { incidentId, status }] of files.store.getState().files) {
+      if (queue.has(photoId) || addingIds.has(photoId)) continue;
+      if (status === 'pending') return uploadImage({ incidentId, photoId }, stepSignal);
+      if (!cache.getSummary(incidentId)) return files.remove(photoId);
+    }
+    const sources = [files.store, queue.store, incidents.store].map((store) => store.subscribe);
+    return waitForEvent(sources, stepSignal);
+  }
+
+  void runRetryLoop(runStep, connection, signal);
+
+  return {
+    files,
+    async add(incidentId, photo, jpeg) {
+      const photoId = createId();
+      addingIds.add(photoId);
+      try {
+        await files.save(photoId, { incidentId, status: 'pending' }, jpeg);
+        return writer.runCommand(incidentId, addPhoto, { ...photo, photoId });
+      } finally {
+        addingIds.delete(photoId);
+        if (!queue.has(photoId)) await files.remove(photoId);
+      }
+    },
+    async loadUri(path, loadSignal) {
+      const { incidentId, photoId } = path;
+      const uri = files.store.getState().files.has(photoId) ? await files.getUri(photoId) : null;
+      if (uri) return uri;
+      try {
+        const options = { client, path, signal: loadSignal, timeout: TRANSFER_TIMEOUT_MS };
+        const response = await getPhotoImage({ ...options, responseType: 'arraybuffer' });
+        // The generated type names a Blob, whatever responseType is.
+        const bytes = new Uint8Array(response.data as unknown as ArrayBuffer);
+        await files.save(photoId, { incidentId, status: 'downloaded' }, bytes);
+      } catch (error) {
+        if (getPermanentError(error)?.status !== 404) throw error;
+      }
+      return files.getUri(photoId);
+    },
+    uploadAgain() {
+      for (const [photoId, { status }] of files.store.getState().files) {
+        if (status !== 'downloaded') files.setStatus(photoId, 'pending');
+      }
+    },
+  };
+}
