@@ -1,0 +1,97 @@
+import Siren from 'lucide-react-native/icons/siren';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ElapsedTime } from '@/components/common/elapsed-time';
+import { Banner } from '@/components/ui/banner';
+import { Text } from '@/components/ui/text';
+import { getLatestBenchmark } from '@/domain/benchmarks/benchmarks';
+import type { IncidentState } from '@/domain/log/types';
+import { listOpenMaydays, listOpenMissingAlerts } from '@/domain/safety/open-emergencies';
+import { isRitMissing, listRitUnits } from '@/domain/tasks/rit';
+import { getSceneCounts } from '@/domain/units/scene-counts';
+import { listUnitsOnScene } from '@/domain/units/unit-summary';
+import { listVictims } from '@/domain/victims/victims';
+
+interface FigureProps {
+  label: string;
+  children: ReactNode;
+}
+
+function Figure({ label, children }: FigureProps): ReactElement {
+  return (
+    <View className="flex-1 gap-0.5 rounded-control bg-surface-raised p-3">
+      <Text variant="heading" isTabular>
+        {children}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+interface BriefingProps {
+  state: IncidentState;
+}
+
+/** What an incoming IC needs before accepting. It stays live while the offer is open. */
+export function Briefing({ state }: BriefingProps): ReactElement {
+  const { t } = useTranslation();
+  const { startedAt, strategy } = state.incident;
+  const { onSceneCount, hazardZoneCount } = getSceneCounts(state);
+  const maydayCount = listOpenMaydays(state).length;
+  const missingCount = listOpenMissingAlerts(state).length;
+  const emergencies = [
+    maydayCount > 0 && t('transfer.briefing.maydays', { count: maydayCount }),
+    missingCount > 0 && t('transfer.briefing.missing', { count: missingCount }),
+  ].filter(Boolean);
+  const hazardZoneUnits = listUnitsOnScene(state)
+    .filter((unit) => unit.isInHazardZone)
+    .map(({ callSign, division }) => (division ? `${callSign} (${division.name})` : callSign));
+
+  const rows = [
+    { key: 'strategy', value: strategy && t(`transfer.briefing.${strategy}`) },
+    { key: 'hazardZone', value: hazardZoneUnits.join(', ') },
+    {
+      key: 'rit',
+      value: listRitUnits(state)
+        .map((unit) => unit.callSign)
+        .join(', '),
+      isWarning: isRitMissing(state),
+    },
+    { key: 'benchmark', value: getLatestBenchmark(state)?.kind },
+    { key: 'victims', value: listVictims(state).length },
+  ] as const;
+
+  return (
+    <View className="gap-3">
+      {emergencies.length > 0 && (
+        <Banner tone="danger" icon={Siren} title={emergencies.join(' · ')} />
+      )}
+      <View className="flex-row gap-2">
+        <Figure label={t('transfer.briefing.elapsed')}>
+          <ElapsedTime since={startedAt} variant="heading" />
+        </Figure>
+        <Figure label={t('transfer.briefing.onScene')}>{onSceneCount}</Figure>
+        <Figure label={t('transfer.briefing.inHazardZone')}>{hazardZoneCount}</Figure>
+      </View>
+      <View className="gap-2">
+        {rows.map((row) => (
+          <View key={row.key} className="flex-row gap-3">
+            <Text tone="muted" className="w-32">
+              {t(`transfer.briefing.${row.key}`)}
+            </Text>
+            <Text
+              tone={'isWarning' in row && row.isWarning ? 'warning' : 'default'}
+              className="flex-1 font-semibold"
+            >
+              {row.value || t('transfer.briefing.none')}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

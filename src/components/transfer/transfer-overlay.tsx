@@ -1,0 +1,91 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listRecords } from '@/domain/log/records';
+import type { IncidentState } from '@/domain/log/types';
+import { getPendingTransfer, type Transfer } from '@/domain/transfer/transfers';
+import { useAlerts } from '@/hooks/use-alerts';
+import { useDepartmentServices } from '@/hooks/use-department-services';
+import { useIncidentStates } from '@/hooks/use-incident-states';
+import { useSession } from '@/hooks/use-session';
+import { useToastStore } from '@/hooks/use-toast-store';
+
+import { TransferOfferSheet } from './transfer-offer-sheet';
+import { useUnexpiredTransfer } from './use-open-transfer';
+
+/** Tells the member who asked for a transfer, and the IC, how it ended. */
+function useOutcomeToasts(): void {
+  const { t } = useTranslation();
+  const { incidents } = useDepartmentServices();
+  const memberId = useSession().member.id;
+  const showToast = useToastStore((state) => state.showToast);
+
+  useEffect(
+    () =>
+      incidents.store.subscribe(({ states }, previous) => {
+        for (const [incidentId, state] of states) {
+          const transfer = listRecords(state, 'transfer').at(-1);
+          const previousStatus = previous.states
+            .get(incidentId)
+            ?.records.transfer.get(transfer?.id ?? '')?.status;
+          if (!transfer || transfer.status === 'pending' || previousStatus !== 'pending') continue;
+          if (![transfer.createdByMemberId, transfer.fromMemberId].includes(memberId)) continue;
+          const message = t(`transfer.outcomes.${transfer.status}`, { name: transfer.toName });
+          showToast({
+            message,
+            tone: ['declined', 'expired'].includes(transfer.status) ? 'danger' : 'neutral',
+          });
+        }
+      }),
+    [incidents, memberId, showToast, t],
+  );
+}
+
+interface OfferProps {
+  state: IncidentState;
+  transfer: Transfer;
+}
+
+/** Mounted for as long as the offer is open. */
+function Offer({ state, transfer }: OfferProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { showAlert, dismissAlert } = useAlerts((alerts) => ({
+    showAlert: alerts.showAlert,
+    dismissAlert: alerts.dismissAlert,
+  }));
+  const [isDismissed, setIsDismissed] = useState(false);
+  const { id } = transfer;
+  const { incidentId, incident } = state;
+  const body = incident.address || incident.type;
+
+  useEffect(() => {
+    showAlert({ id, incidentId, title: t('transfer.offer.cardTitle'), body });
+    return () => dismissAlert(id);
+  }, [body, dismissAlert, id, incidentId, showAlert, t]);
+
+  if (isDismissed) return null;
+  return (
+    <TransferOfferSheet state={state} transfer={transfer} onClose={() => setIsDismissed(true)} />
+  );
+}
+
+function OfferUntilExpiry({ state }: Pick<OfferProps, 'state'>): ReactElement | null {
+  const transfer = useUnexpiredTransfer(getPendingTransfer(state));
+  return transfer ? <Offer key={transfer.id} state={state} transfer={transfer} /> : null;
+}
+
+/** Prompts the receiver of a transfer on whatever screen is open. */
+export function TransferOverlay(): ReactElement {
+  const memberId = useSession().member.id;
+  const offeredStates = useIncidentStates((states) =>
+    states.filter((state) => getPendingTransfer(state)?.toMemberId === memberId),
+  );
+  useOutcomeToasts();
+  return (
+    <>
+      {offeredStates.map((state) => (
+        <OfferUntilExpiry key={state.incidentId} state={state} />
+      ))}
+    </>
+  );
+}
