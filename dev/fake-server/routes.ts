@@ -6,6 +6,10 @@ import { createSyncRoutes } from './routes/sync';
 import { createLessonRoutes } from './routes/lessons';
 import { createScenarioRoutes } from './routes/scenarios';
 import { createSharingRoutes } from './routes/sharing';
+import { createExportRoutes } from './routes/exports';
+import { createPhotoRoutes } from './routes/photos';
+import { createAccountRoutes } from './routes/account';
+import { createTransferRoutes } from './routes/transfers';
 
 /** Called once for each fake server, so a feature can keep its data in its factory's closure. */
 export function createFakeRoutes(): FakeRoute[] {
@@ -17,5 +21,9 @@ export function createFakeRoutes(): FakeRoute[] {
     ...createLessonRoutes(),
     ...createScenarioRoutes(),
     ...createSharingRoutes(),
+    ...createExportRoutes(),
+    ...createPhotoRoutes(),
+    ...createAccountRoutes(),
+    ...createTransferRoutes(),
   ];
 }

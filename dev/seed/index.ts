@@ -6,10 +6,12 @@ import type { IncidentWriter } from './incident-writer';
 import { seedInventory } from './inventory';
 import { addMapRecords, seedDistrict } from './map';
 import { seedOtherIncidents } from './other-incidents';
+import { seedPhotos } from './photos';
 import { seedRoster } from './roster';
 import { addSafetyRecords } from './safety';
 import { shareIncident } from './sharing';
 import { seedShifts } from './shifts';
+import { seedCommandTransfers } from './transfer';
 import type { SeedContext } from './types';
 
 export interface DemoDepartment extends SeedContext {
@@ -63,6 +65,8 @@ export async function seedDemoDepartment(
   addMapRecords(alderFire);
   await alderFire.upload();
   await shareIncident(context, alderFire);
+  await seedPhotos(context, alderFire);
+  await seedCommandTransfers(context);
   return { ...context, alderFire };
 }
 

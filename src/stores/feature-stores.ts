@@ -4,6 +4,7 @@ import { createAlertStores } from './alerts/alerts-store';
 import { createEmergencyPanelStore } from './emergency/emergency-panel-store';
 import { createSimulatorStore } from './simulator/simulator-store';
 import { createMapStores } from './map/map-stores';
+import { createPhotoCaptureStore } from './photos/photo-capture-store';
 
 export type FeatureStores = ReturnType<typeof createFeatureStores>;
 
@@ -15,5 +16,6 @@ export function createFeatureStores(context: FeatureStoreContext) {
     emergencyPanel: createEmergencyPanelStore(),
     simulator: createSimulatorStore(context),
     map: createMapStores(context),
+    photoCapture: createPhotoCaptureStore(context),
   };
 }

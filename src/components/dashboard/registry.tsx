@@ -44,6 +44,10 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { MapTab } from '@/components/map/map-tab';
 import { IncidentTileCache } from '@/components/offline-map/incident-tile-cache';
 import { NearbyPlanPrompt } from '@/components/preplans/nearby-plan-prompt';
+import Camera from 'lucide-react-native/icons/camera';
+import { PhotosTab } from '@/components/photos/photos-tab';
+import { TRANSFER_COMMAND_ITEM } from '@/components/transfer/transfer-sheet';
+import { TransferPrompt } from '@/components/transfer/transfer-prompt';
 
 const ALL_MODES: DashboardMode[] = ['live', 'replay', 'shared'];
 const MEMBER_MODES: DashboardMode[] = ['live', 'replay'];
@@ -70,6 +74,7 @@ export const DASHBOARD_REGISTRY: DashboardRegistry = {
       getBadge: getChecklistsBadge,
       modes: MEMBER_MODES,
     },
+    { id: 'photos', icon: Camera, Component: PhotosTab, modes: MEMBER_MODES },
     { id: 'log', icon: ScrollText, Component: LogTab, modes: MEMBER_MODES },
   ],
   headerReadouts: [{ id: 'nextPar', Component: NextParReadout, modes: ALL_MODES }],
@@ -95,6 +100,7 @@ export const DASHBOARD_REGISTRY: DashboardRegistry = {
     { id: 'par', Component: ParPrompt },
     { id: 'checklist', Component: ChecklistPrompt },
     { id: 'nearbyPlan', Component: NearbyPlanPrompt },
+    { id: 'transfer', Component: TransferPrompt },
   ],
   sidePanels: [{ id: 'emergency', Component: EmergencyPanel }],
   footers: [{ id: 'afterAction', Component: AfterActionBar }],
@@ -102,6 +108,7 @@ export const DASHBOARD_REGISTRY: DashboardRegistry = {
   menuItems: [
     INCIDENT_DETAILS_ITEM,
     ADD_TASK_ITEM,
+    TRANSFER_COMMAND_ITEM,
     EXPORT_ITEM,
     END_SIMULATION_ITEM,
     CLOSE_INCIDENT_ITEM,

@@ -10,6 +10,7 @@ import type { IconComponent } from '@/components/ui/icon';
 import { NotificationRouter } from '@/components/alerts/notification-router';
 import { OffscreenAlertBar } from '@/components/alerts/offscreen-alert-bar';
 import { ReadyForOffline } from '@/components/offline-map/ready-for-offline';
+import { TransferOverlay } from '@/components/transfer/transfer-overlay';
 
 export interface Destination {
   /** The file or directory in src/app/(app)/(tabs)/. */
@@ -34,7 +35,11 @@ export const DESTINATIONS: readonly Destination[] = [
 ];
 
 /** Mounted over every signed-in screen. */
-export const APP_OVERLAYS: readonly ComponentType[] = [NotificationRouter, OffscreenAlertBar];
+export const APP_OVERLAYS: readonly ComponentType[] = [
+  NotificationRouter,
+  OffscreenAlertBar,
+  TransferOverlay,
+];
 
 /** Shown at the foot of a tablet's sidebar, above the account. */
 export const SIDEBAR_CARDS: readonly ComponentType[] = [ReadyForOffline];
