@@ -14,6 +14,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useIsAdmin } from '@/hooks/use-is-admin';
+import { useHydrants } from '@/hooks/use-map-data';
 import { useSettings } from '@/hooks/use-settings';
 import { useSettingsStatus } from '@/hooks/use-settings-status';
 
@@ -23,7 +24,7 @@ export function SetupList(): ReactElement | null {
   const isAdmin = useIsAdmin();
   const status = useSettingsStatus();
   const { department, units, members } = useSettings((settings) => settings);
-  const hasHydrants = false;
+  const hasHydrants = useHydrants().length > 0;
 
   const steps = [
     { id: 'units', icon: Truck, isDone: units.length > 0 },

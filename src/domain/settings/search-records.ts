@@ -1,4 +1,4 @@
-const collator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
+const SORT_KEY_DIGIT_COUNT = 10;
 
 function normalizeText(text: string): string {
   return text
@@ -7,13 +7,25 @@ function normalizeText(text: string): string {
     .toLowerCase();
 }
 
+function buildSortKey(name: string): string {
+  return normalizeText(name).replace(/\d+/g, (digits) =>
+    digits.padStart(SORT_KEY_DIGIT_COUNT, '0'),
+  );
+}
+
 export function isSameName(first: string, second: string): boolean {
   return first.toLowerCase() === second.toLowerCase();
 }
 
-/** Sorts in natural order, so "Engine 2" precedes "Engine 10". */
+/**
+ * Sorts in natural order, so "Engine 2" precedes "Engine 10". Compares precomputed keys, because
+ * on Hermes each `Intl.Collator` comparison is a call into native code.
+ */
 export function sortByName<Item>(items: readonly Item[], getName: (item: Item) => string): Item[] {
-  return [...items].sort((first, second) => collator.compare(getName(first), getName(second)));
+  return items
+    .map((item) => ({ item, key: buildSortKey(getName(item)) }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ item }) => item);
 }
 
 /** Keeps the items whose text holds every word of `search`, ignoring case and accents. */

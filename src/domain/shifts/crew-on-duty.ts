@@ -1,5 +1,7 @@
 import type { Member, Platoon, Settings, Shift, ShiftAssignment, Unit } from '@/api/generated';
 
+import { groupMemberIdsByUnit } from './staffing';
+
 export function getShiftAssignments(
   shift: Pick<Shift, 'assignments' | 'platoonId'>,
   platoons: readonly Platoon[],
@@ -13,27 +15,31 @@ export function listShiftsOnDuty(shifts: readonly Shift[], now: number): Shift[]
 }
 
 /**
- * The active members that the shifts on duty put on `unit`. When they put nobody on it, its
- * default crew, except members whom those shifts put on another unit.
+ * Returns a function that gives the active members whom the shifts on duty put on a unit. When they
+ * put nobody on it, it gives the default crew, except members whom those shifts put on another unit.
  */
-export function getCrewOnDuty(
-  settings: Pick<Settings, 'members' | 'platoons' | 'shifts'>,
-  unit: Unit,
+export function createCrewLookup(
+  { members, platoons, shifts }: Pick<Settings, 'members' | 'platoons' | 'shifts'>,
   now: number,
-): Member[] {
-  const assignments = listShiftsOnDuty(settings.shifts, now)
-    .flatMap((shift) => getShiftAssignments(shift, settings.platoons))
-    .filter(({ unitId }) => unitId !== null);
-  const findActiveMembers = (memberIds: string[]): Member[] =>
-    [...new Set(memberIds)].flatMap(
-      (memberId) => settings.members.find(({ id, isActive }) => id === memberId && isActive) ?? [],
-    );
-
-  const shiftCrew = findActiveMembers(
-    assignments.filter(({ unitId }) => unitId === unit.id).map(({ memberId }) => memberId),
+): (unit: Unit) => Member[] {
+  const activeMembers = new Map(
+    members.filter(({ isActive }) => isActive).map((member) => [member.id, member]),
   );
-  if (shiftCrew.length > 0) return shiftCrew;
-
+  const findActiveMembers = (memberIds: string[]): Member[] =>
+    [...new Set(memberIds)].flatMap((id) => activeMembers.get(id) ?? []);
+  const assignments = listShiftsOnDuty(shifts, now)
+    .flatMap((shift) => getShiftAssignments(shift, platoons))
+    .filter(({ unitId }) => unitId !== null);
+  const memberIdsByUnit = groupMemberIdsByUnit(assignments);
   const assignedIds = new Set(assignments.map(({ memberId }) => memberId));
-  return findActiveMembers(unit.defaultCrewMemberIds.filter((id) => !assignedIds.has(id)));
+
+  return (unit) => {
+    const shiftCrew = findActiveMembers(memberIdsByUnit.get(unit.id) ?? []);
+    if (shiftCrew.length > 0) return shiftCrew;
+    return findActiveMembers(unit.defaultCrewMemberIds.filter((id) => !assignedIds.has(id)));
+  };
+}
+
+export function getCrewOnDuty(settings: Settings, unit: Unit, now: number): Member[] {
+  return createCrewLookup(settings, now)(unit);
 }

@@ -1,0 +1,98 @@
+import { FakeApiError } from '@dev/fake-server/route';
+import { FAKE_INVITATION_CODE } from '@dev/fake-server/routes/auth';
+import { ADMIN, buildMember, FIREFIGHTER } from '@dev/testing/builders/department';
+import { fillField, pressControl } from '@dev/testing/form-actions';
+import { renderApp, type RenderAppOptions, type RenderedApp } from '@dev/testing/render-app';
+import { screen } from '@testing-library/react-native';
+
+import { RosterSection } from '../roster-section';
+
+function renderRoster(options: RenderAppOptions = {}): Promise<RenderedApp> {
+  return renderApp({ routes: { index: RosterSection }, ...options });
+}
+
+it('adds a member with a suggested rank', async () => {
+  const { server } = await renderRoster();
+
+  await pressControl('Add member');
+  await fillField('Name', 'Ana Ortiz');
+  await pressControl('Captain', 'radio');
+  await pressControl('Officer', 'radio');
+  await pressControl('Save');
+
+  expect(server.database.settings.members.at(-1)).toMatchObject({
+    name: 'Ana Ortiz',
+    rank: 'Captain',
+    role: 'officer',
+  });
+});
+
+it('searches by rank', async () => {
+  await renderRoster();
+
+  await fillField('Search name or rank', 'capt');
+
+  expect(screen.getByText('Lee Shaw')).toBeOnTheScreen();
+  expect(screen.queryByText('Sam Bell')).toBeNull();
+});
+
+it('renders only the visible part of 2,000 members', async () => {
+  const members = Array.from({ length: 2000 }, (_, index) =>
+    buildMember({ name: `Member ${index}` }),
+  );
+
+  await renderRoster({ settings: { members: [ADMIN, ...members] } });
+
+  expect(screen.getAllByText(/^Member \d+$/).length).toBeLessThan(50);
+});
+
+it('refuses to demote the last admin', async () => {
+  await renderRoster();
+
+  await pressControl(new RegExp(ADMIN.name));
+  await pressControl('Member', 'radio');
+  await pressControl('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/needs an admin who can sign in/);
+});
+
+it('deactivates a member after confirmation', async () => {
+  const { server } = await renderRoster();
+
+  await pressControl(/Sam Bell/);
+  await pressControl('Deactivate');
+  expect(server.database.getMember(FIREFIGHTER.id).isActive).toBe(true);
+  await pressControl('Deactivate');
+
+  expect(server.database.getMember(FIREFIGHTER.id).isActive).toBe(false);
+});
+
+it('shows the code that resets a password', async () => {
+  await renderRoster();
+
+  await pressControl(/Sam Bell/);
+  await pressControl(/Reset password/);
+  await pressControl('Create code');
+
+  expect(await screen.findByText(FAKE_INVITATION_CODE)).toBeOnTheScreen();
+});
+
+it('says beside the field that an email is in use', async () => {
+  const { server } = await renderRoster();
+  server.injectFault('POST', '/members/{id}/invitation', new FakeApiError(409, 'emailInUse'));
+
+  await pressControl(/Sam Bell/);
+  await pressControl(/Reset password/);
+  await pressControl('Create code');
+
+  expect(screen.getByText('Another member already signs in with this email.')).toBeOnTheScreen();
+});
+
+it('disables invitations offline and says why', async () => {
+  const app = await renderRoster();
+  await app.setConnected(false);
+
+  await pressControl(/Sam Bell/);
+
+  expect(screen.getByRole('button', { name: /Needs a connection/ })).toBeDisabled();
+});

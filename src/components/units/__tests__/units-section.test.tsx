@@ -1,0 +1,87 @@
+import { FIREFIGHTER, OFFICER } from '@dev/testing/builders/department';
+import { buildRosterUnit } from '@dev/testing/builders/settings';
+import { fillField, pressControl } from '@dev/testing/form-actions';
+import {
+  advanceApp,
+  renderApp,
+  type RenderAppOptions,
+  type RenderedApp,
+} from '@dev/testing/render-app';
+import { screen } from '@testing-library/react-native';
+
+import { UnitsSection } from '../units-section';
+
+function renderUnits(options: RenderAppOptions = {}): Promise<RenderedApp> {
+  return renderApp({ routes: { index: UnitsSection }, ...options });
+}
+
+it('says what to do when there are no units', async () => {
+  await renderUnits();
+
+  expect(screen.getByText('No units yet')).toBeOnTheScreen();
+});
+
+it('creates a unit with its type and default crew', async () => {
+  const { server } = await renderUnits();
+
+  await pressControl('Add unit');
+  await fillField('Call sign', ' Tender 2 ');
+  await pressControl('Tender', 'radio');
+  await pressControl(/Choose crew/);
+  await pressControl('Sam Bell', 'checkbox');
+  await pressControl('Done');
+  await pressControl('Save');
+
+  expect(server.database.settings.units).toMatchObject([
+    { callSign: 'Tender 2', type: 'tender', defaultCrewMemberIds: [FIREFIGHTER.id] },
+  ]);
+});
+
+it.each([
+  ['   ', 'Enter the unit’s call sign.'],
+  ['engine 1', 'Another unit already has this call sign.'],
+  ['E'.repeat(41), 'Use 40 characters or fewer.'],
+])('keeps the call sign "%s" and says why it is invalid', async (callSign, expectedError) => {
+  await renderUnits({ settings: { units: [buildRosterUnit()] } });
+
+  await pressControl('Add unit');
+  await fillField('Call sign', callSign);
+  await pressControl('Save');
+
+  expect(screen.getByText(expectedError)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Call sign')).toHaveDisplayValue(callSign);
+});
+
+it("keeps another admin's edit to a different field", async () => {
+  const unit = buildRosterUnit();
+  const { server } = await renderUnits({ settings: { units: [unit] } });
+  await pressControl(/Engine 1/);
+  server.database.settings.units = [{ ...unit, capacity: 6 }];
+  await advanceApp(0, () => server.database.notifyResourceChanged('settings'));
+
+  await pressControl('Retired', 'switch');
+  await pressControl('Save');
+
+  expect(server.database.settings.units).toMatchObject([{ capacity: 6, isRetired: true }]);
+});
+
+it('lists a unit added offline, and uploads it after a restart and reconnection', async () => {
+  const app = await renderUnits();
+  await app.setConnected(false);
+  await pressControl('Add unit');
+  await fillField('Call sign', 'Brush 4');
+  await pressControl('Save');
+  expect(screen.getByText('Brush 4')).toBeOnTheScreen();
+
+  const restartedApp = await app.restart();
+  await restartedApp.setConnected(true);
+
+  expect(app.server.database.settings.units).toMatchObject([{ callSign: 'Brush 4' }]);
+});
+
+it('shows an officer the list with no way to change it', async () => {
+  await renderUnits({ member: OFFICER, settings: { units: [buildRosterUnit()] } });
+
+  expect(screen.getByText('Engine 1')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Add unit|Engine 1/ })).toBeNull();
+});
