@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { TEST_START_TIME } from '../test-clock.js';
 import { createUniqueEmail } from '../test-department.js';
-import { ID_NAMES_BY_KIND, type RecordKind } from './department-records.js';
+import { ID_NAMES_BY_KIND, JPEG_IMAGE, type RecordKind } from './department-records.js';
 import { type JsonSchema, type Operation, resolveSchema } from './operations.js';
 
 /** `isNew` marks the id of a record that the request creates. */
@@ -10,6 +10,7 @@ export type GetId = (kind: RecordKind, isNew?: boolean) => string;
 
 export interface ExampleRequest {
   url: string;
+  contentType: string;
   body?: object;
 }
 
@@ -22,6 +23,8 @@ const EXAMPLES_BY_FIELD: Partial<Record<string, () => unknown>> = {
   benchmarks: () => [],
   checklists: () => [],
 };
+
+const TRANSFER_ANSWER_PATTERN = /\/transfer\/(accept|decline|cancel)$/;
 
 function getKind(idName: string): RecordKind {
   const entry = Object.entries(ID_NAMES_BY_KIND).find(([, names]) => names.includes(idName));
@@ -38,13 +41,18 @@ function holdsId(reference: JsonSchema): boolean {
   );
 }
 
+function buildNewId(name: string, getId: GetId): string {
+  // A new transfer's id is unique only within its incident, so no value of it is foreign.
+  return name === 'transfer' ? randomUUID() : getId(getKind(name), true);
+}
+
 /** Builds the required properties, and every optional one that holds an id. */
 function buildObject(schema: JsonSchema, name: string, getId: GetId): object {
   const entries = Object.entries(schema.properties ?? {})
     .filter(([field, property]) => schema.required?.includes(field) === true || holdsId(property))
     .map(([field, property]) => [
       field,
-      field === 'id' ? getId(getKind(name), true) : buildValue(property, field, getId),
+      field === 'id' ? buildNewId(name, getId) : buildValue(property, field, getId),
     ]);
   return Object.fromEntries(entries) as object;
 }
@@ -97,17 +105,21 @@ export function buildExampleRequest(operation: Operation, getId: GetId): Example
   for (const parameter of parameters.filter(({ required }) => required)) {
     const placeholder = `{${parameter.name}}`;
     // A path parameter is named by the segment before it: `/units/{id}` holds a unit's id.
-    const name = segments[segments.indexOf(placeholder) - 1] ?? parameter.name;
+    const name = TRANSFER_ANSWER_PATTERN.test(path)
+      ? 'offeredIncident'
+      : (segments[segments.indexOf(placeholder) - 1] ?? parameter.name);
     const value = String(buildValue(parameter.schema, name, getId));
     if (parameter.in === 'path') url = url.replace(placeholder, value);
     else query.set(parameter.name, value);
   }
 
+  if (requestBody?.content['image/jpeg'])
+    return { url, contentType: 'image/jpeg', body: JPEG_IMAGE };
   const bodySchema = requestBody?.content['application/json']?.schema;
   const body =
     buildEntryBody(operationId, getId) ??
     (bodySchema && buildObject(resolveSchema(bodySchema), segments.at(-1) ?? '', getId));
-  return { url: `${url}?${query.toString()}`, body };
+  return { url: `${url}?${query.toString()}`, contentType: 'application/json', body };
 }
 
 export function listNamedKinds(operation: Operation): RecordKind[] {

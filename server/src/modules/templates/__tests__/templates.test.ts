@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+
+import { describe, expect, it } from 'vitest';
+
+import { getOnlyRow } from '../../../db/database.js';
+import { createTestDepartment, type TestUser } from '../../../testing/test-department.js';
+import { useTestServer } from '../../../testing/test-server.js';
+import { fetchSettings } from '../../../testing/test-settings.js';
+import { buildBuiltInTemplates } from '../built-in/index.js';
+import { type Template, templateSchema } from '../schemas.js';
+import { assertValidTemplate } from '../validation.js';
+
+const server = useTestServer();
+
+async function fetchStructureFire(admin: TestUser): Promise<Template> {
+  const { templates } = await fetchSettings(admin);
+  return getOnlyRow(templates.filter(({ incidentType }) => incidentType === 'Structure fire'));
+}
+
+function buildChecklists(kind: string, value: string): object {
+  return {
+    checklists: [{ id: randomUUID(), name: 'Check', items: ['PAR'], trigger: { kind, value } }],
+  };
+}
+
+describe('built-in templates', () => {
+  it('are given to a new department with their limits', async () => {
+    const { templates } = await fetchSettings((await createTestDepartment(server)).admin);
+
+    expect(
+      templates.map((template) => [
+        template.incidentType,
+        template.parIntervalMin,
+        template.unitTimerWarnMin,
+        template.unitTimerAlarmMin,
+      ]),
+    ).toEqual([
+      ['Structure fire', 15, 10, 20],
+      ['Commercial fire', 10, 10, 20],
+      ['Rural fire', 15, 10, 15],
+      ['Vehicle crash', 30, 20, 30],
+      ['Brush fire', 30, 45, 60],
+      ['Hazmat or gas leak', 10, 15, 20],
+      ['Other incident', 20, 10, 20],
+    ]);
+  });
+
+  it.each(buildBuiltInTemplates())('$incidentType passes validation', (template) => {
+    expect(() => assertValidTemplate(templateSchema.parse(template))).not.toThrow();
+  });
+
+  it.each(buildBuiltInTemplates().filter(({ tasks }) => tasks.length > 0))(
+    '$incidentType uses every kind of trigger',
+    ({ checklists }) => {
+      expect(new Set(checklists.map(({ trigger }) => trigger.kind))).toEqual(
+        new Set(['elapsed', 'benchmark', 'unitCount', 'mayday']),
+      );
+    },
+  );
+});
+
+describe('templates', () => {
+  it('stores a copy with its own id and the same elements', async () => {
+    const { admin } = await createTestDepartment(server);
+    const copy = {
+      ...(await fetchStructureFire(admin)),
+      id: randomUUID(),
+      incidentType: 'High-rise',
+    };
+
+    await admin.api.post('/templates').send(copy).expect(204);
+
+    expect((await fetchSettings(admin)).templates.at(-1)).toEqual(copy);
+  });
+
+  it('reorders tasks and leaves the rest unchanged', async () => {
+    const { admin } = await createTestDepartment(server);
+    const template = await fetchStructureFire(admin);
+    const tasks = [...template.tasks].reverse();
+
+    await admin.api.patch(`/templates/${template.id}`).send({ tasks }).expect(204);
+
+    expect((await fetchSettings(admin)).templates[0]).toEqual({ ...template, tasks });
+  });
+
+  it.each([
+    ['a warning at the stored alarm limit', { unitTimerWarnMin: 20 }],
+    ['removing a benchmark that a checklist needs', { benchmarks: [] }],
+    ['an elapsed trigger that is not a number', buildChecklists('elapsed', 'soon')],
+    ['a unit count of 0', buildChecklists('unitCount', '0')],
+  ])('refuses %s', async (_description, patch) => {
+    const { admin } = await createTestDepartment(server);
+    const { id } = await fetchStructureFire(admin);
+
+    const response = await admin.api.patch(`/templates/${id}`).send(patch);
+
+    expect(response).toMatchObject({ status: 422, body: { code: 'invalidTemplate' } });
+  });
+
+  it('refuses to retire the last template in use', async () => {
+    const { admin } = await createTestDepartment(server);
+    const statuses: number[] = [];
+
+    for (const { id } of (await fetchSettings(admin)).templates) {
+      statuses.push((await admin.api.patch(`/templates/${id}`).send({ isRetired: true })).status);
+    }
+
+    expect(statuses).toEqual([204, 204, 204, 204, 204, 204, 409]);
+  });
+});
