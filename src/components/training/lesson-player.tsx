@@ -50,7 +50,7 @@ export function LessonPlayer({ lesson }: LessonPlayerProps): ReactElement {
   }
 
   return (
-    <View className="aspect-[10/7] w-full overflow-hidden rounded-card border border-outline bg-scrim">
+    <View className="aspect-[5/4] w-full overflow-hidden rounded-card border border-outline bg-scrim">
       {status === 'failed' ? (
         <View className="flex-1 items-center justify-center gap-4 p-4">
           <View role="alert" className="gap-1">
