@@ -98,8 +98,10 @@ function writeMayday(incident: IncidentWriter): void {
   incident.run(markMissing, { crewId }, 17);
   answerPar(incident, 17.2);
   assignUnit(incident, 'Rescue 1', 'RIT', 'Side A', 18.6);
+  answerPar(incident, 18.9);
   incident.run(resolveMissing, { crewId, resolution: 'found' }, 21.2);
   incident.run(resolveMayday, { maydayId, outcome: 'rescued' }, 21.5);
+  answerPar(incident, 21.7);
   incident.run(setUnitStatus, { unitOnSceneId: crewId, status: 'rehab' }, 22);
 }
 

@@ -49,6 +49,7 @@ export function ShareSheet({ sharing, canChange, onClose }: ShareSheetProps): Re
   const isShared = links.data ? url !== undefined : incident.isShared;
   const isLoading = links.isLoading || sharing.isPending;
   const error = sharing.error ?? links.error;
+  const failedChange = sharing.variables ? 'start' : 'stop';
 
   function sendLink(): void {
     adapters.sharing

@@ -18,10 +18,6 @@ export function getScenarioDurationSec(scenario: Scenario): number {
   return scenario.script.at(-1)?.atSec ?? 0;
 }
 
-export function isScriptComplete(state: IncidentState, scenario: Scenario): boolean {
-  return listDeliveredEvents(state).length >= scenario.script.length;
-}
-
 /** The control that the current guided step points at. */
 export function getGuidedControl(state: IncidentState): GuidedControl | null {
   if (state.incident.status !== 'active') return null;

@@ -1,0 +1,48 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+
+async function skipEvents(page: Page, eventCount: number): Promise<void> {
+  for (let index = 0; index < eventCount; index += 1) {
+    await page.getByRole('button', { name: 'Skip to the next event' }).click();
+  }
+}
+
+async function assignTask(page: Page, taskName: string, callSign: string): Promise<void> {
+  await page
+    .getByRole('region', { name: 'Tasks' })
+    .getByRole('button', { name: new RegExp(`^${taskName}`) })
+    .click();
+  await page.getByRole('button', { name: new RegExp(`^${callSign}, `) }).click();
+}
+
+for (const layout of ['tablet', 'phone'] as const) {
+  test(`simulator on a ${layout}`, async ({ admin, openDevice }) => {
+    const page = await openDevice({ session: admin, layout, path: '/simulator' });
+    await page.getByRole('button', { name: /Your first incident/ }).click();
+    await captureScreen(page, 'simulator-briefing');
+
+    await page.getByRole('button', { name: 'Start simulation' }).click();
+    await skipEvents(page, 3);
+    await captureScreen(page, 'simulator-guide');
+
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: /House fire with a Mayday/ }).click();
+    await page.getByRole('button', { name: 'Start simulation' }).click();
+    await skipEvents(page, 2);
+    await assignTask(page, 'RIT', 'Engine 3');
+    await assignTask(page, 'Fire attack', 'Engine 1');
+    await skipEvents(page, 5);
+    await captureScreen(page, 'simulator-mayday');
+
+    await page.getByRole('button', { name: 'Incident menu' }).click();
+    await page.getByRole('button', { name: 'End simulation' }).click();
+    await page.getByRole('button', { name: 'End and debrief' }).click();
+    await expect(page.getByRole('heading', { name: 'Debrief' })).toBeVisible();
+    await captureScreen(page, 'simulator-debrief');
+
+    await page.getByRole('button', { name: 'Back' }).click();
+    await captureScreen(page, 'simulator');
+  });
+}

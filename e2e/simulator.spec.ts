@@ -1,0 +1,35 @@
+import { listIncidents, startSharing } from '@/api/generated/sdk.gen';
+
+import { startSeededIncident } from '../dev/seed/incident-writer';
+import { expect, test } from './support/fixtures';
+
+test('acceptance check 11: a simulation that has run is absent from the shared dashboards', async ({
+  admin,
+  openDevice,
+}) => {
+  const { client } = admin;
+  const realIncident = await startSeededIncident(admin, { address: '418 Alder Street' });
+  await startSharing({ client, path: { incidentId: realIncident.id } });
+  const page = await openDevice({ session: admin, path: '/simulator' });
+
+  await page.getByRole('button', { name: /^House fire Routine/ }).click();
+  await page.getByRole('button', { name: 'Start simulation' }).click();
+  await page.getByRole('button', { name: 'Skip to the next event' }).click();
+  await expect(page.getByRole('button', { name: /^Engine 1, On scene/ })).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Share' })).toBeHidden();
+  await page.getByRole('button', { name: 'End', exact: true }).click();
+  await page.getByRole('button', { name: 'End and debrief' }).click();
+  await expect(page.getByText('0 of 8 objectives met')).toBeVisible();
+  await expect
+    .poll(
+      async () => (await listIncidents({ client, query: { kind: 'simulation' } })).data.incidents,
+    )
+    .toMatchObject([{ address: '214 Maple Street', status: 'closed' }]);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  for (const destination of ['Shared dashboards', 'Incidents']) {
+    await page.getByRole('tab', { name: destination }).click();
+    await expect(page.getByRole('button', { name: /418 Alder Street/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: /214 Maple Street/ })).toBeHidden();
+  }
+});
