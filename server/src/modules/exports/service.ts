@@ -4,6 +4,7 @@ import type { FileResponse } from '../../http/route.js';
 import type { Session } from '../auth/sessions.js';
 import { getIncidentRow } from '../incidents/queries.js';
 import { listEntries } from '../log/queries.js';
+import { loadPhotoImages } from '../photos/service.js';
 import { renderInWorker } from './render-pool.js';
 import { SIMULATION_MARK } from './renderers/simulation-mark.js';
 import { formatInZone } from '../../lib/time-format.js';
@@ -55,7 +56,7 @@ export async function exportIncident(
     format,
     heading: buildHeading(incident, session, clock.now()),
     entries: await listEntries(database, incident),
-    imagesByPhotoId: new Map(),
+    imagesByPhotoId: format === 'pdf' ? await loadPhotoImages(database, incident) : new Map(),
   });
   return {
     content,

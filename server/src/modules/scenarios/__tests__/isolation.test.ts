@@ -36,6 +36,15 @@ describe('a simulation', () => {
     await admin.api.get('/shared').expect(200, { incidents: [] });
   });
 
+  it('cannot send a request to the EOC', async () => {
+    const request = { incidentId: simulationId, resourceType: 'Water tender', qty: 2 };
+
+    await admin.api
+      .post('/eoc/requests')
+      .send(request)
+      .expect(409, /simulationNotSent/);
+  });
+
   it('is absent from the incident list', async () => {
     await admin.api.get('/incidents').expect(200, { incidents: [], nextCursor: null });
   });
@@ -68,11 +77,9 @@ describe('a simulation', () => {
     } as const;
     const changes = [buildIncidentChange(simulationId, fields)];
 
-    await admin.api
-      .post('/incidents')
-      .send({
-        entry: buildEntry(admin, simulationId, { kind: 'started', at: getMinuteTime(20), changes }),
-      });
+    await admin.api.post('/incidents').send({
+      entry: buildEntry(admin, simulationId, { kind: 'started', at: getMinuteTime(20), changes }),
+    });
 
     await admin.api.get('/incidents').expect(200, { incidents: [], nextCursor: null });
   });

@@ -54,6 +54,13 @@ describe("a viewer's responses", () => {
     expect(responses).not.toMatch(new RegExp(`${admin.member.id}|${admin.member.departmentId}`));
   });
 
+  it('do not hold an integration key', async () => {
+    const key = 'a-cad-key-for-this-test';
+    await admin.api.put('/integrations/cad').send({ key }).expect(204);
+
+    expect(JSON.stringify(await fetchDashboard()) + (await fetchPage())).not.toContain(key);
+  });
+
   it('hold no victim, photo or marker record', async () => {
     const { records } = await fetchDashboard();
 

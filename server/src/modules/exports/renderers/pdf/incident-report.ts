@@ -83,11 +83,10 @@ function drawDetails(document: Document, details: ReportField[], formatField: Ce
     const bottoms = details
       .slice(firstIndex, firstIndex + DETAIL_COLUMN_COUNT)
       .map(({ label, value }, columnIndex) => {
-        const box = {
-          x: PAGE.margin + columnIndex * columnWidth,
-          y: document.y + 5,
-          width: columnWidth - 8,
-        };
+        const offset = columnIndex * columnWidth;
+        const isLastField = firstIndex + columnIndex === details.length - 1;
+        const width = isLastField ? CONTENT_WIDTH - offset : columnWidth - 8;
+        const box = { x: PAGE.margin + offset, y: document.y + 5, width };
         const y = drawText(document, label, TEXT_STYLES.label, box);
         return drawText(document, formatField(value), TEXT_STYLES.value, { ...box, y }, 8);
       });
