@@ -1,10 +1,11 @@
-export type CardSize = 'regular' | 'compact';
+/** `dense` is a compact card too narrow for a full call sign. */
+export type CardSize = 'regular' | 'compact' | 'dense';
 
 export interface BoardLayout {
   cardSize: CardSize;
   cardWidth: number;
   gap: number;
-  /** How many cards wide each group is. Groups fill rows from left to right. */
+  /** How many cards wide each group is. Groups wrap from left to right. */
   columnSpans: number[];
 }
 
@@ -18,9 +19,15 @@ interface BoardLayoutInput {
   fontScale: number;
 }
 
+interface GroupCell {
+  size: number;
+  span: number;
+}
+
 export const MAX_REGULAR_UNIT_COUNT = 16;
-const MIN_CARD_WIDTHS: Record<CardSize, number> = { regular: 210, compact: 146 };
-const GAPS: Record<CardSize, number> = { regular: 10, compact: 7 };
+const MIN_CARD_WIDTHS: Record<CardSize, number> = { regular: 186, compact: 160, dense: 140 };
+const REGULAR_GAP = 10;
+const COMPACT_GAP = 7;
 const MAX_FONT_SCALE = 1.5;
 const HEADING_HEIGHT_IN_CARDS = 0.5;
 
@@ -28,34 +35,44 @@ function sum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
-export function getSpanWidth(layout: BoardLayout, columnSpan: number): number {
-  return columnSpan * layout.cardWidth + (columnSpan - 1) * layout.gap;
+function sumSpans(line: readonly GroupCell[]): number {
+  return sum(line.map(({ span }) => span));
 }
 
-/** Sets groups side by side as columns, as short as possible. Null if they cannot all fit. */
-function fitSideBySide(groupSizes: readonly number[], columnCount: number): number[] | null {
+/** Gives each group up to a full line, and lets small groups share one. */
+function wrapGroups(groupSizes: readonly number[], columnCount: number): GroupCell[][] {
+  const lines: GroupCell[][] = [];
+  for (const size of groupSizes) {
+    const cell = { size, span: Math.min(size, columnCount) };
+    const line = lines.at(-1);
+    if (line && sumSpans(line) + cell.span <= columnCount) line.push(cell);
+    else lines.push([cell]);
+  }
+  // The last group of a line takes the spare columns, which gives its heading more room.
+  for (const line of lines) {
+    const lastCell = line.at(-1);
+    if (lastCell) lastCell.span += columnCount - sumSpans(line);
+  }
+  return lines;
+}
+
+/** Sets all groups in one line of columns, as short as possible. Null if they cannot fit. */
+function fitSideBySide(groupSizes: readonly number[], columnCount: number): GroupCell[] | null {
   for (let rowCount = 1; rowCount <= Math.max(...groupSizes); rowCount += 1) {
-    const spans = groupSizes.map((size) => Math.ceil(size / rowCount));
-    if (sum(spans) <= columnCount) return spans;
+    const line = groupSizes.map((size) => ({ size, span: Math.ceil(size / rowCount) }));
+    if (sumSpans(line) <= columnCount) return line;
   }
   return null;
 }
 
-/** Estimates the board's height in cards when groups of `spans` columns wrap from left to right. */
-function estimateHeight(
-  groupSizes: readonly number[],
-  spans: readonly number[],
-  columnCount: number,
-): number {
-  const lineHeights: number[] = [];
-  let freeColumnCount = 0;
-  spans.forEach((span, index) => {
-    const height = HEADING_HEIGHT_IN_CARDS + Math.ceil((groupSizes[index] ?? 0) / span);
-    const isNewLine = span > freeColumnCount;
-    lineHeights.push(isNewLine ? height : Math.max(lineHeights.pop() ?? 0, height));
-    freeColumnCount = (isNewLine ? columnCount : freeColumnCount) - span;
-  });
-  return sum(lineHeights);
+function getHeightInCards(line: readonly GroupCell[]): number {
+  return (
+    HEADING_HEIGHT_IN_CARDS + Math.max(...line.map(({ size, span }) => Math.ceil(size / span)))
+  );
+}
+
+export function getSpanWidth(layout: BoardLayout, columnSpan: number): number {
+  return columnSpan * layout.cardWidth + (columnSpan - 1) * layout.gap;
 }
 
 export function computeBoardLayout({
@@ -65,24 +82,25 @@ export function computeBoardLayout({
   isTablet,
   fontScale,
 }: BoardLayoutInput): BoardLayout {
-  const isCrowded = unitCount > MAX_REGULAR_UNIT_COUNT;
-  const cardSize = isTablet && !isCrowded ? 'regular' : 'compact';
-  const gap = GAPS[cardSize];
-  const minWidth = MIN_CARD_WIDTHS[cardSize] * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const isCrowded = isTablet && unitCount > MAX_REGULAR_UNIT_COUNT;
+  const isRegular = isTablet && !isCrowded;
+  const gap = isRegular ? REGULAR_GAP : COMPACT_GAP;
+  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const minWidth = MIN_CARD_WIDTHS[isRegular ? 'regular' : 'dense'] * scale;
   const maxColumnCount = Math.max(Math.floor((width + gap) / (minWidth + gap)), 1);
 
-  const rowSpans = groupSizes.map((size) => Math.min(Math.max(size, 1), maxColumnCount));
-  const sideBySideSpans = isTablet && isCrowded ? fitSideBySide(groupSizes, maxColumnCount) : null;
+  const wrappedLines = wrapGroups(groupSizes, maxColumnCount);
+  const singleLine = isCrowded ? fitSideBySide(groupSizes, maxColumnCount) : null;
   const isSideBySide =
-    sideBySideSpans !== null &&
-    estimateHeight(groupSizes, sideBySideSpans, maxColumnCount) <=
-      estimateHeight(groupSizes, rowSpans, maxColumnCount);
+    singleLine !== null && getHeightInCards(singleLine) <= sum(wrappedLines.map(getHeightInCards));
 
-  const columnCount = isSideBySide ? sum(sideBySideSpans) : maxColumnCount;
+  const columnCount = isSideBySide ? sumSpans(singleLine) : maxColumnCount;
+  const cardWidth = Math.floor((width - gap * (columnCount - 1)) / columnCount);
+  const compactSize = cardWidth < MIN_CARD_WIDTHS.compact * scale ? 'dense' : 'compact';
   return {
-    cardSize,
+    cardSize: isRegular ? 'regular' : compactSize,
+    cardWidth,
     gap,
-    cardWidth: Math.floor((width - gap * (columnCount - 1)) / columnCount),
-    columnSpans: isSideBySide ? sideBySideSpans : rowSpans,
+    columnSpans: (isSideBySide ? singleLine : wrappedLines.flat()).map(({ span }) => span),
   };
 }

@@ -11,16 +11,21 @@ interface GroupHeadingProps {
   details?: string;
   /** The group's unit count, when that is more than one supervisor can manage. */
   excessiveUnitCount?: number;
+  /** Underlines the group's width, for groups that stand side by side as columns. */
+  hasRule?: boolean;
 }
 
 export function GroupHeading({
   name,
   details,
   excessiveUnitCount,
+  hasRule = false,
 }: GroupHeadingProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="min-h-6 flex-row items-center gap-2 pr-1">
+    <View
+      className={`min-h-6 flex-row items-center gap-2 pr-1 ${hasRule ? 'border-b-2 border-outline' : ''}`}
+    >
       <Text role="heading" numberOfLines={1} className="max-w-[70%] font-bold">
         {name}
       </Text>

@@ -41,7 +41,7 @@ export function TaskChip({ task, isSelected, hasGrip, onPress }: TaskChipProps):
   return (
     <Pressable
       aria-label={label.filter(Boolean).join(', ')}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       className={chipStyle({ isSelected })}
       onPress={onPress}
     >
@@ -60,7 +60,7 @@ export function TaskChip({ task, isSelected, hasGrip, onPress }: TaskChipProps):
           tone={tone ?? 'muted'}
           numberOfLines={1}
           maxFontSizeMultiplier={1.2}
-          className="max-w-16 font-semibold text-[13px]"
+          className="max-w-16 shrink-0 font-semibold text-[13px]"
         >
           {abbreviateCallSign(firstHolder)}
           {otherHolders.length > 0 && ` +${otherHolders.length}`}

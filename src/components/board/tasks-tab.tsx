@@ -51,7 +51,7 @@ export function TasksTab(): ReactElement {
   );
 
   const addAction = { label: t('board.add.title'), icon: Plus, onPress: () => setIsAdding(true) };
-  // A crowded tablet board needs every cell and row for units, so Add moves to a slim footer.
+  // A crowded tablet board needs every cell and row for units, so Add moves under the tasks.
   const hasAddFooter = isTablet && isCrowded && !isReadOnly;
 
   function renderUnits(): ReactElement {
@@ -72,6 +72,7 @@ export function TasksTab(): ReactElement {
       <UnitBoard
         onUnitPress={pressUnit}
         onAddPress={isReadOnly || hasAddFooter ? undefined : addAction.onPress}
+        footer={isTablet && !isCrowded && mode !== 'shared' && <LatestEntries />}
       />
     );
   }
@@ -85,16 +86,19 @@ export function TasksTab(): ReactElement {
             <GuideHighlight controls={['units']} />
           </View>
           {activeTabId === 'tasks' && <PromptDock />}
-          {isTablet && !isCrowded && mode !== 'shared' && (
-            <View className="px-4 pb-3.5 pt-1">
-              <LatestEntries />
-            </View>
-          )}
-          {hasAddFooter && (
-            <Button {...addAction} variant="outline" className="mx-4 mb-2 mt-1 self-start" />
-          )}
         </View>
-        {!isReadOnly && <TaskPalette onAssign={requestAssignment} />}
+        {!isReadOnly && (
+          <TaskPalette
+            onAssign={requestAssignment}
+            footer={
+              hasAddFooter && (
+                <View className="border-t border-outline px-3 py-2">
+                  <Button {...addAction} className="px-2" />
+                </View>
+              )
+            }
+          />
+        )}
       </View>
       {isAdding && <AddUnitsSheet onClose={() => setIsAdding(false)} />}
       {unconfirmedInput && (

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -21,10 +21,12 @@ interface UnitBoardProps {
   onUnitPress: (unitOnSceneId: string) => void;
   /** Adds a tile after the last unit. */
   onAddPress?: () => void;
+  /** Rests at the bottom of the pane, and scrolls away when the units need the room. */
+  footer?: ReactNode;
 }
 
 /** Every unit's card, grouped by division. */
-export function UnitBoard({ onUnitPress, onAddPress }: UnitBoardProps): ReactElement {
+export function UnitBoard({ onUnitPress, onAddPress, footer }: UnitBoardProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const window = useWindowDimensions();
@@ -47,7 +49,7 @@ export function UnitBoard({ onUnitPress, onAddPress }: UnitBoardProps): ReactEle
 
   return (
     <DropScrollView
-      contentClassName={isTablet ? 'gap-3 px-4 pb-3 pt-3' : 'gap-3 px-3 pb-3 pt-2'}
+      contentClassName={isTablet ? 'grow justify-between gap-4 px-4 pb-3.5 pt-3' : 'px-3 pb-3 pt-2'}
       onWidthChange={setPaneWidth}
     >
       <View className="flex-row flex-wrap" style={{ columnGap: gap, rowGap: gap * 1.5 }}>
@@ -63,6 +65,7 @@ export function UnitBoard({ onUnitPress, onAddPress }: UnitBoardProps): ReactEle
                 t(groups.length > 1 ? 'board.group.unassigned' : 'board.group.units')
               }
               details={joinDetails([group.division?.supervisorName, describeGroupCounts(group, t)])}
+              hasRule={isTablet && cardSize !== 'regular'}
               excessiveUnitCount={exceedsSpanOfControl(group) ? group.units.length : undefined}
             />
             <View className="flex-row flex-wrap" style={{ gap }}>
@@ -97,6 +100,7 @@ export function UnitBoard({ onUnitPress, onAddPress }: UnitBoardProps): ReactEle
           </View>
         ))}
       </View>
+      {footer}
     </DropScrollView>
   );
 }

@@ -1,86 +1,33 @@
-import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
-import { Text, type Tone } from '@/components/ui/text';
+import { Text } from '@/components/ui/text';
 import { abbreviateCallSign } from '@/domain/units/call-sign';
 import type { UnitSummary } from '@/domain/units/types';
 
 import type { CardSize } from './board-layout';
+import { CrewLine } from './crew-line';
 import { TimerBar } from './timer-bar';
+import { CARD_MAX_FONT_SCALE, unitCardStyle } from './unit-card-style';
 import { describeActivity, describeUnit, joinDetails, listLastNames } from './unit-text';
 import { UnitTimerText } from './unit-timer-text';
 import { useUnitTimer } from './use-unit-timer';
 
-// Later variants override earlier ones: an emergency outranks everything.
-export const unitCardStyle = tva({
-  base: 'grow overflow-hidden rounded-card border-2 border-outline bg-surface',
-  variants: {
-    size: { regular: 'min-h-24 gap-0.5 px-3 pb-3 pt-2', compact: 'min-h-14 px-2.5 pb-2 pt-1' },
-    level: {
-      normal: '',
-      neutral: '',
-      ready: '',
-      warning: 'bg-warning-soft',
-      alarm: 'bg-danger-soft',
-    },
-    isInHazardZone: { true: 'border-danger-solid' },
-    isHighlighted: { true: 'border-accent bg-accent-soft' },
-    hasEmergency: { true: 'border-danger-solid bg-danger-solid' },
-  },
-});
-
-const MAX_FONT_SCALE = 1.5;
-// What the padding, the timer and its icon leave for the call sign, and the width of a letter.
-const CALL_SIGN_METRICS = {
-  regular: { reservedWidth: 110, letterWidth: 11 },
-  compact: { reservedWidth: 88, letterWidth: 8.5 },
+// reservedWidth is what the padding, the timer and its icon take from the call sign's row.
+const HEADINGS = {
+  large: { className: 'text-xl', iconSize: 19, reservedWidth: 114, letterWidth: 10.5 },
+  medium: { className: 'text-[18px]', iconSize: 16, reservedWidth: 102, letterWidth: 9.3 },
+  small: { className: 'text-lg', iconSize: 15, reservedWidth: 86, letterWidth: 8.3 },
 };
+const LARGE_HEADING_MIN_WIDTH = 210;
 
-/** Truncation would cut off the number, which is the part that tells units apart. */
-function fitCallSign(callSign: string, size: CardSize, width: number): string {
-  const { reservedWidth, letterWidth } = CALL_SIGN_METRICS[size];
-  return callSign.length * letterWidth > width - reservedWidth
-    ? abbreviateCallSign(callSign)
-    : callSign;
-}
-
-interface CrewLineProps {
-  headCount: number;
-  details?: string;
-  tone?: Tone;
-}
-
-export function CrewLine({ headCount, details, tone }: CrewLineProps): ReactElement {
-  return (
-    <View className="flex-row items-center gap-1">
-      <Icon as={Users} size={15} tone={tone ?? 'muted'} />
-      <Text
-        variant="detail"
-        tone={tone}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        className="font-semibold"
-      >
-        {headCount}
-      </Text>
-      {details ? (
-        <Text
-          variant="detail"
-          tone={tone ?? 'muted'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className="flex-1 pl-0.5"
-        >
-          {details}
-        </Text>
-      ) : null}
-    </View>
-  );
+function getHeading(size: CardSize, width: number): (typeof HEADINGS)['large'] {
+  if (size !== 'regular') return HEADINGS.small;
+  return width < LARGE_HEADING_MIN_WIDTH ? HEADINGS.medium : HEADINGS.large;
 }
 
 interface UnitCardProps {
@@ -100,11 +47,14 @@ export const UnitCard = memo(function UnitCard({
 }: UnitCardProps): ReactElement {
   const { t } = useTranslation();
   const { timer, level } = useUnitTimer(unit);
-  const { isInHazardZone, headCount, workCycleCount } = unit;
-  const isCompact = size === 'compact';
+  const { callSign, isInHazardZone, headCount, workCycleCount } = unit;
+  const isRegular = size === 'regular';
   const hasEmergency = unit.emergency !== null;
   const tone = hasEmergency ? 'on-danger' : undefined;
-  const headingClassName = isCompact ? 'text-lg' : '';
+  const heading = getHeading(size, width);
+  // Truncation would cut off the number, which is the part that tells units apart.
+  const isAbbreviated =
+    size === 'dense' || callSign.length * heading.letterWidth > width - heading.reservedWidth;
 
   return (
     <Pressable
@@ -117,30 +67,35 @@ export const UnitCard = memo(function UnitCard({
           variant="heading"
           tone={tone}
           numberOfLines={1}
-          className={`flex-1 ${headingClassName}`}
+          className={`flex-1 ${heading.className}`}
         >
-          {fitCallSign(unit.callSign, size, width)}
+          {isAbbreviated ? abbreviateCallSign(callSign) : callSign}
+          {size === 'dense' && (
+            <Text variant="detail" tone={tone ?? 'muted'} className="font-medium">
+              {` · ${headCount}`}
+            </Text>
+          )}
         </Text>
         {timer && (
           <UnitTimerText
             timer={timer}
             level={level}
             tone={tone}
-            iconSize={isCompact ? 15 : 19}
-            className={headingClassName}
+            iconSize={heading.iconSize}
+            className={heading.className}
           />
         )}
       </View>
-      <View className="flex-row items-center gap-1.5">
+      <View className={`flex-row items-center ${isRegular ? 'gap-1.5' : 'gap-1'}`}>
         {(isInHazardZone || hasEmergency) && (
-          <Icon as={TriangleAlert} size={isCompact ? 14 : 17} tone={tone ?? 'danger'} />
+          <Icon as={TriangleAlert} size={isRegular ? 17 : 14} tone={tone ?? 'danger'} />
         )}
         <Text
-          variant={isCompact ? 'detail' : 'subheading'}
+          variant={isRegular ? 'subheading' : 'detail'}
           tone={tone ?? (unit.task ? 'default' : 'muted')}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className={`flex-1 ${isCompact || !unit.task ? 'font-medium' : ''}`}
+          maxFontSizeMultiplier={CARD_MAX_FONT_SCALE}
+          className={`flex-1 ${isRegular && unit.task ? 'font-semibold' : 'font-medium'}`}
         >
           {describeActivity(unit, level, t)}
         </Text>
@@ -151,12 +106,14 @@ export const UnitCard = memo(function UnitCard({
             maxFontSizeMultiplier={1.2}
             className="font-semibold"
           >
-            {t(isCompact ? 'board.cycleShort' : 'board.cycle', { count: workCycleCount })}
+            {t(heading === HEADINGS.large ? 'board.cycle' : 'board.cycleShort', {
+              count: workCycleCount,
+            })}
           </Text>
         )}
-        {isCompact && <CrewLine headCount={headCount} tone={tone} />}
+        {size === 'compact' && <CrewLine headCount={headCount} tone={tone} />}
       </View>
-      {!isCompact && (
+      {isRegular && (
         <CrewLine
           headCount={headCount}
           details={joinDetails([unit.agency, listLastNames(unit.crew)])}

@@ -17,7 +17,7 @@ import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useRunCommand } from '@/hooks/use-run-command';
 
 import { TimerBar } from './timer-bar';
-import { unitCardStyle } from './unit-card';
+import { unitCardStyle } from './unit-card-style';
 import { describeActivity, joinDetails } from './unit-text';
 import { UnitTimerText } from './unit-timer-text';
 import { useUnitTimer } from './use-unit-timer';

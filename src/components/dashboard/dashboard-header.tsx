@@ -114,6 +114,7 @@ export function DashboardHeader({ onBack }: DashboardHeaderProps): ReactElement 
         <IncidentClock />
         <SlotList slots={registry.headerReadouts} />
         <CommandReadout />
+        <View className="h-10 border-l border-outline" />
         <SlotList slots={registry.headerToggles} />
         <DashboardMenu />
         <HeaderActions />

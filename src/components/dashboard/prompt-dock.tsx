@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView } from 'react-native';
+
+import { useToastClearance } from '@/components/ui/toast/toast-provider';
 
 import { useDashboard } from './dashboard-context';
 import { SlotList } from './slot-list';
@@ -7,8 +9,15 @@ import { SlotList } from './slot-list';
 /** Takes its height from the bottom of a tab, so a prompt neither covers nor moves a unit. */
 export function PromptDock(): ReactElement {
   const { registry } = useDashboard();
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
+
   return (
-    <ScrollView className="max-h-[45%] shrink-0 grow-0" contentContainerClassName="px-3">
+    <ScrollView
+      className="max-h-[45%] shrink-0 grow-0"
+      contentContainerClassName="px-3"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       <SlotList slots={registry.prompts} />
     </ScrollView>
   );

@@ -1,78 +1,104 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { describeGroupCounts, joinDetails } from '@/components/board/unit-text';
-import { Banner } from '@/components/ui/banner';
+import { describeGroupCounts } from '@/components/board/unit-text';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { exceedsSpanOfControl } from '@/domain/divisions/unit-groups';
-import type { UnitGroup } from '@/domain/units/types';
+import type { Division, UnitGroup } from '@/domain/units/types';
+import { useIsReadOnly } from '@/hooks/use-is-read-only';
+
+import { DivisionSheet } from './division-sheet';
+import { DivisionUnitChip } from './division-unit-chip';
+import type { UnitMove } from './use-unit-move';
+
+const panelStyle = tva({
+  base: 'grow gap-1.5 rounded-card border-2 border-outline bg-surface px-1.5 pb-1.5',
+  variants: {
+    isDestination: { true: 'border-accent' },
+    isHighlighted: { true: 'border-accent bg-accent-soft' },
+  },
+});
 
 interface DivisionPanelProps {
+  division: Division;
   group: UnitGroup;
+  move: UnitMove;
   isHighlighted: boolean;
-  /** Set while a unit from another group is selected. The heading then moves that unit here. */
-  onMoveHere?: () => void;
-  onEdit?: () => void;
-  children: ReactNode;
 }
 
+/** While a unit from elsewhere is selected, the heading moves it here. Otherwise it edits. */
 export function DivisionPanel({
+  division,
   group,
+  move,
   isHighlighted,
-  onMoveHere,
-  onEdit,
-  children,
 }: DivisionPanelProps): ReactElement {
   const { t } = useTranslation();
-  const { division, units } = group;
-  const name = division?.name ?? t('board.group.unassigned');
-  const supervisorText = division && (division.supervisorName ?? t('divisions.noSupervisor'));
-  const onPress = onMoveHere ?? onEdit;
+  const isReadOnly = useIsReadOnly();
+  const [isEditing, setIsEditing] = useState(false);
+  const { name, supervisorName } = division;
+  const { selectedUnit } = move;
+  const isDestination = selectedUnit !== undefined && selectedUnit.division?.id !== division.id;
+
+  function pressPanel(): void {
+    if (isDestination) move.moveUnit(selectedUnit.id, division.id);
+    else setIsEditing(true);
+  }
 
   return (
-    <View
-      role="group"
-      aria-label={name}
-      className={`grow gap-1.5 rounded-card border-2 px-2 pb-2 ${isHighlighted ? 'bg-accent-soft' : 'bg-surface'} ${isHighlighted || onMoveHere ? 'border-accent' : 'border-outline'}`}
-    >
+    <View role="group" aria-label={name} className={panelStyle({ isDestination, isHighlighted })}>
       <Pressable
-        role={onPress ? 'button' : 'heading'}
-        aria-label={onPress && t(onMoveHere ? 'divisions.moveTo' : 'divisions.edit', { name })}
-        disabled={!onPress}
-        className="min-h-[60px] flex-row items-center gap-2 px-1.5 pt-1.5"
-        onPress={onPress}
+        aria-label={
+          isReadOnly
+            ? undefined
+            : t(isDestination ? 'divisions.moveTo' : 'divisions.edit', { name })
+        }
+        disabled={isReadOnly}
+        className="px-2 pb-0.5 pt-2"
+        onPress={pressPanel}
       >
-        <View className="flex-1">
-          <Text variant="heading" numberOfLines={1} className="text-lg">
+        <View className="flex-row items-center gap-2">
+          <Text variant="heading" numberOfLines={1} className="flex-1 text-lg">
             {name}
           </Text>
-          <Text variant="detail" tone={onMoveHere ? 'accent' : 'muted'} numberOfLines={1}>
-            {onMoveHere
-              ? t('divisions.moveHere')
-              : joinDetails([supervisorText, describeGroupCounts(group, t)])}
-          </Text>
+          {!isReadOnly && (
+            <Icon
+              as={isDestination ? CornerDownRight : Pencil}
+              size={16}
+              tone={isDestination ? 'accent' : 'muted'}
+            />
+          )}
         </View>
-        {onPress && (
-          <Icon
-            as={onMoveHere ? CornerDownRight : Pencil}
-            size={18}
-            tone={onMoveHere ? 'accent' : 'muted'}
-          />
-        )}
+        <Text
+          variant="detail"
+          tone={supervisorName ? 'default' : 'muted'}
+          numberOfLines={1}
+          className="font-medium"
+        >
+          {supervisorName ?? t('divisions.noSupervisor')}
+        </Text>
+        <Text variant="detail" tone={isDestination ? 'accent' : 'muted'} numberOfLines={1}>
+          {isDestination
+            ? t('divisions.moveHere')
+            : describeGroupCounts(group, t) || t('board.people', { count: 0 })}
+        </Text>
       </Pressable>
-      {children}
-      {units.length === 0 && (
+      {group.units.map((unit) => (
+        <DivisionUnitChip key={unit.id} unit={unit} axis="horizontal" move={move} />
+      ))}
+      {group.units.length === 0 && (
         <Pressable
           role="none"
-          disabled={!onMoveHere}
+          disabled={!isDestination}
           className="min-h-13 grow items-center justify-center rounded-control border-2 border-dashed border-outline"
-          onPress={onMoveHere}
+          onPress={pressPanel}
         >
           <Text variant="detail" tone="muted">
             {t('divisions.noUnits')}
@@ -80,13 +106,14 @@ export function DivisionPanel({
         </Pressable>
       )}
       {exceedsSpanOfControl(group) && (
-        <Banner
-          tone="warning"
-          icon={TriangleAlert}
-          title={t('divisions.spanOfControl', { count: units.length })}
-          description={t('divisions.spanOfControlHint')}
-        />
+        <View className="flex-row gap-1.5 rounded-control bg-warning-soft p-2.5">
+          <Icon as={TriangleAlert} size={16} tone="warning" />
+          <Text variant="detail" tone="warning" className="flex-1 font-medium">
+            {t('divisions.spanOfControl', { count: group.units.length })}
+          </Text>
+        </View>
       )}
+      {isEditing && <DivisionSheet division={division} onClose={() => setIsEditing(false)} />}
     </View>
   );
 }

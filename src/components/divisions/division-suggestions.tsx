@@ -21,11 +21,11 @@ export function DivisionSuggestions(): ReactElement {
   const [isNaming, setIsNaming] = useState(false);
 
   return (
-    <View className="border-b border-outline">
+    <View>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2 px-4 py-2.5"
+        contentContainerClassName="gap-2 px-3"
       >
         <Button label={t('divisions.byName')} icon={Pencil} onPress={() => setIsNaming(true)} />
         {suggestions.map(({ name, isCreated }) => (

@@ -5,58 +5,69 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CrewLine } from '@/components/board/unit-card';
 import { describeActivity } from '@/components/board/unit-text';
+import { type DragAxis, Draggable } from '@/components/drag/draggable';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import type { UnitSummary } from '@/domain/units/types';
+import { useIsReadOnly } from '@/hooks/use-is-read-only';
+
+import type { UnitMove } from './use-unit-move';
 
 const chipStyle = tva({
-  base: 'min-h-13 flex-row items-center gap-1.5 rounded-control border border-outline bg-surface-raised py-1 pl-2 pr-3',
+  base: 'min-h-13 flex-row items-center gap-1.5 rounded-control border border-outline bg-surface-raised py-1 pl-2 pr-2.5',
   variants: { isSelected: { true: 'border-accent bg-accent' } },
 });
 
 interface DivisionUnitChipProps {
   unit: UnitSummary;
-  isSelected: boolean;
-  isReadOnly: boolean;
-  onPress: () => void;
+  axis: DragAxis;
+  move: UnitMove;
 }
 
-export function DivisionUnitChip({
-  unit,
-  isSelected,
-  isReadOnly,
-  onPress,
-}: DivisionUnitChipProps): ReactElement {
+export function DivisionUnitChip({ unit, axis, move }: DivisionUnitChipProps): ReactElement {
   const { t } = useTranslation();
+  const isReadOnly = useIsReadOnly();
+  const { id, callSign } = unit;
+  const isSelected = move.selectedUnit?.id === id;
   const tone = isSelected ? 'on-accent' : undefined;
+
   return (
-    <Pressable
-      aria-label={isReadOnly ? unit.callSign : t('divisions.moveUnit', { callSign: unit.callSign })}
-      aria-selected={isSelected}
-      disabled={isReadOnly}
-      className={chipStyle({ isSelected })}
-      onPress={onPress}
+    <Draggable
+      item={{ id, label: callSign }}
+      axis={axis}
+      isDisabled={isReadOnly}
+      onDrop={(divisionId) => move.moveUnit(id, divisionId)}
     >
-      {!isReadOnly && <Icon as={GripVertical} size={16} tone={tone ?? 'muted'} />}
-      <View className="flex-1 pl-0.5">
-        <Text tone={tone} numberOfLines={1} className="font-bold">
-          {unit.callSign}
-        </Text>
-        <Text
-          variant="detail"
-          tone={tone ?? (unit.emergency ? 'danger' : 'muted')}
-          numberOfLines={1}
-        >
-          {describeActivity(unit, 'neutral', t)}
-        </Text>
-      </View>
-      {unit.isInHazardZone && (
-        <Icon as={TriangleAlert} size={16} tone={tone ?? 'danger'} label={t('board.hazardZone')} />
-      )}
-      <CrewLine headCount={unit.headCount} tone={tone} />
-    </Pressable>
+      <Pressable
+        aria-label={isReadOnly ? undefined : t('divisions.moveUnit', { callSign })}
+        accessibilityState={{ selected: isSelected }}
+        disabled={isReadOnly}
+        className={chipStyle({ isSelected })}
+        onPress={() => move.toggleUnit(id)}
+      >
+        {!isReadOnly && <Icon as={GripVertical} size={16} tone={tone ?? 'muted'} />}
+        <View className="max-w-56 shrink">
+          <Text tone={tone} className="font-bold">
+            {callSign}
+            <Text variant="detail" tone={tone ?? 'muted'} className="font-medium">
+              {` · ${unit.headCount}`}
+            </Text>
+          </Text>
+          <View className="flex-row items-center gap-1">
+            {unit.isInHazardZone && <Icon as={TriangleAlert} size={13} tone={tone ?? 'danger'} />}
+            <Text
+              variant="detail"
+              tone={tone ?? (unit.emergency ? 'danger' : 'muted')}
+              numberOfLines={1}
+              className="shrink"
+            >
+              {describeActivity(unit, 'neutral', t)}
+            </Text>
+          </View>
+        </View>
+      </Pressable>
+    </Draggable>
   );
 }

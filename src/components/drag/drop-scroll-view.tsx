@@ -42,6 +42,7 @@ export function DropScrollView({
       <ScrollView
         ref={scrollViewRef}
         testID="drop-scroll-view"
+        contentContainerClassName="grow"
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => zone.setScrollOffset(nativeEvent.contentOffset.y)}
         onContentSizeChange={zone.measure}

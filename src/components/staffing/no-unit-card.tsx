@@ -3,7 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CardSize } from '@/components/board/board-layout';
-import { CrewLine, unitCardStyle } from '@/components/board/unit-card';
+import { CrewLine } from '@/components/board/crew-line';
+import { unitCardStyle } from '@/components/board/unit-card-style';
 import { listLastNames } from '@/components/board/unit-text';
 import { Button } from '@/components/ui/button';
 import { Pressable } from '@/components/ui/pressable';
@@ -41,7 +42,7 @@ export function NoUnitCard({ size }: NoUnitCardProps): ReactElement {
         className={unitCardStyle({ size, hasEmergency })}
         onPress={() => setIsOpen(true)}
       >
-        <Text variant="heading" tone={tone} className={size === 'compact' ? 'text-lg' : ''}>
+        <Text variant="heading" tone={tone} className={size === 'regular' ? '' : 'text-lg'}>
           {t('staffing.noUnit')}
         </Text>
         {size === 'regular' && (

@@ -1,0 +1,51 @@
+import { act, render, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import PagerView from 'react-native-pager-view';
+
+import { nativePager } from '../native';
+import type { PagerProps } from '../types';
+
+const setPage = jest.fn();
+
+function buildPager(props: Partial<PagerProps> = {}): ReactElement {
+  return (
+    <nativePager.Pager pageIndex={0} isSwipeEnabled onPageChange={jest.fn()} {...props}>
+      {['first', 'second'].map((key) => (
+        <View key={key} />
+      ))}
+    </nativePager.Pager>
+  );
+}
+
+function selectPage(position: number): void {
+  act(() => screen.UNSAFE_getByType(PagerView).props.onPageSelected({ nativeEvent: { position } }));
+}
+
+it('opens on pageIndex, with swiping as given', () => {
+  render(buildPager({ pageIndex: 1, isSwipeEnabled: false }));
+
+  expect(screen.UNSAFE_getByType(PagerView).props).toMatchObject({
+    initialPage: 1,
+    scrollEnabled: false,
+  });
+});
+
+it('jumps to a new pageIndex', () => {
+  render(buildPager());
+  screen.UNSAFE_getByType(PagerView).instance.setPageWithoutAnimation = setPage;
+
+  screen.rerender(buildPager({ pageIndex: 1 }));
+
+  expect(setPage).toHaveBeenCalledWith(1);
+});
+
+it('reports a swipe to another page, but not the selection of the current one', () => {
+  const onPageChange = jest.fn();
+  render(buildPager({ onPageChange }));
+
+  selectPage(0);
+  selectPage(1);
+
+  expect(onPageChange.mock.calls).toEqual([[1]]);
+});

@@ -1,0 +1,25 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
+
+/** Later variants override earlier ones: an emergency outranks everything. */
+export const unitCardStyle = tva({
+  base: 'grow overflow-hidden rounded-card border-2 border-outline bg-surface',
+  variants: {
+    size: {
+      regular: 'min-h-24 gap-0.5 px-3 pb-3 pt-2',
+      compact: 'min-h-14 px-2 pb-2 pt-1',
+      dense: 'min-h-14 px-2 pb-2 pt-1',
+    },
+    level: {
+      normal: '',
+      neutral: '',
+      ready: '',
+      warning: 'bg-warning-soft',
+      alarm: 'bg-danger-soft',
+    },
+    isInHazardZone: { true: 'border-danger-solid' },
+    isHighlighted: { true: 'border-accent bg-accent-soft' },
+    hasEmergency: { true: 'border-danger-solid bg-danger-solid' },
+  },
+});
+
+export const CARD_MAX_FONT_SCALE = 1.5;

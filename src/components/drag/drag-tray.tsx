@@ -1,0 +1,79 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { SectionLabel } from '@/components/ui/section-label';
+import { Text } from '@/components/ui/text';
+import { useToastClearance } from '@/components/ui/toast/toast-provider';
+import { useLayout } from '@/hooks/use-layout';
+
+const WIDE_TABLET_MIN_WIDTH = 1150;
+
+interface DragTrayProps {
+  title: string;
+  hint?: string;
+  /** What to tap next. A phone shows it in place of the title and the hint. */
+  instruction?: string;
+  /** False while its tab is mounted but not shown. */
+  isActive: boolean;
+  /** Follows the scrolling items. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The items that are dragged onto a pane: a column beside it on a tablet, a row under it on a phone. */
+export function DragTray({
+  title,
+  hint,
+  instruction,
+  isActive,
+  footer,
+  children,
+}: DragTrayProps): ReactElement {
+  const { isTablet } = useLayout();
+  const { width } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
+  // A toast on top of a phone's tray would turn the next tap on an item into Undo.
+  useToastClearance(!isTablet && isActive ? height : 0);
+
+  const tabletClassName =
+    width >= WIDE_TABLET_MIN_WIDTH ? 'w-[232px] border-l' : 'w-[200px] border-l';
+  const phoneInstruction = isTablet ? undefined : instruction;
+  return (
+    <View
+      role="region"
+      aria-label={title}
+      className={`border-outline bg-surface ${isTablet ? tabletClassName : 'border-t'}`}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <View
+        aria-live="polite"
+        className="flex-row items-center justify-between gap-2 px-3 pb-1.5 pt-2.5"
+      >
+        <SectionLabel
+          numberOfLines={1}
+          tone={phoneInstruction ? 'accent' : 'muted'}
+          className="shrink"
+        >
+          {phoneInstruction ?? title}
+        </SectionLabel>
+        {phoneInstruction === undefined && (
+          <Text
+            variant="caption"
+            tone={instruction ? 'accent' : 'muted'}
+            maxFontSizeMultiplier={1.2}
+          >
+            {hint}
+          </Text>
+        )}
+      </View>
+      <ScrollView
+        horizontal={!isTablet}
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-[7px] px-3 pb-2.5"
+      >
+        {children}
+      </ScrollView>
+      {footer}
+    </View>
+  );
+}
