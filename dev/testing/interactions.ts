@@ -8,7 +8,7 @@ const SETTLE_MS = 200;
 
 /** An open sheet covers the screen, so only its controls can be reached. */
 function getReachableScope(): ReturnType<typeof within> {
-  return within(screen.UNSAFE_queryByType(Modal) ?? screen.root);
+  return within(screen.UNSAFE_queryByType(Modal) ?? screen.UNSAFE_root);
 }
 
 /** Presses the control with this accessible name and waits for the app to react. */

@@ -72,7 +72,7 @@ export function IncidentsScreen(): ReactElement {
       {!isTablet && isSearchOpen && searchInput}
       <IncidentList search={search.trim()} />
       {isCreating && (
-        <NewIncidentSheet onClose={() => setIsCreating(false)} onStarted={openIncident} />
+        <NewIncidentSheet onClose={() => setIsCreating(false)} onOpenIncident={openIncident} />
       )}
     </Screen>
   );

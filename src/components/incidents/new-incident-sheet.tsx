@@ -2,6 +2,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Template } from '@/api/generated/types.gen';
+import { useNearbyWarning } from '@/components/dispatch/use-nearby-warning';
 import { LocationField } from '@/components/location/location-field';
 import type { LocationValue } from '@/components/location/use-location-input';
 import { Field } from '@/components/ui/form';
@@ -18,15 +19,21 @@ const NO_LOCATION: LocationValue = {
 };
 
 interface NewIncidentSheetProps {
-  onStarted: (incidentId: string) => void;
+  onOpenIncident: (incidentId: string) => void;
   onClose: () => void;
 }
 
-export function NewIncidentSheet({ onStarted, onClose }: NewIncidentSheetProps): ReactElement {
+export function NewIncidentSheet({ onOpenIncident, onClose }: NewIncidentSheetProps): ReactElement {
   const { t } = useTranslation();
   const runStartCommand = useStartIncident();
   const [location, setLocation] = useState(NO_LOCATION);
   const hasStartedRef = useRef(false);
+  const { startUnlessNearby, warningSheet } = useNearbyWarning(openIncident);
+
+  function openIncident(incidentId: string): void {
+    onClose();
+    onOpenIncident(incidentId);
+  }
 
   function startWithTemplate(template: Template): void {
     // A second tap can land before the sheet has closed.
@@ -34,8 +41,7 @@ export function NewIncidentSheet({ onStarted, onClose }: NewIncidentSheetProps):
     const incidentId = runStartCommand(startIncident, { template, ...location });
     if (incidentId === null) return;
     hasStartedRef.current = true;
-    onClose();
-    onStarted(incidentId);
+    openIncident(incidentId);
   }
 
   return (
@@ -48,8 +54,11 @@ export function NewIncidentSheet({ onStarted, onClose }: NewIncidentSheetProps):
     >
       <LocationField value={location} onChange={setLocation} />
       <Field label={t('incidents.new.chooseType')}>
-        <TemplateGrid onSelect={startWithTemplate} />
+        <TemplateGrid
+          onSelect={(template) => startUnlessNearby(location, () => startWithTemplate(template))}
+        />
       </Field>
+      {warningSheet}
     </Sheet>
   );
 }
