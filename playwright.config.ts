@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/stack/chromium';
 import { OFFLINE_EXPO_ENVIRONMENT } from './dev/stack/expo-environment';
 
-const BUILT_PREVIEW_PORT = 8083;
+const BUILT_PREVIEW_PORT = 8084;
 
 // PREVIEW_URL points the tests at a preview that is already running, which skips the build.
 const runningPreviewUrl = process.env.PREVIEW_URL;

@@ -3,6 +3,7 @@ import { networkInterfaces } from 'node:os';
 
 import concurrently from 'concurrently';
 
+import { createMockEoc } from './integrations/mock-eoc';
 import { DEMO_LOGINS, hasDemoData, seedDemoData } from './seed';
 import { DEMO_PASSWORD } from './seed/accounts';
 import { createDatabaseIfAbsent, getDevelopmentDatabaseUrl } from './stack/database';
@@ -13,6 +14,7 @@ import { runServerCommand, startServerProcess } from './stack/server-process';
 const SERVER_PORT = Number(process.env.PORT ?? 3000);
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
+const EOC_PORT = 8083;
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
 function exitWithMessage(message: string): never {
@@ -54,7 +56,7 @@ function printAddresses(deviceApiUrl: string): void {
 }
 
 async function startDevelopmentStack(): Promise<void> {
-  for (const port of [SERVER_PORT, METRO_PORT, PREVIEW_PORT]) {
+  for (const port of [SERVER_PORT, METRO_PORT, PREVIEW_PORT, EOC_PORT]) {
     await getFreePort(port).catch(() =>
       exitWithMessage(`Port ${port} is in use; stop the program that holds it.`),
     );
@@ -62,14 +64,20 @@ async function startDevelopmentStack(): Promise<void> {
   const databaseUrl = getDevelopmentDatabaseUrl();
   await prepareDatabase(databaseUrl);
 
+  const serverUrl = `http://127.0.0.1:${SERVER_PORT}`;
+  const eoc = createMockEoc({ port: EOC_PORT, serverUrl, stepDelayMs: 4000 });
   const server = await startServerProcess({
     databaseUrl,
     port: SERVER_PORT,
-    environment: { CORS_ORIGINS: `${PREVIEW_URL},http://127.0.0.1:${PREVIEW_PORT}` },
+    environment: {
+      CORS_ORIGINS: `${PREVIEW_URL},http://127.0.0.1:${PREVIEW_PORT}`,
+      EOC_ALLOWED_ORIGINS: eoc.url,
+    },
     isWatching: true,
   });
   try {
-    if (!(await hasDemoData(server))) await seedDemoData(server);
+    await eoc.start();
+    if (!(await hasDemoData(server))) await seedDemoData({ ...server, eoc });
 
     const deviceApiUrl = `http://${getLanAddress()}:${SERVER_PORT}`;
     printAddresses(deviceApiUrl);
@@ -97,6 +105,7 @@ async function startDevelopmentStack(): Promise<void> {
     });
   } finally {
     await server.stop();
+    await eoc.stop();
   }
 }
 

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { createMockEoc, type MockEoc } from '../integrations/mock-eoc';
 import {
   createDatabaseIfAbsent,
   dropDatabase,
@@ -10,6 +11,7 @@ import { getFreePort } from './ports';
 import { runServerCommand, type ServerProcess, startServerProcess } from './server-process';
 
 export interface TemporaryServer extends ServerProcess {
+  eoc: MockEoc;
   /** Stops the server and drops its database. */
   dispose: () => Promise<void>;
 }
@@ -23,12 +25,22 @@ export async function startTemporaryServer(
   await createDatabaseIfAbsent(databaseUrl);
   try {
     await runServerCommand(databaseUrl, 'migrate');
+    const port = await getFreePort();
+    const serverUrl = `http://127.0.0.1:${port}`;
+    const eoc = createMockEoc({ port: await getFreePort(), serverUrl, stepDelayMs: 300 });
     const server = await startServerProcess({
       databaseUrl,
-      port: await getFreePort(),
-      environment: { HOST: '127.0.0.1', ...environment },
+      port,
+      environment: { HOST: '127.0.0.1', EOC_ALLOWED_ORIGINS: eoc.url, ...environment },
     });
-    return { ...server, dispose: () => server.stop().then(() => dropDatabase(databaseUrl)) };
+    await eoc.start();
+
+    async function dispose(): Promise<void> {
+      await server.stop();
+      await eoc.stop();
+      await dropDatabase(databaseUrl);
+    }
+    return { ...server, eoc, dispose };
   } catch (error) {
     await dropDatabase(databaseUrl);
     throw error;
