@@ -91,6 +91,7 @@ export function AuditSection(): ReactElement {
   return (
     <SettingsScreen title={t('settings.audit.title')} isScrollable={false}>
       <RecordList
+        filter={filter}
         toolbar={
           <SegmentedControl
             label={t('settings.audit.filter')}

@@ -62,6 +62,7 @@ export function InventorySection(): ReactElement {
       isScrollable={false}
     >
       <RecordList
+        filter={search}
         toolbar={
           hasItems && (
             <SearchInput label={t('inventory.search')} value={search} onChangeText={setSearch} />

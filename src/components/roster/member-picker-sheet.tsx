@@ -3,7 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Member } from '@/api/generated';
 import { NoMatches } from '@/components/settings/no-matches';
+import { useScrollReset } from '@/components/settings/use-scroll-reset';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Checkbox } from '@/components/ui/checkbox';
@@ -32,6 +34,7 @@ export function MemberPickerSheet({
 }: MemberPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  const listRef = useScrollReset<Member>(search);
   // The initial selection sorts first. Later changes do not reorder rows under a finger.
   const [initialIds] = useState(() => new Set(selectedIds));
   const activeMembers = useRoster(search).filter(({ isActive }) => isActive);
@@ -59,6 +62,7 @@ export function MemberPickerSheet({
       </View>
       <View className="h-[440px] shrink">
         <FlashList
+          ref={listRef}
           data={members}
           keyExtractor={({ id }) => id}
           renderItem={({ item: { id, name, rank } }) => {

@@ -53,6 +53,7 @@ export function RosterSection(): ReactElement {
       isScrollable={false}
     >
       <RecordList
+        filter={search}
         toolbar={<SearchInput label={t('roster.search')} value={search} onChangeText={setSearch} />}
         groups={[
           {

@@ -6,6 +6,8 @@ import { View } from 'react-native';
 import { useScreenPadding } from '@/components/common/screen';
 import { SectionLabel } from '@/components/ui/section-label';
 
+import { useScrollReset } from './use-scroll-reset';
+
 const rowStyle = tva({
   base: 'overflow-hidden border-x border-b border-outline bg-surface',
   variants: {
@@ -45,6 +47,8 @@ interface RecordListProps<Item> {
   renderRecord: (record: Item) => ReactElement;
   /** Stays above the list, such as a search field. */
   toolbar?: ReactElement | false;
+  /** The current search or filter. The list returns to the top when it changes. */
+  filter?: string;
   emptyState: ReactElement;
   footer?: ReactElement | null;
 }
@@ -54,10 +58,12 @@ export function RecordList<Item extends { id: string | number }>({
   groups,
   renderRecord,
   toolbar,
+  filter,
   emptyState,
   footer,
 }: RecordListProps<Item>): ReactElement {
   const paddingHorizontal = useScreenPadding();
+  const listRef = useScrollReset<Row<Item>>(filter);
   return (
     <>
       {toolbar && (
@@ -66,6 +72,7 @@ export function RecordList<Item extends { id: string | number }>({
         </View>
       )}
       <FlashList
+        ref={listRef}
         data={buildRows(groups)}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}

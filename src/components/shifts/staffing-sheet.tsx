@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { Member, ShiftAssignment, Unit } from '@/api/generated';
 import { MemberPickerSheet } from '@/components/roster/member-picker-sheet';
 import { useFindActiveMembers } from '@/components/roster/use-roster';
+import { useScrollReset } from '@/components/settings/use-scroll-reset';
 import { Button } from '@/components/ui/button';
 import { SearchInput } from '@/components/ui/input/search-input';
 import { ListRow } from '@/components/ui/list-row';
@@ -39,6 +40,7 @@ export function StaffingSheet({
   const findActiveMembers = useFindActiveMembers();
   const allUnits = useSettings((settings) => settings.units);
   const [search, setSearch] = useState('');
+  const listRef = useScrollReset<Unit>(search);
   const [editedAssignments, setEditedAssignments] = useState<ShiftAssignment[] | null>(null);
   // A null unit stands for the members who are on duty with no unit.
   const [picker, setPicker] = useState<{ unit: Unit | null } | null>(null);
@@ -84,6 +86,7 @@ export function StaffingSheet({
       </View>
       <View className="h-[460px] shrink px-1">
         <FlashList
+          ref={listRef}
           data={units}
           keyExtractor={({ id }) => id}
           renderItem={({ item: unit }) => (

@@ -33,6 +33,7 @@ export function UnitsSection(): ReactElement {
       isScrollable={false}
     >
       <RecordList
+        filter={search}
         toolbar={
           hasUnits && (
             <SearchInput

@@ -39,7 +39,3 @@ export function createCrewLookup(
     return findActiveMembers(unit.defaultCrewMemberIds.filter((id) => !assignedIds.has(id)));
   };
 }
-
-export function getCrewOnDuty(settings: Settings, unit: Unit, now: number): Member[] {
-  return createCrewLookup(settings, now)(unit);
-}
