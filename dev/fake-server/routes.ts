@@ -10,6 +10,7 @@ import { createExportRoutes } from './routes/exports';
 import { createPhotoRoutes } from './routes/photos';
 import { createAccountRoutes } from './routes/account';
 import { createTransferRoutes } from './routes/transfers';
+import { createIntegrationRoutes } from './routes/integrations';
 
 /** Called once for each fake server, so a feature can keep its data in its factory's closure. */
 export function createFakeRoutes(): FakeRoute[] {
@@ -25,5 +26,6 @@ export function createFakeRoutes(): FakeRoute[] {
     ...createPhotoRoutes(),
     ...createAccountRoutes(),
     ...createTransferRoutes(),
+    ...createIntegrationRoutes(),
   ];
 }

@@ -3,6 +3,7 @@ import { createDepartment, type ServerAddress, setSubscription } from './account
 import { seedAlderFire } from './alder-fire';
 import { seedBirchFire } from './birch-fire';
 import type { IncidentWriter } from './incident-writer';
+import { seedCad, seedEoc } from './integrations';
 import { seedInventory } from './inventory';
 import { addMapRecords, seedDistrict } from './map';
 import { seedOtherIncidents } from './other-incidents';
@@ -12,7 +13,7 @@ import { addSafetyRecords } from './safety';
 import { shareIncident } from './sharing';
 import { seedShifts } from './shifts';
 import { seedCommandTransfers } from './transfer';
-import type { SeedContext } from './types';
+import type { SeedContext, SeedServer } from './types';
 
 export interface DemoDepartment extends SeedContext {
   /** The active house fire at 418 Alder Street. */
@@ -43,7 +44,7 @@ export async function hasDemoData(server: ServerAddress): Promise<boolean> {
 
 /** Creates the fictional Alder Creek Fire with every feature's demo data. */
 export async function seedDemoDepartment(
-  server: ServerAddress,
+  server: SeedServer,
   emailDomain: string,
 ): Promise<DemoDepartment> {
   const admin = await createDepartment(server, {
@@ -57,6 +58,7 @@ export async function seedDemoDepartment(
   await seedShifts(context);
   await seedInventory(context);
   await seedDistrict(context);
+  await seedCad(context);
   await seedOtherIncidents(context);
   await seedBirchFire(context);
 
@@ -66,11 +68,12 @@ export async function seedDemoDepartment(
   await alderFire.upload();
   await shareIncident(context, alderFire);
   await seedPhotos(context, alderFire);
+  await seedEoc(context, alderFire);
   await seedCommandTransfers(context);
   return { ...context, alderFire };
 }
 
-export async function seedDemoData(server: ServerAddress): Promise<void> {
+export async function seedDemoData(server: SeedServer): Promise<void> {
   const timezone = getLocalTimezone();
   await seedDemoDepartment(server, EMAIL_DOMAIN);
   await createDepartment(server, {

@@ -48,6 +48,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import { PhotosTab } from '@/components/photos/photos-tab';
 import { TRANSFER_COMMAND_ITEM } from '@/components/transfer/transfer-sheet';
 import { TransferPrompt } from '@/components/transfer/transfer-prompt';
+import { EOC_REQUESTS_ITEM } from '@/components/eoc/menu-item';
+import { TemplatePrompt } from '@/components/dispatch/template-prompt';
+import { RequestsPrompt } from '@/components/eoc/requests-prompt';
 
 const ALL_MODES: DashboardMode[] = ['live', 'replay', 'shared'];
 const MEMBER_MODES: DashboardMode[] = ['live', 'replay'];
@@ -101,6 +104,8 @@ export const DASHBOARD_REGISTRY: DashboardRegistry = {
     { id: 'checklist', Component: ChecklistPrompt },
     { id: 'nearbyPlan', Component: NearbyPlanPrompt },
     { id: 'transfer', Component: TransferPrompt },
+    { id: 'template', Component: TemplatePrompt },
+    { id: 'eoc', Component: RequestsPrompt },
   ],
   sidePanels: [{ id: 'emergency', Component: EmergencyPanel }],
   footers: [{ id: 'afterAction', Component: AfterActionBar }],
@@ -109,6 +114,7 @@ export const DASHBOARD_REGISTRY: DashboardRegistry = {
     INCIDENT_DETAILS_ITEM,
     ADD_TASK_ITEM,
     TRANSFER_COMMAND_ITEM,
+    EOC_REQUESTS_ITEM,
     EXPORT_ITEM,
     END_SIMULATION_ITEM,
     CLOSE_INCIDENT_ITEM,

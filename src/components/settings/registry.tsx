@@ -25,6 +25,8 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { HydrantsSection } from '@/components/hydrants/hydrants-section';
 import { PreplansSection } from '@/components/preplans/preplans-section';
 import { OfflineMapSection } from '@/components/offline-map/offline-map-section';
+import Plug from 'lucide-react-native/icons/plug';
+import { IntegrationsSection } from '@/components/integrations/integrations-section';
 
 /** The section that a tablet shows before one is chosen. */
 export const DEFAULT_SECTION_ID = 'department';
@@ -99,6 +101,14 @@ export const SETTINGS_SECTIONS: readonly SettingsSection[] = [
     icon: Handshake,
     labelKey: 'inventory.partners.title',
     Component: PartnersSection,
+  },
+  {
+    id: 'integrations',
+    group: 'administration',
+    icon: Plug,
+    labelKey: 'integrations.title',
+    Component: IntegrationsSection,
+    isAdminOnly: true,
   },
   {
     id: 'audit',

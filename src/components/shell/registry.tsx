@@ -11,6 +11,7 @@ import { NotificationRouter } from '@/components/alerts/notification-router';
 import { OffscreenAlertBar } from '@/components/alerts/offscreen-alert-bar';
 import { ReadyForOffline } from '@/components/offline-map/ready-for-offline';
 import { TransferOverlay } from '@/components/transfer/transfer-overlay';
+import { DispatchOverlay } from '@/components/dispatch/dispatch-overlay';
 
 export interface Destination {
   /** The file or directory in src/app/(app)/(tabs)/. */
@@ -39,6 +40,7 @@ export const APP_OVERLAYS: readonly ComponentType[] = [
   NotificationRouter,
   OffscreenAlertBar,
   TransferOverlay,
+  DispatchOverlay,
 ];
 
 /** Shown at the foot of a tablet's sidebar, above the account. */
