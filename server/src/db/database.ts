@@ -13,6 +13,8 @@ export type Database = QueryExecutor & { $client: pg.Pool };
 export type Transaction = QueryExecutor & { $client: pg.PoolClient };
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Frees a department's log lock if the process that holds it freezes or loses its network. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 // Like psql, fall back to the OS user; pg reads only $USER, which services often lack.
 pg.defaults.user ??= userInfo().username;
@@ -21,6 +23,7 @@ export function buildConnectionOptions(databaseUrl: string): pg.ClientConfig {
   return {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
   };
 }

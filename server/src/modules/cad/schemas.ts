@@ -15,7 +15,10 @@ const dispatchTimeSchema = z
   .regex(/^2\d{3}-/, 'must be in the years 2000 to 2999')
   .describe("ISO 8601. A time without an offset is in the department's time zone.");
 
-const callSignSchema = createTextSchema(40).regex(/[\p{L}\p{N}]/u, 'must hold a letter or a digit');
+const callSignSchema = createTextSchema(40).refine(
+  (text) => /[\p{L}\p{N}]/u.test(text),
+  'must hold a letter or a digit',
+);
 const personNameSchema = createTextSchema(100).min(1);
 
 const crewMemberSchema = z.union([

@@ -120,7 +120,7 @@ function cancelAfterIncident(
   requestId: string,
 ): Promise<unknown> {
   return changeRequestStatus(dependencies, departmentId, requestId, ({ request }) => {
-    const text = `Request for ${describeRequest(request)} cancelled: the incident closed before the EOC received it`;
+    const text = `Request for ${describeRequest(request)} withdrawn: the incident closed before the EOC received it`;
     return request.status === 'queued'
       ? { author: null, fields: { status: 'cancelled' }, text }
       : null;

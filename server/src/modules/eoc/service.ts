@@ -83,7 +83,7 @@ export function cancelRequest(
     assertCanCommand(incident, member, 'cancel a request');
     if (isDelivered(request)) throw eocErrors.alreadyDelivered(requestId);
     if (request.status === 'cancelled') return null;
-    const text = `EOC request for ${describeRequest(request)} cancelled before it was sent`;
+    const text = `EOC request for ${describeRequest(request)} withdrawn before it was sent`;
     return { author: member, fields: { status: 'cancelled' }, text };
   });
 }
