@@ -109,7 +109,6 @@ export const DASHBOARD_REGISTRY: DashboardRegistry = {
   ],
   sidePanels: [{ id: 'emergency', Component: EmergencyPanel }],
   footers: [{ id: 'afterAction', Component: AfterActionBar }],
-  unitSheetSections: [],
   menuItems: [
     INCIDENT_DETAILS_ITEM,
     ADD_TASK_ITEM,
