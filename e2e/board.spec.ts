@@ -121,25 +121,27 @@ test.describe('with 36 units', () => {
   });
 });
 
-for (const divisionSizes of [
-  [6, 6, 6, 6, 6],
-  [7, 7, 7, 7, 2],
-  [12, 6, 5, 4, 3],
-]) {
-  test(`30 units in divisions of ${divisionSizes.join(', ')} fit a tablet without scrolling`, async ({
-    admin,
-    openDevice,
-  }) => {
+test('30 units in five divisions fit a tablet without scrolling', async ({ admin, openDevice }) => {
+  const page = await openDevice({ session: admin });
+  const pane = page.getByTestId('drop-scroll-view');
+
+  for (const divisionSizes of [
+    [6, 6, 6, 6, 6],
+    [7, 7, 7, 7, 2],
+    [12, 6, 5, 4, 3],
+  ]) {
     const incident = await seedLargeFire(admin, divisionSizes);
-    const page = await openDevice({ session: admin, path: `/incidents/${incident.id}` });
+    await page.goto(`/incidents/${incident.id}`);
     await expect(getUnitCard(page, 'Engine 30')).toBeVisible();
 
     for (const viewport of VIEWPORTS.tablet) {
       await page.setViewportSize(viewport);
-      const pane = page.getByTestId('drop-scroll-view');
       await expect
-        .poll(() => pane.evaluate((element) => element.scrollHeight - element.clientHeight))
+        .poll(
+          () => pane.evaluate((element) => element.scrollHeight - element.clientHeight),
+          `${divisionSizes} at ${viewport.width}`,
+        )
         .toBe(0);
     }
-  });
-}
+  }
+});

@@ -1,6 +1,6 @@
 import Handshake from 'lucide-react-native/icons/handshake';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,6 +23,7 @@ import { ArrivalStatusControl } from './arrival-status-control';
 import { UnitOption } from './unit-option';
 
 const MAX_UNIT_COUNT_WITHOUT_SEARCH = 12;
+const MAX_OPTION_COUNT = 48;
 
 interface AddUnitsSheetProps {
   onClose: () => void;
@@ -41,7 +42,10 @@ export function AddUnitsSheet({ onClose }: AddUnitsSheetProps): ReactElement {
   const [checkedCallSigns, setCheckedCallSigns] = useState<readonly string[]>([]);
   const [nestedSheet, setNestedSheet] = useState<'mutualAid' | 'checkIn' | null>(null);
 
-  const units = listAddableUnits(state, settings, openedAt);
+  const units = useMemo(
+    () => listAddableUnits(state, settings, openedAt),
+    [state, settings, openedAt],
+  );
   const matchingUnits = units.filter(({ callSign }) => matchesCallSign(callSign, search));
   // In the order they were tapped, which is the order they arrived.
   const checkedUnits = checkedCallSigns.flatMap((callSign) =>
@@ -111,7 +115,7 @@ export function AddUnitsSheet({ onClose }: AddUnitsSheetProps): ReactElement {
         </Text>
       ) : (
         <View className="-m-1 flex-row flex-wrap">
-          {matchingUnits.map((unit) => (
+          {matchingUnits.slice(0, MAX_OPTION_COUNT).map((unit) => (
             <View
               key={unit.unitId ?? unit.callSign}
               className={isTablet ? 'w-1/3 p-1' : 'w-1/2 p-1'}
@@ -124,6 +128,11 @@ export function AddUnitsSheet({ onClose }: AddUnitsSheetProps): ReactElement {
             </View>
           ))}
         </View>
+      )}
+      {matchingUnits.length > MAX_OPTION_COUNT && (
+        <Text variant="detail" tone="muted">
+          {t('board.add.more', { count: matchingUnits.length - MAX_OPTION_COUNT })}
+        </Text>
       )}
       {nestedSheet === 'mutualAid' && <MutualAidSheet {...nestedSheetProps} />}
       {nestedSheet === 'checkIn' && <CheckInSheet unit={null} {...nestedSheetProps} />}

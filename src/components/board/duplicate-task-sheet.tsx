@@ -42,7 +42,7 @@ export function DuplicateTaskSheet({ input, onClose }: DuplicateTaskSheetProps):
       })}
       onClose={onClose}
     >
-      <Text tone="muted">{t('board.duplicate.message', { callSign })}</Text>
+      {count > 0 && <Text tone="muted">{t('board.duplicate.message', { callSign })}</Text>}
       <View className="gap-2.5">
         <Button
           label={t('board.duplicate.share', { count })}

@@ -30,7 +30,7 @@ export function TaskPalette({ onAssign, footer }: TaskPaletteProps): ReactElemen
   return (
     <DragTray
       title={t('board.palette.title')}
-      hint={t(selectedTask ? 'board.palette.selectedHint' : 'board.palette.hint')}
+      hint={t('board.palette.hint')}
       instruction={selectedTask && t('board.palette.tapUnit', { task: selectedTask.name })}
       isActive={activeTabId === 'tasks'}
       footer={

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/empty-state';
 import { useDashboard } from '@/components/dashboard/dashboard-context';
@@ -56,16 +56,20 @@ export function TasksTab(): ReactElement {
 
   function renderUnits(): ReactElement {
     if (hasOnlyReleasedUnits && isReadOnly) return <ReleasedUnits />;
-    if (isEmpty && isReadOnly)
-      return <EmptyState icon={Truck} title={t('board.empty.readOnlyTitle')} />;
     if (isEmpty) {
       return (
-        <EmptyState
-          icon={Truck}
-          title={t('board.empty.title')}
-          description={t('board.empty.description')}
-          action={addAction}
-        />
+        <ScrollView contentContainerClassName="grow">
+          {isReadOnly ? (
+            <EmptyState icon={Truck} title={t('board.empty.readOnlyTitle')} />
+          ) : (
+            <EmptyState
+              icon={Truck}
+              title={t('board.empty.title')}
+              description={t('board.empty.description')}
+              action={addAction}
+            />
+          )}
+        </ScrollView>
       );
     }
     return (
@@ -81,7 +85,7 @@ export function TasksTab(): ReactElement {
     <DropZoneProvider>
       <View className={isTablet ? 'flex-1 flex-row' : 'flex-1'}>
         <View className="flex-1">
-          <View className="flex-1 overflow-hidden">
+          <View className="flex-1">
             {renderUnits()}
             <GuideHighlight controls={['units']} />
           </View>

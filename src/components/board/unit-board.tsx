@@ -29,7 +29,7 @@ interface UnitBoardProps {
 export function UnitBoard({ onUnitPress, onAddPress, footer }: UnitBoardProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const window = useWindowDimensions();
+  const dimensions = useWindowDimensions();
   const [paneWidth, setPaneWidth] = useState<number | null>(null);
   const allGroups = useIncidentState(listUnitGroups);
   const hasPeopleWithoutUnit = useIncidentState((state) => listPeopleWithoutUnit(state).length > 0);
@@ -39,11 +39,11 @@ export function UnitBoard({ onUnitPress, onAddPress, footer }: UnitBoardProps): 
     group.units.length + (group.division ? 0 : extraCellCount);
   const groups = allGroups.filter((group) => countCells(group) > 0);
   const layout = computeBoardLayout({
-    width: (paneWidth ?? window.width) - (isTablet ? 32 : 24),
+    width: (paneWidth ?? dimensions.width) - (isTablet ? 32 : 24),
     groupSizes: groups.map(countCells),
     unitCount: groups.reduce((total, group) => total + group.units.length, 0),
     isTablet,
-    fontScale: window.fontScale,
+    fontScale: dimensions.fontScale,
   });
   const { cardSize, cardWidth, gap } = layout;
 

@@ -3,7 +3,6 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { DivisionChoice } from '@/components/divisions/division-choice';
 import { CrewSection } from '@/components/staffing/crew-section';
 import { Button } from '@/components/ui/button';
@@ -27,7 +26,7 @@ interface UnitSheetProps {
 /** Everything about one unit. A change of task, status or timer closes it; a crew edit does not. */
 export function UnitSheet({ unitOnSceneId, onClose }: UnitSheetProps): ReactElement | null {
   const { t } = useTranslation();
-  const { registry } = useDashboard();
+
   const runCommand = useRunCommand();
   const isReadOnly = useIsReadOnly();
   const unit = useIncidentState((state) => getUnitSummary(state, unitOnSceneId));
@@ -71,9 +70,7 @@ export function UnitSheet({ unitOnSceneId, onClose }: UnitSheetProps): ReactElem
       {isEditable && <StatusChoice unit={unit} onDone={onClose} />}
       {isEditable && <DivisionChoice unit={unit} />}
       <CrewSection unit={unit} isEditable={isEditable} />
-      {registry.unitSheetSections.map(({ id, Component }) => (
-        <Component key={id} unit={unit} />
-      ))}
+
       {isPickingTask && (
         <TaskPickerSheet unit={unit} onDone={onClose} onClose={() => setIsPickingTask(false)} />
       )}

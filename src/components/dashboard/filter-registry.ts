@@ -19,7 +19,7 @@ export function filterRegistry(
     prompts: registry.prompts.filter(isShown),
     sidePanels: registry.sidePanels.filter(isShown),
     footers: registry.footers.filter(isShown),
-    unitSheetSections: registry.unitSheetSections.filter(isShown),
+
     menuItems: registry.menuItems.filter(isShown),
   };
 }

@@ -16,6 +16,7 @@ export function PromptDock(): ReactElement {
     <ScrollView
       className="max-h-[45%] shrink-0 grow-0"
       contentContainerClassName="px-3"
+      keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <SlotList slots={registry.prompts} />

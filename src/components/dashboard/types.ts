@@ -4,7 +4,6 @@ import type { ComponentType } from 'react';
 
 import type { IconComponent } from '@/components/ui/icon';
 import type { IncidentState } from '@/domain/log/types';
-import type { UnitSummary } from '@/domain/units/types';
 
 /** `replay` and `shared` are read-only, and `shared` has neither entries nor a session. */
 export type DashboardMode = 'live' | 'replay' | 'shared';
@@ -37,9 +36,9 @@ export interface DashboardTab extends Registration {
   getBadge?: (state: IncidentState) => TabBadge | null;
 }
 
-export interface Slot<Props = object> extends Registration {
+export interface Slot extends Registration {
   id: string;
-  Component: ComponentType<Props>;
+  Component: ComponentType;
 }
 
 export type MenuItem = Registration & {
@@ -72,6 +71,6 @@ export interface DashboardRegistry {
   sidePanels: readonly Slot[];
   /** Full width, above the tab bar. */
   footers: readonly Slot[];
-  unitSheetSections: readonly Slot<{ unit: UnitSummary }>[];
+
   menuItems: readonly MenuItem[];
 }

@@ -30,12 +30,13 @@ function getPanelWidth(paneWidth: number, minWidth: number): number {
 export function DivisionsTab(): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const window = useWindowDimensions();
+  const dimensions = useWindowDimensions();
   const isReadOnly = useIsReadOnly();
   const groups = useIncidentState(listUnitGroups);
   const move = useUnitMove();
-  const [paneWidth, setPaneWidth] = useState(window.width);
-  const minWidth = MIN_PANEL_WIDTHS[isTablet ? 'tablet' : 'phone'] * Math.max(window.fontScale, 1);
+  const [paneWidth, setPaneWidth] = useState(dimensions.width);
+  const minWidth =
+    MIN_PANEL_WIDTHS[isTablet ? 'tablet' : 'phone'] * Math.max(dimensions.fontScale, 1);
   const hasDivisions = groups.some((group) => group.division);
 
   return (

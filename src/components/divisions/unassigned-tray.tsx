@@ -30,11 +30,10 @@ export function UnassignedTray({ move }: UnassignedTrayProps): ReactElement | nu
   // On a tablet it stays, because removing it would reflow the panels beside it.
   if (units.length === 0 && (isReadOnly || (!isTablet && !selectedUnit))) return null;
 
-  const hint = t(selectedUnit ? 'divisions.selectedHint' : 'board.palette.hint');
   return (
     <DragTray
       title={t('board.group.unassigned')}
-      hint={isReadOnly ? undefined : hint}
+      hint={isReadOnly ? undefined : t('board.palette.hint')}
       instruction={selectedUnit && t('divisions.tapDivision', { callSign: selectedUnit.callSign })}
       isActive={activeTabId === 'divisions'}
     >

@@ -23,10 +23,13 @@ const FRAME_INTERVAL_MS = 16;
 const SCROLL_DISTANCE_PER_FRAME = 12;
 // A finger that only crosses an edge on its way to a target must not move the targets.
 const FRAMES_BEFORE_SCROLL = 16;
+// An entry from another device, or a banner, can move the targets mid-drag.
+const FRAMES_PER_MEASUREMENT = 12;
 
 export function createDragStore(): StoreApi<DragState> {
   let activeZone: DropZone | null = null;
   let latestPoint: Point = { x: 0, y: 0 };
+  let frameCount = 0;
   let edgeFrameCount = 0;
   let frameTimer: ReturnType<typeof setInterval> | undefined;
 
@@ -37,6 +40,8 @@ export function createDragStore(): StoreApi<DragState> {
     }
 
     function advanceFrame(): void {
+      frameCount += 1;
+      if (frameCount % FRAMES_PER_MEASUREMENT === 0) activeZone?.measure();
       const direction = activeZone?.getEdgeDirection(latestPoint) ?? 0;
       edgeFrameCount = direction === 0 ? 0 : edgeFrameCount + 1;
       if (edgeFrameCount > FRAMES_BEFORE_SCROLL) {

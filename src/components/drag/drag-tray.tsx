@@ -11,7 +11,7 @@ const WIDE_TABLET_MIN_WIDTH = 1150;
 interface DragTrayProps {
   title: string;
   hint?: string;
-  /** What to tap next. A phone shows it in place of the title and the hint. */
+  /** What to tap next, shown in place of the title and the hint. */
   instruction?: string;
   /** False while its tab is mounted but not shown. */
   isActive: boolean;
@@ -37,7 +37,6 @@ export function DragTray({
 
   const tabletClassName =
     width >= WIDE_TABLET_MIN_WIDTH ? 'w-[232px] border-l' : 'w-[200px] border-l';
-  const phoneInstruction = isTablet ? undefined : instruction;
   return (
     <View
       role="region"
@@ -49,25 +48,29 @@ export function DragTray({
         aria-live="polite"
         className="flex-row items-center justify-between gap-2 px-3 pb-1.5 pt-2.5"
       >
-        <SectionLabel
-          numberOfLines={1}
-          tone={phoneInstruction ? 'accent' : 'muted'}
-          className="shrink"
-        >
-          {phoneInstruction ?? title}
-        </SectionLabel>
-        {phoneInstruction === undefined && (
+        {instruction ? (
           <Text
             variant="caption"
-            tone={instruction ? 'accent' : 'muted'}
-            maxFontSizeMultiplier={1.2}
+            tone="accent"
+            numberOfLines={1}
+            className="shrink font-semibold text-[13px]"
           >
-            {hint}
+            {instruction}
           </Text>
+        ) : (
+          <>
+            <SectionLabel numberOfLines={1} className="shrink">
+              {title}
+            </SectionLabel>
+            <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
+              {hint}
+            </Text>
+          </>
         )}
       </View>
       <ScrollView
         horizontal={!isTablet}
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-[7px] px-3 pb-2.5"
       >

@@ -70,7 +70,7 @@ export function Draggable({
   // Another device can remove the item mid-drag, and then its gesture never finalizes.
   useEffect(
     () => () => {
-      if (store.getState().item?.id === item.id) stop();
+      if ((store.getState().item?.id ?? item.id) === item.id) stop();
     },
     [store, stop, item.id],
   );

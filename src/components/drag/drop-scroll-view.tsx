@@ -34,10 +34,7 @@ export function DropScrollView({
       testID="drop-viewport"
       collapsable={false}
       className="flex-1"
-      onLayout={({ nativeEvent }) => {
-        onWidthChange(nativeEvent.layout.width);
-        zone.measure();
-      }}
+      onLayout={({ nativeEvent }) => onWidthChange(nativeEvent.layout.width)}
     >
       <ScrollView
         ref={scrollViewRef}
@@ -45,7 +42,7 @@ export function DropScrollView({
         contentContainerClassName="grow"
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => zone.setScrollOffset(nativeEvent.contentOffset.y)}
-        onContentSizeChange={zone.measure}
+        keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} collapsable={false} className={contentClassName}>
           {children}

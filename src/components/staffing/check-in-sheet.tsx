@@ -11,8 +11,8 @@ import { SearchInput } from '@/components/ui/input/search-input';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { listPeople, listPeopleWithoutUnit } from '@/domain/staffing/people';
-import { getMembershipId, isPresent, type PersonInput } from '@/domain/staffing/person-changes';
-import { checkInPerson, hasOpenEmergency, movePerson } from '@/domain/staffing/staffing-commands';
+import type { PersonInput } from '@/domain/staffing/person-changes';
+import { checkInPerson, isInEmergency, movePerson } from '@/domain/staffing/staffing-commands';
 import type { UnitSummary } from '@/domain/units/types';
 import { getPersonUnit } from '@/domain/units/unit-summary';
 import { useIncidentState } from '@/hooks/use-incident-state';
@@ -80,10 +80,11 @@ export function CheckInSheet({ unit, onDone, onClose }: CheckInSheetProps): Reac
     if (runCommand(checkInPerson, { person, unitOnSceneId })) onDone();
   }
 
+  const presentMemberIds = new Set(listPeople(state).map((person) => person.memberId));
   const absentMembers = members
     .filter(
       ({ id, name, isActive }) =>
-        isActive && matchesName(name, search) && !isPresent(state, getMembershipId(state, id)),
+        isActive && matchesName(name, search) && !presentMemberIds.has(id),
     )
     .map((member) => ({
       id: member.id,
@@ -98,7 +99,7 @@ export function CheckInSheet({ unit, onDone, onClose }: CheckInSheetProps): Reac
       (person) =>
         matchesName(person.name, search) &&
         !unit?.crew.includes(person) &&
-        !hasOpenEmergency(state, person),
+        !isInEmergency(state, person),
     )
     .map((person) => ({
       id: person.id,

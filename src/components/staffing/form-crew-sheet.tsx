@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { MultiChoiceField, TextField } from '@/components/ui/form';
 import { Sheet } from '@/components/ui/sheet';
 import { formCrew, suggestCrewCallSign } from '@/domain/staffing/form-crew';
-import { hasOpenEmergency } from '@/domain/staffing/staffing-commands';
+import { isInEmergency } from '@/domain/staffing/staffing-commands';
 import type { Person } from '@/domain/units/types';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useRunCommand } from '@/hooks/use-run-command';
@@ -49,7 +49,7 @@ export function FormCrewSheet({ people, onClose }: FormCrewSheetProps): ReactEle
         name="personIds"
         label={t('staffing.crew.people')}
         options={people
-          .filter((person) => !hasOpenEmergency(state, person))
+          .filter((person) => !isInEmergency(state, person))
           .map((person) => ({ value: person.id, label: getPersonLabel(person, t) }))}
       />
       <TextField

@@ -11,7 +11,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { listPeopleWithoutUnit } from '@/domain/staffing/people';
-import { hasOpenEmergency } from '@/domain/staffing/staffing-commands';
+import { isInEmergency } from '@/domain/staffing/staffing-commands';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 
@@ -28,7 +28,7 @@ export function NoUnitCard({ size }: NoUnitCardProps): ReactElement {
   const isReadOnly = useIsReadOnly();
   const people = useIncidentState(listPeopleWithoutUnit);
   const hasEmergency = useIncidentState((state) =>
-    people.some((person) => hasOpenEmergency(state, person)),
+    people.some((person) => isInEmergency(state, person)),
   );
   const [isOpen, setIsOpen] = useState(false);
   const [isFormingCrew, setIsFormingCrew] = useState(false);

@@ -14,7 +14,7 @@ import { Field, TextField } from '@/components/ui/form';
 import { Sheet } from '@/components/ui/sheet';
 import {
   checkOutPerson,
-  hasOpenEmergency,
+  isInEmergency,
   movePerson,
   namePerson,
 } from '@/domain/staffing/staffing-commands';
@@ -35,7 +35,7 @@ export function PersonSheet({ person, onClose }: PersonSheetProps): ReactElement
   const runCommand = useRunCommand();
   const units = useIncidentState(listActiveUnits);
   const currentUnit = useIncidentState((state) => getPersonUnit(state, person));
-  const isLocked = useIncidentState((state) => hasOpenEmergency(state, person));
+  const isLocked = useIncidentState((state) => isInEmergency(state, person));
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ name: z.string().trim().min(1, t('staffing.nameRequired')) })),
     defaultValues: { name: person.name ?? '' },

@@ -7,7 +7,7 @@ import { findActiveUnit, getPersonUnit } from '@/domain/units/unit-summary';
 import { describePeople } from './describe-people';
 import { listPeople } from './people';
 import { buildMove } from './person-changes';
-import { hasOpenEmergency } from './staffing-commands';
+import { isInEmergency } from './staffing-commands';
 
 export function suggestCrewCallSign(state: IncidentState): string {
   let crewNumber = 1;
@@ -38,7 +38,7 @@ export const formCrew: Command<{ callSign: string; personIds: readonly string[] 
 ) => {
   const callSign = input.callSign.trim();
   const people = listPeople(state).filter(({ id }) => input.personIds.includes(id));
-  if (people.some((person) => hasOpenEmergency(state, person))) return null;
+  if (people.some((person) => isInEmergency(state, person))) return null;
   if (callSign === '' || people.length === 0 || findActiveUnit(state, callSign)) return null;
 
   const source = findSourceUnit(people.map((person) => getPersonUnit(state, person)));

@@ -21,7 +21,7 @@ function isValidDestination(state: IncidentState, unitOnSceneId: string | null):
 }
 
 /** A crew stays as it is, and on the board, while a Mayday or a Missing is open for it. */
-export function hasOpenEmergency(state: IncidentState, person: Person): boolean {
+export function isInEmergency(state: IncidentState, person: Person): boolean {
   const crewIds = [person.id, getPersonUnit(state, person)?.id];
   return crewIds.some((crewId) => crewId && getUnitEmergency(state, crewId));
 }
@@ -48,7 +48,7 @@ export const movePerson: Command<{ personId: string; unitOnSceneId: string | nul
   { personId, unitOnSceneId },
 ) => {
   const person = listPeople(state).find(({ id }) => id === personId);
-  if (!person || hasOpenEmergency(state, person)) return null;
+  if (!person || isInEmergency(state, person)) return null;
   if (!isValidDestination(state, unitOnSceneId)) return null;
   const source = getPersonUnit(state, person);
   const destination = getUnitSummary(state, unitOnSceneId);
@@ -64,7 +64,7 @@ export const movePerson: Command<{ personId: string; unitOnSceneId: string | nul
 
 export const checkOutPerson: Command<{ personId: string }> = (state, { personId }, { at }) => {
   const person = listPeople(state).find(({ id }) => id === personId);
-  if (!person || hasOpenEmergency(state, person)) return null;
+  if (!person || isInEmergency(state, person)) return null;
   const unit = getPersonUnit(state, person);
   return {
     kind: 'personCheckedOut',

@@ -1,5 +1,6 @@
 import type { PlannedAlert } from '@/domain/alerts/types';
 import { deriveId } from '@/domain/log/derive-id';
+import { getRecord } from '@/domain/log/records';
 import type { EntryDraft, IncidentState } from '@/domain/log/types';
 import { memoizeByState } from '@/domain/units/memoize-by-state';
 import type { UnitSummary } from '@/domain/units/types';
@@ -38,9 +39,17 @@ function listUnitThresholds(state: IncidentState, unit: UnitSummary): Threshold[
       ];
 }
 
+/** A split crew inherits a running timer, whose earlier thresholds belong to its source unit. */
+function precedesArrival(state: IncidentState, { unit, at }: Threshold): boolean {
+  const arrivedAt = getRecord(state, 'unitOnScene', unit.id)?.arrivedAt;
+  return arrivedAt ? at < Date.parse(arrivedAt) : false;
+}
+
 const listThresholds = memoizeByState((state) =>
   state.incident.status === 'active'
-    ? listUnitsOnScene(state).flatMap((unit) => listUnitThresholds(state, unit))
+    ? listUnitsOnScene(state)
+        .flatMap((unit) => listUnitThresholds(state, unit))
+        .filter((threshold) => !precedesArrival(state, threshold))
     : [],
 );
 

@@ -1,6 +1,7 @@
 import type { Change } from '@/api/generated/types.gen';
-import { createRecord } from '@/domain/log/changes';
+import { createRecord, updateRecord } from '@/domain/log/changes';
 import { deriveId } from '@/domain/log/derive-id';
+import { listRecords } from '@/domain/log/records';
 import type { Command, IncidentState } from '@/domain/log/types';
 import {
   buildCheckIn,
@@ -59,6 +60,20 @@ function buildUnitChanges(
   ];
 }
 
+/** A unit that returns with a crew leaves behind those who left with it and are not in that crew. */
+function buildFormerCrewCheckOuts(
+  state: IncidentState,
+  unitOnSceneId: string,
+  crewIds: readonly string[],
+  at: string,
+): Change[] {
+  if (crewIds.length === 0) return [];
+  return listRecords(state, 'crewMembership')
+    .filter((person) => person.unitOnSceneId === unitOnSceneId && person.checkedOutAt === null)
+    .filter(({ id }) => !isPresent(state, id) && !crewIds.includes(id))
+    .map(({ id }) => updateRecord('crewMembership', id, { checkedOutAt: at }));
+}
+
 /**
  * Adds units with their crews in one entry, and brings released ones back. A unit that is already
  * on the incident is skipped, and a crew member who is already present stays where they are.
@@ -69,6 +84,7 @@ export const addUnits: Command<{ units: readonly UnitInput[]; status: ArrivalSta
   { at },
 ) => {
   const changes: Change[] = [];
+  const checkOuts: Change[] = [];
   const descriptions: string[] = [];
   const addedPersonIds = new Set<string>();
 
@@ -76,20 +92,33 @@ export const addUnits: Command<{ units: readonly UnitInput[]; status: ArrivalSta
     const id = getUnitOnSceneId(state, input);
     const currentStatus = getUnitSummary(state, id)?.status ?? 'released';
     if (currentStatus !== 'released' || findActiveUnit(state, input.callSign)) continue;
-    changes.push(...buildUnitChanges(state, input, status, at));
 
-    const previousPersonCount = addedPersonIds.size;
-    input.crew.forEach((person, index) => {
-      // Deriving the id from the seat keeps the head count when two devices add the same unit.
-      const personId = getMembershipId(state, person.id ?? `${id}:${index}`);
-      if (isPresent(state, personId) || addedPersonIds.has(personId)) return;
-      addedPersonIds.add(personId);
-      changes.push(buildCheckIn(state, personId, person, id));
-    });
+    // Deriving the id from the seat keeps the head count when two devices add the same unit.
+    const crew = input.crew
+      .map((person, index) => ({
+        person,
+        personId: getMembershipId(state, person.id ?? `${id}:${index}`),
+      }))
+      .filter(({ personId }) => !isPresent(state, personId) && !addedPersonIds.has(personId));
+    crew.forEach(({ personId }) => addedPersonIds.add(personId));
+    changes.push(
+      ...buildUnitChanges(state, input, status, at),
+      ...crew.map(({ person, personId }) => buildCheckIn(state, personId, person, id)),
+    );
+    checkOuts.push(
+      ...buildFormerCrewCheckOuts(
+        state,
+        id,
+        crew.map(({ personId }) => personId),
+        at,
+      ),
+    );
 
     const name = input.agency ? `${input.callSign} (${input.agency})` : input.callSign;
-    descriptions.push(describeStatus(name, status, addedPersonIds.size - previousPersonCount));
+    descriptions.push(describeStatus(name, status, crew.length));
   }
 
-  return changes.length > 0 ? { kind: 'unitAdded', text: descriptions.join('; '), changes } : null;
+  if (changes.length === 0) return null;
+  // Check-outs come first, so a former crew member who returns on another unit stays checked in.
+  return { kind: 'unitAdded', text: descriptions.join('; '), changes: [...checkOuts, ...changes] };
 };

@@ -1,12 +1,12 @@
 import type { Settings } from '@/api/generated/types.gen';
 import type { IncidentState } from '@/domain/log/types';
-import { getCrewOnDuty } from '@/domain/shifts/crew-on-duty';
-import { getMembershipId, isPresent } from '@/domain/staffing/person-changes';
+import { sortByName } from '@/domain/settings/search-records';
+import { createCrewLookup } from '@/domain/shifts/crew-on-duty';
+import { listPeople } from '@/domain/staffing/people';
 
 import type { UnitInput } from './add-units';
-import { findActiveUnit, listActiveUnits, listReleasedUnits } from './unit-summary';
-
-const callSignCollator = new Intl.Collator('en-US', { numeric: true });
+import { normalizeCallSign } from './call-sign';
+import { listActiveUnits, listReleasedUnits } from './unit-summary';
 
 /**
  * Lists the department's units that are not on the incident, each with the crew it would bring,
@@ -17,17 +17,20 @@ export function listAddableUnits(
   settings: Settings,
   now: number,
 ): UnitInput[] {
+  const activeCallSigns = new Set(
+    listActiveUnits(state).map((unit) => normalizeCallSign(unit.callSign)),
+  );
   const activeUnitIds = new Set(listActiveUnits(state).map((unit) => unit.unitId));
-  const departmentUnits = settings.units
+  const presentMemberIds = new Set(listPeople(state).map((person) => person.memberId));
+  const getCrew = createCrewLookup(settings, now);
+  const departmentUnits = sortByName(settings.units, (unit) => unit.callSign)
     .filter((unit) => !unit.isRetired && !activeUnitIds.has(unit.id))
-    .sort((first, second) => callSignCollator.compare(first.callSign, second.callSign))
+
     .map((unit) => ({
       unitId: unit.id,
       callSign: unit.callSign,
       type: unit.type,
-      crew: getCrewOnDuty(settings, unit, now).filter(
-        (member) => !isPresent(state, getMembershipId(state, member.id)),
-      ),
+      crew: getCrew(unit).filter((member) => !presentMemberIds.has(member.id)),
     }));
   const mutualAidUnits = listReleasedUnits(state)
     .filter((unit) => unit.isExternal)
@@ -39,6 +42,6 @@ export function listAddableUnits(
     }));
 
   return [...departmentUnits, ...mutualAidUnits].filter(
-    ({ callSign }) => !findActiveUnit(state, callSign),
+    ({ callSign }) => !activeCallSigns.has(normalizeCallSign(callSign)),
   );
 }

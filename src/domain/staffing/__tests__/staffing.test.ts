@@ -2,6 +2,7 @@ import { getTimestamp, runCommand } from '@dev/testing/builders/incident';
 import { buildIncidentWithTasks, getPerson, getUnit, withUnit } from '@dev/testing/builders/units';
 
 import { declareMayday } from '@/domain/mayday/mayday-commands';
+import { listTimerEntries } from '@/domain/timers/timer-thresholds';
 import { getSceneCounts } from '@/domain/units/scene-counts';
 
 import { formCrew, suggestCrewCallSign } from '../form-crew';
@@ -117,6 +118,21 @@ describe('a new crew', () => {
       timerStartedAt: getTimestamp(2),
     });
     expect(getSceneCounts(state).hazardZoneCount).toBe(3);
+  });
+
+  it('logs only the thresholds that it reaches after the split', () => {
+    const state = runCommand(
+      incident,
+      formCrew,
+      { callSign: 'Crew 1', personIds: [kimId] },
+      { at: getTimestamp(15) },
+    );
+
+    const texts = listTimerEntries(state, Date.parse(getTimestamp(30))).map(({ text }) => text);
+
+    expect(texts.filter((text) => text.startsWith('Crew 1'))).toEqual([
+      'Crew 1 timer reached 20 minutes',
+    ]);
   });
 
   it('cannot take a call sign that is in use', () => {

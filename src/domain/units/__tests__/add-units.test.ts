@@ -118,6 +118,18 @@ describe('addUnits', () => {
     });
   });
 
+  it('counts only the new crew when a released unit returns with another shift', () => {
+    const arrived = withUnit(incident, 'Engine 1', { crew: CREW });
+    const released = runCommand(arrived, setUnitStatus, {
+      unitOnSceneId: getUnit(arrived, 'Engine 1').id,
+      status: 'released',
+    });
+
+    const state = withUnit(released, 'Engine 1', { crew: ['Jo Kim', 'Pat Frey'] });
+
+    expect(getUnit(state, 'Engine 1').crew.map(({ name }) => name)).toEqual(['Jo Kim', 'Pat Frey']);
+  });
+
   it('adds a unit en route after its arrival was undone', () => {
     const added = withUnit(incident, 'Engine 1', { crew: CREW });
     const undone = runCommand(added, undoEntry, { entryId: added.entries.at(-1)?.id ?? '' });
