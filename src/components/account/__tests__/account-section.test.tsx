@@ -1,24 +1,20 @@
 import { FakeApiError } from '@dev/fake-server/route';
-import { fillField, pressControl } from '@dev/testing/form-actions';
-import { renderApp, type RenderAppOptions, type RenderedApp } from '@dev/testing/render-app';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { renderScreen } from '@dev/testing/render-screen';
 import { screen } from '@testing-library/react-native';
 
 import { AccountSection } from '../account-section';
 
-function renderAccount(options: RenderAppOptions = {}): Promise<RenderedApp> {
-  return renderApp({ routes: { index: AccountSection }, ...options });
-}
-
 async function submitPasswords(newPassword: string, confirmation: string): Promise<void> {
   await pressControl(/Change password/);
-  await fillField('Current password', 'old password');
-  await fillField('New password', newPassword);
-  await fillField('Repeat new password', confirmation);
+  await enterText('Current password', 'old password');
+  await enterText('New password', newPassword);
+  await enterText('Repeat new password', confirmation);
   await pressControl('Save');
 }
 
 it('says that the two new passwords differ', async () => {
-  await renderAccount();
+  await renderScreen(AccountSection);
 
   await submitPasswords('ladder truck', 'ladder track');
 
@@ -26,7 +22,7 @@ it('says that the two new passwords differ', async () => {
 });
 
 it('says that the current password is wrong and keeps the new one', async () => {
-  const { server } = await renderAccount();
+  const { server } = await renderScreen(AccountSection);
   server.injectFault('PUT', '/account/password', new FakeApiError(400, 'wrongPassword'));
 
   await submitPasswords('ladder truck', 'ladder truck');
@@ -36,7 +32,7 @@ it('says that the current password is wrong and keeps the new one', async () => 
 });
 
 it('can still sign out offline', async () => {
-  const app = await renderAccount();
+  const app = await renderScreen(AccountSection);
 
   await app.setConnected(false);
 

@@ -1,18 +1,14 @@
 import { buildInventoryItem, buildPartner } from '@dev/testing/builders/settings';
-import { fillField, pressControl } from '@dev/testing/form-actions';
-import { renderApp, type RenderAppOptions, type RenderedApp } from '@dev/testing/render-app';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { renderScreen } from '@dev/testing/render-screen';
 import { screen } from '@testing-library/react-native';
 
 import { InventorySection } from '../inventory-section';
 
-function renderInventory(options: RenderAppOptions = {}): Promise<RenderedApp> {
-  return renderApp({ routes: { index: InventorySection }, ...options });
-}
-
 it('shares an item with a confirmed partner only', async () => {
   const partner = buildPartner();
   const requester = buildPartner({ name: 'Oak Hill Fire', status: 'awaitingOurConfirmation' });
-  const { server } = await renderInventory({
+  const { server } = await renderScreen(InventorySection, {
     settings: { inventoryItems: [buildInventoryItem()], partners: [partner, requester] },
   });
 
@@ -35,17 +31,19 @@ it("shows a partner's item with no way to edit it", async () => {
     qty: 1,
   };
 
-  await renderInventory({ settings: { partners: [partner], partnerItems: [partnerItem] } });
+  await renderScreen(InventorySection, {
+    settings: { partners: [partner], partnerItems: [partnerItem] },
+  });
 
   expect(screen.getByText('Rescue boat')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Rescue boat/ })).toBeNull();
 });
 
 it('keeps a fractional quantity and says why it is invalid', async () => {
-  await renderInventory({ settings: { inventoryItems: [buildInventoryItem()] } });
+  await renderScreen(InventorySection, { settings: { inventoryItems: [buildInventoryItem()] } });
 
   await pressControl(/Class A foam/);
-  await fillField('Quantity', '2.5');
+  await enterText('Quantity', '2.5');
   await pressControl('Save');
 
   expect(screen.getByText('Enter a whole number from 0 to 999,999.')).toBeOnTheScreen();
@@ -53,7 +51,7 @@ it('keeps a fractional quantity and says why it is invalid', async () => {
 });
 
 it('deletes an item after confirmation', async () => {
-  const { server } = await renderInventory({
+  const { server } = await renderScreen(InventorySection, {
     settings: { inventoryItems: [buildInventoryItem()] },
   });
 

@@ -1,27 +1,23 @@
 import { FakeApiError } from '@dev/fake-server/route';
-import { fillField, pressControl } from '@dev/testing/form-actions';
-import { renderApp, type RenderAppOptions, type RenderedApp } from '@dev/testing/render-app';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { renderScreen } from '@dev/testing/render-screen';
 import { screen } from '@testing-library/react-native';
 
 import { PartnersSection } from '../partners-section';
 
-function renderPartners(options: RenderAppOptions = {}): Promise<RenderedApp> {
-  return renderApp({ routes: { index: PartnersSection }, ...options });
-}
-
 it('says beside the field that a code is invalid', async () => {
-  const { server } = await renderPartners();
+  const { server } = await renderScreen(PartnersSection);
   server.injectFault('POST', '/partners', new FakeApiError(400, 'invalidPartnerCode'));
 
   await pressControl(/Enter a code/);
-  await fillField('Partner code', 'AAAA');
+  await enterText('Partner code', 'AAAA');
   await pressControl('Send request');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/wrong, used or expired/);
 });
 
 it('disables codes offline and says why', async () => {
-  const app = await renderPartners();
+  const app = await renderScreen(PartnersSection);
 
   await app.setConnected(false);
 

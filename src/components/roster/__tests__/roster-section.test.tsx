@@ -1,21 +1,17 @@
 import { FakeApiError } from '@dev/fake-server/route';
 import { FAKE_INVITATION_CODE } from '@dev/fake-server/routes/auth';
 import { ADMIN, buildMember, FIREFIGHTER } from '@dev/testing/builders/department';
-import { fillField, pressControl } from '@dev/testing/form-actions';
-import { renderApp, type RenderAppOptions, type RenderedApp } from '@dev/testing/render-app';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { renderScreen } from '@dev/testing/render-screen';
 import { screen } from '@testing-library/react-native';
 
 import { RosterSection } from '../roster-section';
 
-function renderRoster(options: RenderAppOptions = {}): Promise<RenderedApp> {
-  return renderApp({ routes: { index: RosterSection }, ...options });
-}
-
 it('adds a member with a suggested rank', async () => {
-  const { server } = await renderRoster();
+  const { server } = await renderScreen(RosterSection);
 
   await pressControl('Add member');
-  await fillField('Name', 'Ana Ortiz');
+  await enterText('Name', 'Ana Ortiz');
   await pressControl('Captain', 'radio');
   await pressControl('Officer', 'radio');
   await pressControl('Save');
@@ -28,9 +24,9 @@ it('adds a member with a suggested rank', async () => {
 });
 
 it('searches by rank', async () => {
-  await renderRoster();
+  await renderScreen(RosterSection);
 
-  await fillField('Search name or rank', 'capt');
+  await enterText('Search name or rank', 'capt');
 
   expect(screen.getByText('Lee Shaw')).toBeOnTheScreen();
   expect(screen.queryByText('Sam Bell')).toBeNull();
@@ -41,13 +37,13 @@ it('renders only the visible part of 2,000 members', async () => {
     buildMember({ name: `Member ${index}` }),
   );
 
-  await renderRoster({ settings: { members: [ADMIN, ...members] } });
+  await renderScreen(RosterSection, { settings: { members: [ADMIN, ...members] } });
 
   expect(screen.getAllByText(/^Member \d+$/).length).toBeLessThan(50);
 });
 
 it('refuses to demote the last admin', async () => {
-  await renderRoster();
+  await renderScreen(RosterSection);
 
   await pressControl(new RegExp(ADMIN.name));
   await pressControl('Member', 'radio');
@@ -57,7 +53,7 @@ it('refuses to demote the last admin', async () => {
 });
 
 it('deactivates a member after confirmation', async () => {
-  const { server } = await renderRoster();
+  const { server } = await renderScreen(RosterSection);
 
   await pressControl(/Sam Bell/);
   await pressControl('Deactivate');
@@ -68,7 +64,7 @@ it('deactivates a member after confirmation', async () => {
 });
 
 it('shows the code that resets a password', async () => {
-  await renderRoster();
+  await renderScreen(RosterSection);
 
   await pressControl(/Sam Bell/);
   await pressControl(/Reset password/);
@@ -78,7 +74,7 @@ it('shows the code that resets a password', async () => {
 });
 
 it('says beside the field that an email is in use', async () => {
-  const { server } = await renderRoster();
+  const { server } = await renderScreen(RosterSection);
   server.injectFault('POST', '/members/{id}/invitation', new FakeApiError(409, 'emailInUse'));
 
   await pressControl(/Sam Bell/);
@@ -89,7 +85,7 @@ it('says beside the field that an email is in use', async () => {
 });
 
 it('disables invitations offline and says why', async () => {
-  const app = await renderRoster();
+  const app = await renderScreen(RosterSection);
   await app.setConnected(false);
 
   await pressControl(/Sam Bell/);

@@ -1,13 +1,14 @@
 import { DEPARTMENT, FIREFIGHTER, OFFICER } from '@dev/testing/builders/department';
 import { buildPlatoon, buildRosterUnit, buildShift } from '@dev/testing/builders/settings';
-import { fillField, pressControl } from '@dev/testing/form-actions';
-import { renderApp, type RenderAppOptions, type RenderedApp } from '@dev/testing/render-app';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { type RenderAppOptions, type RenderedApp } from '@dev/testing/render-app';
+import { renderScreen } from '@dev/testing/render-screen';
 import { screen } from '@testing-library/react-native';
 
 import { ShiftsSection } from '../shifts-section';
 
 function renderShifts(options: RenderAppOptions = {}): Promise<RenderedApp> {
-  return renderApp({ routes: { index: ShiftsSection }, now: '2027-01-10T12:00:00Z', ...options });
+  return renderScreen(ShiftsSection, { now: '2027-01-10T12:00:00Z', ...options });
 }
 
 const UNIT = buildRosterUnit();
@@ -47,7 +48,7 @@ it('explains an invalid custom pattern', async () => {
 
   await pressControl('Generate rotation');
   await pressControl('Custom', 'radio');
-  await fillField('Pattern', '24/72');
+  await enterText('Pattern', '24/72');
   await pressControl('Generate');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/letters and dashes/);
@@ -59,7 +60,7 @@ it("reads a picked time in the department's time zone", async () => {
 
   await pressControl(/01:00 to Jan 11/);
   await pressControl('Ends, time: 01:00');
-  await fillField('Ends, time', '09:30');
+  await enterText('Ends, time', '09:30');
   await pressControl('Save');
 
   expect(server.database.settings.shifts).toMatchObject([{ end: '2027-01-11T15:30:00.000Z' }]);
@@ -70,7 +71,7 @@ it('refuses an end before the start', async () => {
 
   await pressControl(/07:00 to Jan 11/);
   await pressControl(/^Ends, date/);
-  await fillField('Ends, date', '2027-01-09');
+  await enterText('Ends, date', '2027-01-09');
   await pressControl('Save');
 
   expect(screen.getByText('Set the end later than the start.')).toBeOnTheScreen();

@@ -1,7 +1,9 @@
 import { buildEditableTemplate } from '@dev/testing/builders/settings';
-import { fillField, pressControl } from '@dev/testing/form-actions';
-import { advanceApp, renderApp } from '@dev/testing/render-app';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { advanceApp } from '@dev/testing/render-app';
+import { renderScreen } from '@dev/testing/render-screen';
 import { screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 
 import type { Template } from '@/api/generated';
 
@@ -9,11 +11,14 @@ import { TemplateScreen } from '../template-screen';
 
 const TEMPLATE = buildEditableTemplate();
 
+function TestTemplateScreen(): ReactElement {
+  return <TemplateScreen templateId={TEMPLATE.id} />;
+}
+
 /** Returns a function that lists the templates that the server holds. */
 async function renderTemplate(): Promise<() => Template[]> {
-  const { server } = await renderApp({
+  const { server } = await renderScreen(TestTemplateScreen, {
     routes: {
-      index: () => <TemplateScreen templateId={TEMPLATE.id} />,
       'settings/templates/[templateId]': () => null,
     },
     settings: { templates: [TEMPLATE] },
@@ -25,7 +30,7 @@ it('appends a high-risk task', async () => {
   const listTemplates = await renderTemplate();
 
   await pressControl('Add task');
-  await fillField('Name', 'Standpipe');
+  await enterText('Name', 'Standpipe');
   await pressControl('High risk', 'radio');
   await pressControl('Save');
 
@@ -45,8 +50,7 @@ it('moves a task up', async () => {
 });
 
 it('restores a removed task on Undo', async () => {
-  const { server, runtime } = await renderApp({
-    routes: { index: () => <TemplateScreen templateId={TEMPLATE.id} /> },
+  const { server, runtime } = await renderScreen(TestTemplateScreen, {
     settings: { templates: [TEMPLATE] },
   });
   await pressControl(/Fire attack/);
@@ -66,7 +70,7 @@ it.each([
   await renderTemplate();
 
   await pressControl('Name and limits');
-  await fillField(label, text);
+  await enterText(label, text);
   await pressControl('Save');
 
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
@@ -76,7 +80,7 @@ it('keeps a checklist attached to its renamed benchmark', async () => {
   const listTemplates = await renderTemplate();
 
   await pressControl('Under control');
-  await fillField('Name', 'Fire controlled');
+  await enterText('Name', 'Fire controlled');
   await pressControl('Save');
 
   expect(listTemplates()[0]?.checklists[0]?.trigger.value).toBe('Fire controlled');
@@ -95,10 +99,10 @@ it('makes one checklist item of each line that has text', async () => {
   const listTemplates = await renderTemplate();
 
   await pressControl('Add checklist');
-  await fillField('Name', 'Second alarm');
-  await fillField('Items', 'Staging\n\n  Rehab \n');
+  await enterText('Name', 'Second alarm');
+  await enterText('Items', 'Staging\n\n  Rehab \n');
   await pressControl('Unit count', 'radio');
-  await fillField('Units on scene', '8');
+  await enterText('Units on scene', '8');
   await pressControl('Save');
 
   expect(listTemplates()[0]?.checklists[1]).toMatchObject({

@@ -1,31 +1,23 @@
 import { FIREFIGHTER, OFFICER } from '@dev/testing/builders/department';
 import { buildRosterUnit } from '@dev/testing/builders/settings';
-import { fillField, pressControl } from '@dev/testing/form-actions';
-import {
-  advanceApp,
-  renderApp,
-  type RenderAppOptions,
-  type RenderedApp,
-} from '@dev/testing/render-app';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { advanceApp } from '@dev/testing/render-app';
+import { renderScreen } from '@dev/testing/render-screen';
 import { screen } from '@testing-library/react-native';
 
 import { UnitsSection } from '../units-section';
 
-function renderUnits(options: RenderAppOptions = {}): Promise<RenderedApp> {
-  return renderApp({ routes: { index: UnitsSection }, ...options });
-}
-
 it('says what to do when there are no units', async () => {
-  await renderUnits();
+  await renderScreen(UnitsSection);
 
   expect(screen.getByText('No units yet')).toBeOnTheScreen();
 });
 
 it('creates a unit with its type and default crew', async () => {
-  const { server } = await renderUnits();
+  const { server } = await renderScreen(UnitsSection);
 
   await pressControl('Add unit');
-  await fillField('Call sign', ' Tender 2 ');
+  await enterText('Call sign', ' Tender 2 ');
   await pressControl('Tender', 'radio');
   await pressControl(/Choose crew/);
   await pressControl('Sam Bell', 'checkbox');
@@ -42,10 +34,10 @@ it.each([
   ['engine 1', 'Another unit already has this call sign.'],
   ['E'.repeat(41), 'Use 40 characters or fewer.'],
 ])('keeps the call sign "%s" and says why it is invalid', async (callSign, expectedError) => {
-  await renderUnits({ settings: { units: [buildRosterUnit()] } });
+  await renderScreen(UnitsSection, { settings: { units: [buildRosterUnit()] } });
 
   await pressControl('Add unit');
-  await fillField('Call sign', callSign);
+  await enterText('Call sign', callSign);
   await pressControl('Save');
 
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
@@ -54,7 +46,7 @@ it.each([
 
 it("keeps another admin's edit to a different field", async () => {
   const unit = buildRosterUnit();
-  const { server } = await renderUnits({ settings: { units: [unit] } });
+  const { server } = await renderScreen(UnitsSection, { settings: { units: [unit] } });
   await pressControl(/Engine 1/);
   server.database.settings.units = [{ ...unit, capacity: 6 }];
   await advanceApp(0, () => server.database.notifyResourceChanged('settings'));
@@ -66,10 +58,10 @@ it("keeps another admin's edit to a different field", async () => {
 });
 
 it('lists a unit added offline, and uploads it after a restart and reconnection', async () => {
-  const app = await renderUnits();
+  const app = await renderScreen(UnitsSection);
   await app.setConnected(false);
   await pressControl('Add unit');
-  await fillField('Call sign', 'Brush 4');
+  await enterText('Call sign', 'Brush 4');
   await pressControl('Save');
   expect(screen.getByText('Brush 4')).toBeOnTheScreen();
 
@@ -80,7 +72,7 @@ it('lists a unit added offline, and uploads it after a restart and reconnection'
 });
 
 it('shows an officer the list with no way to change it', async () => {
-  await renderUnits({ member: OFFICER, settings: { units: [buildRosterUnit()] } });
+  await renderScreen(UnitsSection, { member: OFFICER, settings: { units: [buildRosterUnit()] } });
 
   expect(screen.getByText('Engine 1')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Add unit|Engine 1/ })).toBeNull();
