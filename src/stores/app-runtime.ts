@@ -37,8 +37,13 @@ export function createAppRuntime(options: AppOptions): AppRuntime {
       mutations: { networkMode: 'always' },
     },
   });
-  services.connection.store.subscribe(({ status }, previous) => {
-    if (status === 'online' && previous.status === 'offline') void queryClient.invalidateQueries();
+  // Not on every return to `online`: a read that itself goes offline would then repeat without end.
+  services.connection.onRetryRequested(() => {
+    if (services.connection.store.getState().status !== 'online') return;
+    void queryClient.refetchQueries({
+      type: 'active',
+      predicate: ({ state }) => state.status === 'error',
+    });
   });
   sessionStore.subscribe(({ session }, previous) => {
     if (previous.session && !session) queryClient.clear();

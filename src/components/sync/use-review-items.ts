@@ -15,7 +15,11 @@ const EXPLAINED_CODES = [
   'forbidden',
   'incidentClosed',
   'incidentDeleted',
+  'integrationNotLinked',
   'notFound',
+  'requestAlreadyDelivered',
+  'simulationNotSent',
+  'subscriptionInactive',
 ] as const;
 
 /** A refused write together with the writes that were held back with it. */
