@@ -1,3 +1,4 @@
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,19 @@ import { useOpenAlertTarget } from '@/hooks/use-open-alert-target';
 
 import { SilenceButton } from './silence-button';
 
+const MAYDAY_STYLE = {
+  icon: Siren,
+  className: 'bg-danger-solid',
+  tone: 'on-danger',
+  buttonVariant: 'onDanger',
+} as const;
+const EVACUATION_STYLE = {
+  icon: Megaphone,
+  className: 'bg-warning-solid',
+  tone: 'on-warning',
+  buttonVariant: 'outline',
+} as const;
+
 /** Keeps a Mayday, an evacuation or a Missing in view under every screen but its own dashboard. */
 export function OffscreenAlertBar(): ReactElement | null {
   const { t } = useTranslation();
@@ -20,26 +34,28 @@ export function OffscreenAlertBar(): ReactElement | null {
   const alert = useAlerts((state) => state.offscreenAlert);
   if (!alert) return null;
 
+  const { icon, className, tone, buttonVariant } =
+    alert.kind === 'evacuation' ? EVACUATION_STYLE : MAYDAY_STYLE;
   return (
     <View
       role="alert"
-      className="bg-danger-solid"
+      className={className}
       style={{ paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
     >
       <View className="flex-row items-center gap-2 py-1.5 pl-4 pr-3">
-        <Icon as={Siren} size={24} tone="on-danger" />
+        <Icon as={icon} size={24} tone={tone} />
         <View className="flex-1 pl-1">
-          <Text variant="heading" tone="on-danger" numberOfLines={1} className="text-lg">
+          <Text variant="heading" tone={tone} numberOfLines={1} className="text-lg">
             {alert.title}
           </Text>
-          <Text variant="detail" tone="on-danger" numberOfLines={1}>
+          <Text variant="detail" tone={tone} numberOfLines={1}>
             {alert.body}
           </Text>
         </View>
-        <SilenceButton variant="onDanger" />
+        <SilenceButton variant={buttonVariant} />
         <Button
           label={t('alerts.open')}
-          variant="onDanger"
+          variant={buttonVariant}
           onPress={() => openTarget(alert.target)}
         />
       </View>

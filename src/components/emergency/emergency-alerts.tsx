@@ -12,6 +12,7 @@ import { useLayout } from '@/hooks/use-layout';
 
 import { EvacuationBar, MaydayBar } from './emergency-bars';
 import { EmergencyPanel } from './emergency-panel';
+import { UnresolvedBanner } from './unresolved-banner';
 import { useShownEmergency } from './use-shown-emergency';
 
 /** The emergency bars of a live dashboard, with their buttons and the sheets that they open. */
@@ -36,6 +37,7 @@ export function EmergencyAlerts(): ReactElement {
       <EvacuationBar onShowPanel={showPanel}>
         {!hasMayday && <SilenceButton variant="outline" />}
       </EvacuationBar>
+      <UnresolvedBanner />
       {!isTablet && <EmergencyPanel />}
       {missingCrew && !isReadOnly && (
         <MissingSheet missingCrew={missingCrew} onClose={() => setMissingCrewId(null)} />
@@ -50,6 +52,7 @@ export function ReadOnlyEmergencyAlerts(): ReactElement {
     <>
       <MaydayBar />
       <EvacuationBar />
+      <UnresolvedBanner />
     </>
   );
 }

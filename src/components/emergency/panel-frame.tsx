@@ -7,7 +7,10 @@ import { SilenceButton } from '@/components/alerts/silence-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { useEmergencyPanel } from '@/hooks/use-emergency-panel';
 import { useLayout } from '@/hooks/use-layout';
+
+import { EvacuationBar, MaydayBar } from './emergency-bars';
 
 interface PanelFrameProps {
   /** The accessible name of the panel. */
@@ -31,6 +34,7 @@ export function PanelFrame({
 }: PanelFrameProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
+  const showPanel = useEmergencyPanel((state) => state.showPanel);
 
   if (!isTablet) {
     const sheetFooter = (
@@ -41,7 +45,14 @@ export function PanelFrame({
     );
     return (
       <Sheet title={title} subtitle={subtitle} footer={sheetFooter} onClose={onClose}>
-        <View className="gap-2.5">{children}</View>
+        <View className="gap-2.5">
+          {/* The sheet covers the dashboard's bars, so it repeats them with their clocks. */}
+          <View className="overflow-hidden rounded-control">
+            <MaydayBar onShowPanel={showPanel} />
+            <EvacuationBar onShowPanel={showPanel} />
+          </View>
+          {children}
+        </View>
       </Sheet>
     );
   }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { joinDetails } from '@/components/emergency/join-details';
 import { Pressable } from '@/components/ui/pressable';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
@@ -33,7 +32,7 @@ export function MaydayCrewPicker({ onSelect }: MaydayCrewPickerProps): ReactElem
         </Text>
         {group !== 'noUnit' && (
           <Text variant="detail" tone="muted" numberOfLines={1}>
-            {joinDetails(division?.name, taskName) || lastNames.join(', ')}
+            {division?.name ?? (taskName || lastNames.join(', '))}
           </Text>
         )}
       </Pressable>

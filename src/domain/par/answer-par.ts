@@ -72,7 +72,7 @@ export const markDivisionAccounted: Command<{ divisionId: string }> = (state, in
 };
 
 /** Withdraws an Accounted that was given to the wrong crew, after its Undo has expired. */
-export const markPending: Command<{ crewId: string }> = (state, { crewId }, { at }) => {
+export const markPending: Command<{ crewId: string }> = (state, { crewId }) => {
   const par = getCurrentPar(state);
   const row = par?.rows.find(({ crew }) => crew.id === crewId);
   if (!par || row?.state !== 'accounted') return null;
@@ -80,10 +80,9 @@ export const markPending: Command<{ crewId: string }> = (state, { crewId }, { at
     kind: 'parUpdated',
     text: `${row.crew.name} PAR answer withdrawn`,
     changes: [
-      // `at` stays set, so the PAR reopens for a crew that arrived after it started.
       buildResultChange(state, par.check.id, row.crew, {
         state: 'pending',
-        at,
+        at: null,
         presentCount: null,
       }),
     ],

@@ -60,7 +60,9 @@ function buildCurrentPar(state: IncidentState, check: ParCheck): CurrentPar {
   // joins it; one that arrives after its last answer does not reopen it.
   const answerTimes = results.flatMap(({ at }) => (at === null ? [] : [Date.parse(at)]));
   const lastActivityTime = Math.max(Date.parse(check.startedAt), ...answerTimes);
-  const isOpen = pendingRows.some(({ crew }) => crew.presentSince <= lastActivityTime);
+  const isOpen = pendingRows.some(
+    ({ crew }) => resultCrewIds.includes(crew.id) || crew.presentSince <= lastActivityTime,
+  );
 
   return {
     check,

@@ -97,7 +97,7 @@ export const resolveMissing: Command<{ crewId: string; resolution: MissingResolu
       // A crew marked in error has not answered yet.
       ...buildMissingResultChanges(state, crew, {
         state: isFound ? 'accounted' : 'pending',
-        at,
+        at: isFound ? at : null,
         presentCount: isFound ? crew.expectedCount : null,
       }),
     ],

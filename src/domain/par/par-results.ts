@@ -4,6 +4,8 @@ import { deriveId } from '@/domain/log/derive-id';
 import { listRecords } from '@/domain/log/records';
 import type { IncidentRecord, IncidentState, RecordFields } from '@/domain/log/types';
 import { buildCrewFields, type Crew } from '@/domain/safety/crews';
+import { memoizeByState } from '@/domain/units/memoize-by-state';
+import { groupBy } from '@/lib/group-by';
 
 export type ParCheck = IncidentRecord<'parCheck'>;
 export type ParResult = IncidentRecord<'parResult'>;
@@ -13,8 +15,12 @@ export function getLatestParCheck(state: IncidentState): ParCheck | undefined {
   return listRecords(state, 'parCheck').at(-1);
 }
 
-export function listParResults(state: IncidentState, parCheckId: string): ParResult[] {
-  return listRecords(state, 'parResult').filter((result) => result.parCheckId === parCheckId);
+const groupResultsByPar = memoizeByState((state) =>
+  groupBy(listRecords(state, 'parResult'), ({ parCheckId }) => parCheckId),
+);
+
+export function listParResults(state: IncidentState, parCheckId: string): readonly ParResult[] {
+  return groupResultsByPar(state).get(parCheckId) ?? [];
 }
 
 export function getParResultId(state: IncidentState, parCheckId: string, crewId: string): string {

@@ -31,7 +31,11 @@ export function getNextParTime(state: IncidentState): number | null {
   const intervalStartTime =
     par?.firstAnswerTime ?? Date.parse(par?.check.startedAt ?? state.incident.startedAt);
   const dueTime = intervalStartTime + intervalMs;
-  const firstArrivalTime = Math.min(...crews.map(({ presentSince }) => presentSince));
+  const firstArrivalTime = Math.min(
+    ...crews.map(({ arrivedAt, presentSince }) =>
+      arrivedAt ? Date.parse(arrivedAt) : presentSince,
+    ),
+  );
   return firstArrivalTime > dueTime ? firstArrivalTime + intervalMs : dueTime;
 }
 

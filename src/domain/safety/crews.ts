@@ -22,6 +22,8 @@ export interface Crew {
   division: Division | null;
   taskName: string;
   timerStartedAt: string | null;
+  /** Null for a person with no unit. */
+  arrivedAt: string | null;
   /** When the log recorded the crew as present, in epoch milliseconds. */
   presentSince: number;
 }
@@ -66,6 +68,7 @@ function buildUnitCrew(state: IncidentState, unit: UnitSummary): Crew {
     division: unit.division,
     taskName: unit.task?.name ?? '',
     timerStartedAt: unit.timerStartedAt,
+    arrivedAt: record?.arrivedAt ?? null,
     presentSince: getLatestWriteTime(record, ['callSign', 'arrivedAt', 'releasedAt']),
   };
 }
@@ -82,6 +85,7 @@ function buildPersonCrew(person: Person): Crew {
     division: null,
     taskName: '',
     timerStartedAt: null,
+    arrivedAt: null,
     presentSince: getLatestWriteTime(person, ['name', 'unitOnSceneId', 'checkedOutAt']),
   };
 }

@@ -41,6 +41,7 @@ export function listIncidentAlerts(
     if ((involvement === 'visited' && !isMandatory) || (hasMayday && isRoutine)) return [];
     return {
       id,
+      kind,
       at,
       level,
       title: t(`alerts.titles.${kind}`, { subject }).trim(),

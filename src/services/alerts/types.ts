@@ -1,8 +1,10 @@
 import type { NotificationTarget } from '@/adapters/notifications/types';
-import type { AlertLevel } from '@/domain/alerts/types';
+import type { AlertKind, AlertLevel } from '@/domain/alerts/types';
 
 export interface Alert {
   id: string;
+  /** Absent on an alert that no incident log plans. */
+  kind?: AlertKind;
   /** Due time in epoch milliseconds on the corrected clock. */
   at: number;
   level: AlertLevel;

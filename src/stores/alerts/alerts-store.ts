@@ -44,6 +44,7 @@ export function createAlertStores(context: FeatureStoreContext): AlertStores {
   const alertPreferences = createAlertPreferencesStore(context);
   const immediateAlerts = new Map<string, Alert>();
   let incidentAlerts: Alert[] = [];
+  let plannedIncidentCount = 0;
   let silencedAlertIds: readonly string[] = [];
 
   const store = createStore<AlertsState>((_set, get) => ({
@@ -80,9 +81,9 @@ export function createAlertStores(context: FeatureStoreContext): AlertStores {
 
   function planAlerts(): void {
     const { openIncidentId } = involvement.store.getState();
-    incidentAlerts = involvement
-      .listIncidents()
-      .flatMap((incident) => listIncidentAlerts(incident, translator.t));
+    const incidents = involvement.listIncidents();
+    plannedIncidentCount = incidents.length;
+    incidentAlerts = incidents.flatMap((incident) => listIncidentAlerts(incident, translator.t));
     const emergencyIds = incidentAlerts
       .filter(({ level }) => level === 'emergency')
       .map(({ id }) => id);
@@ -99,8 +100,11 @@ export function createAlertStores(context: FeatureStoreContext): AlertStores {
   }
 
   function handleTick(): void {
-    writeDueEntries(departmentServices, involvement.listIncidents(), services.clock.getTime());
-    updateScheduler();
+    const incidents = involvement.listIncidents();
+    writeDueEntries(departmentServices, incidents, services.clock.getTime());
+    // An incident's download completes without a change to its state.
+    if (incidents.length === plannedIncidentCount) updateScheduler();
+    else planAlerts();
   }
 
   const unsubscribers = [

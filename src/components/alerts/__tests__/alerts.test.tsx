@@ -34,6 +34,14 @@ describe('background alerts', () => {
     expect(listScheduledTitles(app)).toContain('Engine 1: timer alarm');
   });
 
+  it('are scheduled for an incident that its IC started on another device', async () => {
+    const app = await renderApp();
+
+    await advanceApp(1000, () => app.server.addIncident(fire));
+
+    expect(listScheduledTitles(app)).toContain('PAR is due');
+  });
+
   it('are canceled when another device closes the incident', async () => {
     const app = await renderApp({ route, incidents: [fire] });
 

@@ -1,4 +1,4 @@
-import { getTimestamp, INCIDENT_ID } from '@dev/testing/builders/incident';
+import { getTimestamp, INCIDENT_ID, mergeStates, runCommand } from '@dev/testing/builders/incident';
 import {
   buildHouseFire,
   withChecklist,
@@ -8,6 +8,8 @@ import {
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceApp, renderApp } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
+
+import { closeIncident } from '@/domain/closing/close-incident';
 
 const route = `/incidents/${INCIDENT_ID}`;
 const fire = buildHouseFire();
@@ -96,6 +98,14 @@ describe('an open Mayday', () => {
 
     expect(screen.queryByText('Checklist: Size-up')).not.toBeOnTheScreen();
     expect(screen.queryByText('PAR is running')).not.toBeOnTheScreen();
+  });
+
+  it('stays in view when a device that had not seen it closes the incident', async () => {
+    const closed = runCommand(fire, closeIncident, undefined, { at: getTimestamp(2) });
+    await renderApp({ route, incidents: [mergeStates(mayday, closed)], now: getTimestamp(3) });
+
+    expect(screen.getByText('Closed without resolving')).toBeOnTheScreen();
+    expect(screen.getByText('Mayday: Engine 1')).toBeOnTheScreen();
   });
 
   it('ends with an outcome, which the PAR tab keeps', async () => {

@@ -22,7 +22,7 @@ describe('the PAR tab', () => {
       incidents: [buildHouseFire({ parIntervalMin: 12 })],
       now: getTimestamp(4.5),
     });
-    expect(screen.getByText('Next PAR').parent?.parent).toHaveTextContent(/07:30/);
+    expect(screen.getByText('07:30')).toBeOnTheScreen();
   });
 
   it('accounts for a crew with one tap, offline, and offers Undo', async () => {

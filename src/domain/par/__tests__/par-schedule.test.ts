@@ -9,6 +9,8 @@ import {
 import { buildIncidentWithTasks, withUnit } from '@dev/testing/builders/units';
 
 import { listRecords } from '@/domain/log/records';
+import type { IncidentState } from '@/domain/log/types';
+import { buildViewerState } from '@/domain/sharing/viewer-state';
 
 import { getCurrentPar } from '../current-par';
 import { getNextParTime, listIntervalParEntries, planParAlerts } from '../par-schedule';
@@ -73,6 +75,21 @@ describe('the automatic PAR', () => {
   it('never marks a silent crew Missing', () => {
     const rows = getCurrentPar(withDueEntries(withPar(buildHouseFire()), 120))?.rows;
     expect(rows?.map(({ state }) => state)).toEqual(['pending', 'pending', 'pending']);
+  });
+});
+
+describe("a viewer's dashboard, which has records but no log", () => {
+  function toViewerState({ incidentId, entries }: IncidentState): IncidentState {
+    const records = entries.flatMap(({ changes }) => changes);
+    return buildViewerState({ incidentId, records, changedAt: getTimestamp(40) });
+  }
+
+  it('counts down to the same PAR', () => {
+    expect(getNextParTime(toViewerState(buildHouseFire()))).toBe(getTime(15));
+  });
+
+  it('shows an open PAR as open', () => {
+    expect(getCurrentPar(toViewerState(withPar(buildHouseFire())))?.isOpen).toBe(true);
   });
 });
 

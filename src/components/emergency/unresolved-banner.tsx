@@ -1,0 +1,34 @@
+import Siren from 'lucide-react-native/icons/siren';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/banner';
+import { listMissingCrews } from '@/domain/par/missing-crews';
+import { listOpenMaydays } from '@/domain/safety/open-emergencies';
+import { useIncidentState } from '@/hooks/use-incident-state';
+
+import { joinDetails } from './join-details';
+
+/** Closing resolves nothing, and the closing device may not have seen an offline one's Mayday. */
+export function UnresolvedBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const isClosed = useIncidentState((state) => state.incident.status === 'closed');
+  const maydays = useIncidentState(listOpenMaydays);
+  const missingCrews = useIncidentState(listMissingCrews);
+  const description = joinDetails(
+    ...maydays.map(({ crewName }) =>
+      t('mayday.unresolved.mayday', { name: crewName || t('mayday.unknownCrew') }),
+    ),
+    ...missingCrews.map(({ name }) => t('par.missingSheet.title', { name })),
+  );
+  if (!isClosed || description === '') return null;
+  return (
+    <Banner
+      variant="strip"
+      tone="danger"
+      icon={Siren}
+      title={t('mayday.unresolved.title')}
+      description={description}
+    />
+  );
+}
