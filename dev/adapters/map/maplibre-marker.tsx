@@ -12,6 +12,7 @@ interface MapLibreMarkerProps {
 
 function createMarker(): Marker {
   const element = document.createElement('div');
+  Object.assign(element.style, { position: 'absolute', top: '0', left: '0' });
   // MapLibre labels a marker as a button unless these are set; the pin inside has its own label.
   element.setAttribute('role', 'presentation');
   element.setAttribute('aria-label', '');

@@ -1,5 +1,3 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
-
 import { type GeoJSONSource, type LayerSpecification, Map as MapLibreMap } from 'maplibre-gl';
 import {
   type ReactElement,
@@ -35,8 +33,9 @@ export function MapLibreView({ ref, ...props }: MapViewProps): ReactElement {
   const getProps = useEffectEvent(() => props);
 
   useImperativeHandle(ref, () => ({
-    moveCamera: ({ center, zoom }, duration) =>
-      instanceRef.current?.easeTo({ center: toCoordinates(center), zoom, duration }),
+    moveCamera: ({ center, zoom }, duration) => {
+      instanceRef.current?.easeTo({ center: toCoordinates(center), zoom, duration });
+    },
   }));
 
   useEffect(() => {
@@ -44,7 +43,8 @@ export function MapLibreView({ ref, ...props }: MapViewProps): ReactElement {
     const { initialCamera } = getProps();
     const map = new MapLibreMap({
       container: containerRef.current,
-      style: { version: 8, sources: {}, layers: [] },
+      style: { version: 8, sources: {}, layers: [], transition: { duration: 0 } },
+      fadeDuration: 0,
       center: toCoordinates(initialCamera.center),
       zoom: initialCamera.zoom,
       attributionControl: false,
@@ -81,13 +81,24 @@ export function MapLibreView({ ref, ...props }: MapViewProps): ReactElement {
   useEffect(() => {
     if (!loadedMap) return;
     for (const layer of layers) {
-      if (loadedMap.getLayer(layer.id)) loadedMap.removeLayer(layer.id);
-      loadedMap.addLayer(toLayerSpecification(layer));
+      if (!loadedMap.getLayer(layer.id)) loadedMap.addLayer(toLayerSpecification(layer));
+      for (const [name, value] of Object.entries(layer.paint))
+        loadedMap.setPaintProperty(layer.id, name, value);
     }
   }, [loadedMap, layers]);
 
   return (
-    <div ref={containerRef} style={{ position: 'absolute', inset: 0, zIndex: 0, backgroundColor }}>
+    <div
+      ref={containerRef}
+      style={{
+        position: 'absolute',
+        inset: 0,
+        overflow: 'hidden',
+        touchAction: 'none',
+        zIndex: 0,
+        backgroundColor,
+      }}
+    >
       {loadedMap &&
         pins.map((pin, index) => (
           <MapLibreMarker key={pin.id} map={loadedMap} pin={pin} zIndex={index} />

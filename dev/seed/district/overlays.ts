@@ -21,6 +21,10 @@ const COMMERCIAL_STREETS = ['Main Street', 'Harbor Avenue'];
 const HOUSE_ROW = { count: 7, firstAlong: 25, spacing: 18.9, width: 11, depth: 16 };
 const SHOP_ROW = { count: 3, firstAlong: 36, spacing: 41, width: 33, depth: 19 };
 
+const BUILDING_SIZES: Record<string, { width: number; depth: number }> = {
+  '418 Alder Street': { width: 19, depth: 28 },
+};
+
 /** Each park fills the block south-east of its intersection. */
 const PARKS = [
   { name: 'Ridge Park', avenueIndex: 2, streetIndex: 0 },
@@ -59,12 +63,15 @@ function listBuildings(corner: Intersection, side: 'north' | 'south'): Building[
     const houseNumber = avenueIndex * 100 + index * 4 + (side === 'north' ? 1 : 2);
     const seed = houseNumber + streetIndex * 2_000;
     const along = row.firstAlong + index * row.spacing;
-    const width = row.width + getNoise(seed) * 4;
-    const depth = row.depth + getNoise(seed + 0.5) * 7;
+    const address = `${houseNumber} ${street}`;
+    const size = BUILDING_SIZES[address] ?? {
+      width: row.width + getNoise(seed) * 4,
+      depth: row.depth + getNoise(seed + 0.5) * 7,
+    };
     return {
-      address: `${houseNumber} ${street}`,
+      address,
       center: toCoordinates(getGridPosition(corner, along, across)),
-      ring: buildRing(corner, { along, across, width, depth }),
+      ring: buildRing(corner, { along, across, ...size }),
     };
   });
 }

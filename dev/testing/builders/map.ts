@@ -3,6 +3,8 @@ import { v4 } from 'uuid';
 import type { Hydrant, Preplan } from '@/api/generated/types.gen';
 import type { Position } from '@/lib/geo/position';
 
+import { createFakeServer, type FakeServer } from '../../fake-server';
+import { createMapRoutes, type FakeMapData } from '../../fake-server/routes/map';
 import { STARTED_AT } from './incident';
 
 export const SCENE: Position = { lat: 40, lon: -100 };
@@ -47,4 +49,10 @@ export function buildPreplan(overrides: Partial<Preplan> = {}): Preplan {
     uploadedAt: STARTED_AT,
     ...overrides,
   };
+}
+
+export function buildMapServer(data: Partial<FakeMapData> = {}): FakeServer {
+  const server = createFakeServer();
+  server.addRoutes(...createMapRoutes(data));
+  return server;
 }

@@ -44,7 +44,7 @@ export interface MapViewProps {
   isOnline: boolean;
   initialCamera: Camera;
   sources: Record<string, FeatureCollection>;
-  /** Bottom layer first. Ids and order must not change while the map is mounted. */
+  /** Bottom layer first. Only `paint` may change while the map is mounted. */
   layers: MapLayer[];
   pins: MapPin[];
   /** Height of the controls that cover the bottom edge; the attribution stays above them. */

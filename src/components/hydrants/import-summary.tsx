@@ -52,20 +52,20 @@ export function ImportSummary({
           description={t('hydrants.import.readyHint')}
         />
       )}
-      {preview.canImportUntested && (
-        <Checkbox
-          label={t('hydrants.import.untested')}
-          description={t('hydrants.import.untestedHint', { count: missingFlowCount })}
-          isChecked={allowMissingFlow}
-          onChange={onAllowMissingFlowChange}
-        />
-      )}
       {hasRowList && (
         <RowErrorList
           title={t('hydrants.import.problems', { count: failedCount })}
           rowErrors={rowErrors}
           failedCount={failedCount}
           format={format}
+        />
+      )}
+      {preview.canImportUntested && (
+        <Checkbox
+          label={t('hydrants.import.untested')}
+          description={t('hydrants.import.untestedHint', { count: missingFlowCount })}
+          isChecked={allowMissingFlow}
+          onChange={onAllowMissingFlowChange}
         />
       )}
     </>

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 
 import { CenterCrosshair } from '@/components/map/canvas/center-crosshair';
 import { MapCanvas } from '@/components/map/canvas/map-canvas';
-import { getHomeCamera, useMapCamera } from '@/components/map/canvas/use-map-camera';
+import { useMapCamera } from '@/components/map/canvas/use-map-camera';
 import { MapButton } from '@/components/map/map-button';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { listVisibleHydrants } from '@/domain/map/visible-hydrants';
-import { useDistrict, useHydrants, useOverlays } from '@/hooks/use-map-data';
+import { useHydrants, useOverlays } from '@/hooks/use-map-data';
 import type { Position } from '@/lib/geo/position';
 
 import { useCenterOnDevice } from './use-center-on-device';
@@ -29,9 +29,7 @@ export function PinPickerSheet({
   const { t } = useTranslation();
   const overlays = useOverlays();
   const hydrants = useHydrants();
-  const { controls, viewport } = useMapCamera(
-    getHomeCamera(initialPosition, useDistrict()?.center),
-  );
+  const { controls, viewport } = useMapCamera(initialPosition);
   const centerOnDevice = useCenterOnDevice(controls);
   const { dots } = useMemo(() => listVisibleHydrants(hydrants, viewport), [hydrants, viewport]);
   const moveCrosshair = (center: Position): void =>

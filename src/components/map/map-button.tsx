@@ -16,7 +16,8 @@ export function MapButton({ isActive, ...props }: MapButtonProps): ReactElement 
   return (
     <IconButton
       variant={isActive ? 'accent' : 'outline'}
-      aria-selected={isActive}
+      role={isActive === undefined ? 'button' : 'switch'}
+      aria-checked={isActive}
       style={MAP_STYLES.floating}
       {...props}
     />

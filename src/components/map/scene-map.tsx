@@ -2,7 +2,10 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import type { MapPin } from '@/adapters/map/types';
+import { useDashboard } from '@/components/dashboard/dashboard-context';
+import { useCenterOnDevice } from '@/components/location/use-center-on-device';
 import { NearbyPlanCard } from '@/components/preplans/nearby-plan-card';
+import { useToastClearance } from '@/components/ui/toast/toast-provider';
 import { measureLine } from '@/domain/map/measurement';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useLayout } from '@/hooks/use-layout';
@@ -12,6 +15,7 @@ import { getMidpoint, isSamePosition, type Position } from '@/lib/geo/position';
 
 import { CenterCrosshair } from './canvas/center-crosshair';
 import { MapCanvas } from './canvas/map-canvas';
+import { useMapCamera } from './canvas/use-map-camera';
 import { MAP_STYLES } from './map-styles';
 import { MapToolbar } from './map-toolbar';
 import { MeasureSurface } from './measure-surface';
@@ -23,7 +27,6 @@ import type { SceneItem } from './scene-items';
 import { AddToMapSheet } from './sheets/add-to-map-sheet';
 import { LayersSheet } from './sheets/layers-sheet';
 import { BROWSE_MODE, useMapMode } from './use-map-mode';
-import { useSceneCamera } from './use-scene-camera';
 import { useVisibleLayers } from './use-visible-layers';
 
 type OpenSheet = { type: 'layers' } | { type: 'add'; position: Position | null } | null;
@@ -37,11 +40,13 @@ export function SceneMap({ scene }: SceneMapProps): ReactElement {
   const isReadOnly = useIsReadOnly();
   const runCommand = useRunCommand();
   const hydrants = useHydrants();
-  const { controls, viewport, recenter } = useSceneCamera(scene);
+  const { controls, viewport } = useMapCamera(scene);
+  const centerOnDevice = useCenterOnDevice(controls);
   const [mode, setMode] = useMapMode();
   const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
   const [hiddenLayerIds, setHiddenLayerIds] = useState<readonly string[]>([]);
   const [panelHeight, setPanelHeight] = useState(0);
+  useToastClearance(useDashboard().activeTabId === 'map' ? panelHeight : 0);
   const { overlays, hydrantDots, items } = useVisibleLayers(scene, viewport, hiddenLayerIds);
 
   const line = mode.type === 'measure' ? mode.line : null;
@@ -118,7 +123,7 @@ export function SceneMap({ scene }: SceneMapProps): ReactElement {
           isMeasuring={mode.type === 'measure'}
           hasPanel={hasPanel}
           onOpenLayers={() => setOpenSheet({ type: 'layers' })}
-          onRecenter={recenter}
+          onRecenter={scene ? () => controls.centerOn(scene) : centerOnDevice}
           onAdd={() => setOpenSheet({ type: 'add', position: null })}
           onToggleMeasure={() =>
             setMode(mode.type === 'measure' ? BROWSE_MODE : { type: 'measure', line: null })
@@ -136,6 +141,7 @@ export function SceneMap({ scene }: SceneMapProps): ReactElement {
           controls={controls}
           selectedItem={selectedItem}
           measurement={measurement}
+          mapWidth={viewport.width}
           onModeChange={setMode}
           onPlace={pressMap}
         />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
+import { hasOpenEmergency } from '@/domain/safety/emergency-alerts';
 import { useFeatureStores } from '@/hooks/use-feature-stores';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useStoreSelector } from '@/hooks/use-store-selector';
@@ -17,13 +18,15 @@ export function NearbyPlanPrompt(): ReactElement | null {
   const { t } = useTranslation();
   const { activeTabId } = useDashboard();
   const incident = useIncidentState((state) => state.incident);
+  const isEmergency = useIncidentState(hasOpenEmergency);
   const [nearbyPlan] = useNearbyPlans();
   const { dismissedKeys, dismissPrompt } = useStoreSelector(
     useFeatureStores().map.planPrompts,
     (state) => state,
   );
 
-  if (!nearbyPlan || activeTabId !== 'tasks' || incident.status !== 'active') return null;
+  const isRelevant = activeTabId === 'tasks' && incident.status === 'active' && !isEmergency;
+  if (!nearbyPlan || !isRelevant) return null;
   const key = `${incident.id}/${nearbyPlan.plan.id}`;
   if (dismissedKeys.includes(key)) return null;
 

@@ -1,13 +1,15 @@
-import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import type { MapHandle } from '@/adapters/map/types';
+import { useLayout } from '@/hooks/use-layout';
+import { useDistrict } from '@/hooks/use-map-data';
 import type { Position } from '@/lib/geo/position';
 import type { Camera, Viewport } from '@/lib/geo/viewport';
 
-/** About 400 m across a tablet: the fire, its exposures and the nearest hydrants. */
-const SCENE_ZOOM = 17;
-const DISTRICT_ZOOM = 14;
+/** About 400 m across the screen: the fire, its exposures and the nearest hydrants. */
+const SCENE_ZOOMS = { tablet: 17, phone: 16.2 };
+const DISTRICT_ZOOM = 15;
 const COUNTRY_CAMERA: Camera = { center: { lat: 39.8, lon: -98.6 }, zoom: 3 };
 const MOVE_DURATION_MS = 400;
 const VIEWPORT_THROTTLE_MS = 200;
@@ -23,21 +25,20 @@ export interface CameraControls {
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
-export interface MapCamera {
+interface MapCamera {
   controls: CameraControls;
   /** Trails the exact view by up to 200 ms, so that a pan does not render on every frame. */
   viewport: Viewport;
 }
 
-export function getHomeCamera(
-  scene: Position | null,
-  districtCenter: Position | undefined,
-): Camera {
-  if (scene) return { center: scene, zoom: SCENE_ZOOM };
-  return districtCenter ? { center: districtCenter, zoom: DISTRICT_ZOOM } : COUNTRY_CAMERA;
-}
-
-export function useMapCamera(homeCamera: Camera): MapCamera {
+/** Starts at `scene`, or else over the department's district. */
+export function useMapCamera(scene: Position | null): MapCamera {
+  const sceneZoom = SCENE_ZOOMS[useLayout().isTablet ? 'tablet' : 'phone'];
+  const district = useDistrict();
+  const districtCamera = district
+    ? { center: district.center, zoom: DISTRICT_ZOOM }
+    : COUNTRY_CAMERA;
+  const homeCamera = scene ? { center: scene, zoom: sceneZoom } : districtCamera;
   const [initialCamera] = useState(homeCamera);
   const [viewport, setViewport] = useState<Viewport>({ ...initialCamera, width: 0, height: 0 });
   const mapRef = useRef<MapHandle>(null);
@@ -54,7 +55,7 @@ export function useMapCamera(homeCamera: Camera): MapCamera {
       mapRef,
       getViewport: () => viewportRef.current,
       moveCamera,
-      centerOn: (center) => moveCamera({ center, zoom: SCENE_ZOOM }),
+      centerOn: (center) => moveCamera({ center, zoom: sceneZoom }),
       onCameraChange: (camera) => {
         viewportRef.current = { ...viewportRef.current, ...camera };
         timerRef.current ??= setTimeout(() => {
@@ -71,7 +72,13 @@ export function useMapCamera(homeCamera: Camera): MapCamera {
         setViewport(viewportRef.current);
       },
     };
-  }, [initialCamera]);
+  }, [initialCamera, sceneZoom]);
+
+  // The incident's position, or the district's data, may arrive after the map has opened.
+  const moveHome = useEffectEvent(() => controls.moveCamera(homeCamera));
+  useEffect(() => {
+    moveHome();
+  }, [homeCamera.center.lat, homeCamera.center.lon]);
 
   return { controls, viewport };
 }

@@ -17,7 +17,7 @@ export function InstructionPanel({
   children,
 }: InstructionPanelProps): ReactElement {
   return (
-    <MapPanel label={title} actions={children}>
+    <MapPanel label={title} minContentWidth={200} actions={children}>
       <Text variant="subheading" numberOfLines={2} aria-live="polite" className="font-bold">
         {title}
       </Text>

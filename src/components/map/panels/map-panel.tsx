@@ -8,26 +8,35 @@ import { MAP_STYLES } from '../map-styles';
 
 interface MapPanelProps {
   label: string;
-  /** Buttons: beside the content on a tablet, and under it on a phone. */
+  /** Buttons, which move under the content when it would get less than `minContentWidth`. */
   actions?: ReactNode;
+  minContentWidth?: number;
   /** Full width, under everything else. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** The card at the bottom of the map. */
-export function MapPanel({ label, actions, footer, children }: MapPanelProps): ReactElement {
+export function MapPanel({
+  label,
+  actions,
+  minContentWidth = 260,
+  footer,
+  children,
+}: MapPanelProps): ReactElement {
   const { isTablet } = useLayout();
   return (
     <Card
       role="group"
       aria-label={label}
-      className={isTablet ? 'gap-2.5 py-3.5 pl-5 pr-3.5' : 'gap-2.5 p-3'}
+      className={isTablet ? 'gap-2.5 p-3.5' : 'gap-2 p-2.5'}
       style={MAP_STYLES.floating}
     >
-      <View className={isTablet ? 'flex-row items-center gap-4' : 'gap-2.5'}>
-        <View className={isTablet ? 'flex-1' : 'px-1'}>{children}</View>
-        {actions ? <View className="flex-row flex-wrap gap-2.5">{actions}</View> : null}
+      <View className="flex-row flex-wrap items-center gap-2.5">
+        <View className="shrink grow-[100] pl-1.5" style={{ flexBasis: minContentWidth }}>
+          {children}
+        </View>
+        {actions ? <View className="grow flex-row gap-2.5">{actions}</View> : null}
       </View>
       {footer}
     </Card>

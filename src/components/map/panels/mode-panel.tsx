@@ -21,6 +21,7 @@ interface ModePanelProps {
   controls: CameraControls;
   selectedItem: SceneItem | undefined;
   measurement: Measurement | null;
+  mapWidth: number;
   onModeChange: (mode: MapMode) => void;
   onPlace: (position: Position) => void;
 }
@@ -32,6 +33,7 @@ export function ModePanel({
   controls,
   selectedItem,
   measurement,
+  mapWidth,
   onModeChange,
   onPlace,
 }: ModePanelProps): ReactElement {
@@ -43,6 +45,7 @@ export function ModePanel({
     return (
       <MeasurePanel
         measurement={measurement}
+        mapWidth={mapWidth}
         onClear={() => onModeChange({ type: 'measure', line: null })}
         onLogged={exitMode}
       />

@@ -24,7 +24,6 @@ export function PinButton({
   return (
     <Pressable
       aria-label={label}
-      aria-selected={isSelected}
       onPress={onPress}
       className={`items-center justify-center ${caption ? 'h-[68px] w-[68px]' : 'min-h-14 min-w-14'}`}
     >

@@ -1,0 +1,46 @@
+import { nativeLocation } from '../native';
+
+const mockRequestPermission = jest.fn();
+const mockGetFix = jest.fn();
+
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  requestForegroundPermissionsAsync: () => mockRequestPermission(),
+  getLastKnownPositionAsync: async () => null,
+  getCurrentPositionAsync: () => mockGetFix(),
+}));
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  mockRequestPermission.mockResolvedValue({ granted: true });
+});
+
+it('returns the fix as lat and lon', async () => {
+  mockGetFix.mockResolvedValue({ coords: { latitude: 40, longitude: -100 } });
+
+  expect(await nativeLocation.getCurrentPosition()).toEqual({
+    status: 'granted',
+    position: { lat: 40, lon: -100 },
+  });
+});
+
+it('reports a denied permission', async () => {
+  mockRequestPermission.mockResolvedValue({ granted: false });
+
+  expect(await nativeLocation.getCurrentPosition()).toEqual({ status: 'denied' });
+});
+
+it('is unavailable when location services are off', async () => {
+  mockGetFix.mockRejectedValue(new Error('Location services are disabled'));
+
+  expect(await nativeLocation.getCurrentPosition()).toEqual({ status: 'unavailable' });
+});
+
+it('is unavailable when no fix arrives within 10 seconds', async () => {
+  mockGetFix.mockReturnValue(new Promise(() => undefined));
+
+  const result = nativeLocation.getCurrentPosition();
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(await result).toEqual({ status: 'unavailable' });
+});
