@@ -60,7 +60,7 @@ export const DASHBOARD_REGISTRY: DashboardRegistry = {
   tabs: [
     { id: 'tasks', icon: LayoutGrid, Component: TasksTab, modes: ALL_MODES },
     { id: 'map', icon: MapIcon, Component: MapTab, modes: MEMBER_MODES },
-    { id: 'par', icon: Users, Component: ParTab, getBadge: getParBadge, modes: MEMBER_MODES },
+    { id: 'par', icon: Users, Component: ParTab, getBadge: getParBadge, modes: ALL_MODES },
     { id: 'divisions', icon: Network, Component: DivisionsTab, modes: ALL_MODES },
     { id: 'benchmarks', icon: Flag, Component: BenchmarksTab, modes: ALL_MODES },
     {

@@ -61,6 +61,13 @@ export const SETTINGS_SECTIONS: readonly SettingsSection[] = [
     Component: RosterSection,
   },
   {
+    id: 'shifts',
+    group: 'staffing',
+    icon: CalendarDays,
+    labelKey: 'shifts.title',
+    Component: ShiftsSection,
+  },
+  {
     id: 'templates',
     group: 'response',
     icon: ClipboardList,
