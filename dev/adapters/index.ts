@@ -13,7 +13,6 @@ import { createBrowserNotifications } from './notifications';
 import type { Adapters } from '@/adapters';
 import { nativeAppState } from '@/adapters/app-state/native';
 import { nativeClock } from '@/adapters/clock/native';
-import { nativeHaptics } from '@/adapters/haptics/native';
 import { nativeIds } from '@/adapters/ids/native';
 import { createNativeStorage } from '@/adapters/storage/native';
 
@@ -28,7 +27,7 @@ export const browserAdapters: Adapters = {
   clock: nativeClock,
   deviceInfo: { getName: () => 'Browser preview' },
   files: browserFiles,
-  haptics: nativeHaptics,
+  haptics: { play: () => undefined },
   ids: nativeIds,
   network: browserNetwork,
   secureStore: browserSecureStore,

@@ -19,9 +19,10 @@ export interface TemporaryServer extends ServerProcess {
 /** Starts the real server on loopback with a database of its own, for tests and benchmarks. */
 export async function startTemporaryServer(
   environment: Record<string, string> = {},
+  clusterUrl: string = getDevelopmentDatabaseUrl(),
 ): Promise<TemporaryServer> {
   const databaseName = `bugle_temporary_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = replaceDatabaseName(getDevelopmentDatabaseUrl(), databaseName);
+  const databaseUrl = replaceDatabaseName(clusterUrl, databaseName);
   await createDatabaseIfAbsent(databaseUrl);
   try {
     await runServerCommand(databaseUrl, 'migrate');
