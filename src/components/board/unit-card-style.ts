@@ -7,7 +7,7 @@ export const unitCardStyle = tva({
     size: {
       regular: 'min-h-24 gap-0.5 px-3 pb-3 pt-2',
       compact: 'min-h-14 px-2 pb-2 pt-1',
-      dense: 'min-h-14 px-2 pb-2 pt-1',
+      dense: 'min-h-13 px-1.5 pb-1.5 pt-0.5',
     },
     level: {
       normal: '',

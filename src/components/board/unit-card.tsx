@@ -24,6 +24,8 @@ const HEADINGS = {
   small: { className: 'text-lg', iconSize: 15, reservedWidth: 86, letterWidth: 8.3 },
 };
 const LARGE_HEADING_MIN_WIDTH = 210;
+// A timer of an hour or more is this many letters wider.
+const HOUR_LETTER_COUNT = 2;
 
 function getHeading(size: CardSize, width: number): (typeof HEADINGS)['large'] {
   if (size !== 'regular') return HEADINGS.small;
@@ -46,15 +48,16 @@ export const UnitCard = memo(function UnitCard({
   onPress,
 }: UnitCardProps): ReactElement {
   const { t } = useTranslation();
-  const { timer, level } = useUnitTimer(unit);
+  const { timer, level, hasHours } = useUnitTimer(unit);
   const { callSign, isInHazardZone, headCount, workCycleCount } = unit;
   const isRegular = size === 'regular';
   const hasEmergency = unit.emergency !== null;
   const tone = hasEmergency ? 'on-danger' : undefined;
   const heading = getHeading(size, width);
+  const letterCount = callSign.length + (hasHours ? HOUR_LETTER_COUNT : 0);
   // Truncation would cut off the number, which is the part that tells units apart.
   const isAbbreviated =
-    size === 'dense' || callSign.length * heading.letterWidth > width - heading.reservedWidth;
+    size === 'dense' || letterCount * heading.letterWidth > width - heading.reservedWidth;
 
   return (
     <Pressable
@@ -82,7 +85,7 @@ export const UnitCard = memo(function UnitCard({
             level={level}
             tone={tone}
             iconSize={heading.iconSize}
-            className={heading.className}
+            className={size === 'dense' && hasHours ? 'text-sm' : heading.className}
           />
         )}
       </View>
