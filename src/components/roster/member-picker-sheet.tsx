@@ -53,6 +53,7 @@ export function MemberPickerSheet({
           ? t('roster.picker.selectedCount', { count })
           : t('roster.picker.seatCount', { count, capacity })
       }
+      size="sm"
       isScrollable={false}
       onClose={onClose}
       footer={<Button label={t('common.done')} className="flex-1" onPress={onClose} />}

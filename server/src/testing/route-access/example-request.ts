@@ -19,6 +19,7 @@ const EXAMPLES_BY_FIELD: Partial<Record<string, () => unknown>> = {
   end: () => '2026-03-15T14:00:00.000Z',
   email: createUniqueEmail,
   unitTimerAlarmMin: () => 20,
+  isDraft: () => true,
   tasks: () => [],
   benchmarks: () => [],
   checklists: () => [],
@@ -46,10 +47,15 @@ function buildNewId(name: string, getId: GetId): string {
   return name === 'transfer' ? randomUUID() : getId(getKind(name), true);
 }
 
-/** Builds the required properties, and every optional one that holds an id. */
+/** Builds the required properties, and every optional one that holds an id or has an example. */
 function buildObject(schema: JsonSchema, name: string, getId: GetId): object {
   const entries = Object.entries(schema.properties ?? {})
-    .filter(([field, property]) => schema.required?.includes(field) === true || holdsId(property))
+    .filter(
+      ([field, property]) =>
+        schema.required?.includes(field) === true ||
+        holdsId(property) ||
+        field in EXAMPLES_BY_FIELD,
+    )
     .map(([field, property]) => [
       field,
       field === 'id' ? buildNewId(name, getId) : buildValue(property, field, getId),
