@@ -62,7 +62,9 @@ export function ReplayControls({
     />
   );
   return (
-    <View className="border-t border-outline bg-surface px-4 pb-2 pt-2.5">
+    <View
+      className={`border-t border-outline bg-surface px-4 pb-2 pt-2.5 ${isTablet ? 'gap-1.5' : ''}`}
+    >
       <View className="flex-row items-center gap-2.5">
         <Badge label={t('replay.title')} tone="accent" />
         <Text variant="detail" numberOfLines={1} className="flex-1">
@@ -87,12 +89,12 @@ export function ReplayControls({
           label={t('replay.next')}
           onPress={() => stepToEntry('next')}
         />
-        <View className="flex-1">{isTablet && scrubber}</View>
-        <View className="items-end px-2">
+        {isTablet && <View className="flex-1">{scrubber}</View>}
+        <View className={isTablet ? 'items-end px-2' : 'flex-1 items-center'}>
           <Text variant="subheading" isTabular>
             {formatTimeWithSeconds(time, timezone)}
           </Text>
-          <Text variant="caption" tone="muted" isTabular>
+          <Text variant="caption" tone="muted" isTabular className="text-center">
             {position}
           </Text>
         </View>
@@ -100,7 +102,7 @@ export function ReplayControls({
           label={t('replay.speed', { speed })}
           aria-label={t('replay.speedLabel', { speed })}
           variant="secondary"
-          className="min-w-16 px-2"
+          className="min-w-14 px-1"
           onPress={playback.selectNextSpeed}
         />
       </View>

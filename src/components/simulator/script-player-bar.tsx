@@ -2,7 +2,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Scenario } from '@/api/generated/types.gen';
 import { Button } from '@/components/ui/button';
@@ -19,6 +19,15 @@ import { formatElapsed } from '@/lib/time';
 
 import { EndSimulationSheet } from './end-simulation-sheet';
 import { RadioTrafficSheet } from './radio-traffic-sheet';
+
+/** Below this window height, a phone gives the bar fewer lines so that the board stays usable. */
+const SHORT_WINDOW_HEIGHT = 700;
+
+const MESSAGE_LAYOUTS = {
+  tablet: { lineCount: 2, className: 'my-2 min-h-13 flex-1 flex-row items-center gap-2' },
+  phone: { lineCount: 4, className: 'my-2 min-h-[104px] flex-1 gap-1' },
+  shortPhone: { lineCount: 3, className: 'my-1 min-h-20 flex-1' },
+};
 
 interface ScriptStatusProps {
   nextEventDueAt: number | null;
@@ -44,6 +53,8 @@ interface ScriptPlayerBarProps {
 export function ScriptPlayerBar({ scenario }: ScriptPlayerBarProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
+  const phoneSize = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 'shortPhone' : 'phone';
+  const messageLayout = MESSAGE_LAYOUTS[isTablet ? 'tablet' : phoneSize];
   const { nextEventDueAt, deliverNextEvent } = useScriptPlayer(scenario);
   const finishSimulation = useFinishSimulation();
   const event = useIncidentState((state) => listDeliveredEvents(state).at(-1));
@@ -64,21 +75,19 @@ export function ScriptPlayerBar({ scenario }: ScriptPlayerBarProps): ReactElemen
 
   return (
     <View
-      className={`flex-row items-center gap-2.5 border-b border-outline px-4 py-2 ${event?.isUrgent ? 'bg-danger-soft' : 'bg-accent-soft'}`}
+      className={`flex-row items-center gap-2.5 border-b border-outline px-4 ${event?.isUrgent ? 'bg-danger-soft' : 'bg-accent-soft'}`}
     >
       <Pressable
         accessibilityHint={t('simulator.banner.openRadio')}
         onPress={() => setOpenSheet('radio')}
-        className={
-          isTablet ? 'min-h-13 flex-1 flex-row items-center gap-2' : 'min-h-[104px] flex-1 gap-1'
-        }
+        className={messageLayout.className}
       >
         {heading}
         <Text
           variant={isTablet ? 'body' : 'detail'}
           tone={tone}
           aria-live="polite"
-          numberOfLines={isTablet ? 2 : 4}
+          numberOfLines={messageLayout.lineCount}
           className="shrink"
         >
           <Text variant={isTablet ? 'body' : 'detail'} tone={tone} className="font-bold">

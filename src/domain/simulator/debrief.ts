@@ -78,10 +78,14 @@ function measureObjective(
       );
     }
     case 'parsOnTime':
-      return measureSlowestPar(periods);
+      return measureSlowestPar(periods, isScriptComplete(periods, scenario));
     case 'redTimers':
-      return measureLongestRedTimer(periods);
+      return measureLongestRedTimer(periods, isScriptComplete(periods, scenario));
   }
+}
+
+function isScriptComplete(periods: Period[], { script }: Scenario): boolean {
+  return periods.some(({ state }) => listDeliveredEvents(state).length === script.length);
 }
 
 function hasCrewInHazardZone(state: IncidentState): boolean {
@@ -101,8 +105,8 @@ function measureDelay(
   return { startAt, durationMs: donePeriod ? donePeriod.startAt - startAt : null };
 }
 
-/** A run in which no PAR was ever completed misses the objective. */
-function measureSlowestPar(periods: Period[]): Measurement {
+/** A run that completed no PAR misses the objective, unless it ended before one started. */
+function measureSlowestPar(periods: Period[], isRunComplete: boolean): Measurement {
   const firstArrival = periods.find(({ state }) => listUnitsOnScene(state).length > 0);
   if (!firstArrival) return NOT_REACHED;
   const slowest = findLongestSpan(
@@ -111,13 +115,16 @@ function measureSlowestPar(periods: Period[]): Measurement {
       return par?.isOpen ? [{ key: par.check.id, startAt, endAt }] : [];
     }),
   );
+  if (!slowest && !isRunComplete) return NOT_REACHED;
+
   const hasCompletedPar = periods.some(({ state }) => getCurrentPar(state)?.isOpen === false);
   return slowest && hasCompletedPar
     ? slowest
     : { startAt: (slowest ?? firstArrival).startAt, durationMs: null };
 }
 
-function measureLongestRedTimer(periods: Period[]): Measurement {
+/** A run that ended early can miss the objective but cannot meet it by default. */
+function measureLongestRedTimer(periods: Period[], isRunComplete: boolean): Measurement {
   const firstEntry = periods.find(({ state }) => hasCrewInHazardZone(state));
   if (!firstEntry) return NOT_REACHED;
   const longest = findLongestSpan(
@@ -142,7 +149,7 @@ function measureLongestRedTimer(periods: Period[]): Measurement {
       }),
     ),
   );
-  return longest ?? { startAt: firstEntry.startAt, durationMs: 0 };
+  return longest ?? (isRunComplete ? { startAt: firstEntry.startAt, durationMs: 0 } : NOT_REACHED);
 }
 
 /** Adds up the spans that share a key, and returns the longest total. */

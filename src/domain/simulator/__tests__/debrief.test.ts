@@ -104,6 +104,13 @@ describe('a response to the radio', () => {
 });
 
 describe('the score', () => {
+  it.each(['PARs on time', 'No hazard-zone timer left red'])(
+    'does not judge "%s" in a run that ended before it came up',
+    (title) => {
+      expect(getResult(title, { 25: [ATTACK] }, 70)?.outcome).toBe('notReached');
+    },
+  );
+
   it('counts objectives that were not reached as unmet', () => {
     const state = runScenario(HOUSE_FIRE, { 35: [RIT] }, 40);
 

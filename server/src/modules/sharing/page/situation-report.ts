@@ -51,7 +51,7 @@ export function renderSituationReport(dashboard: SharedDashboard, token: string)
     ${!closedAt && renderEmergencies(dashboard)}
     <main class="content layout">
       ${!closedAt && renderTotals(dashboard, units)}
-      <div class="column">
+      <div class="column divisions">
         ${units.length > 0 ? renderUnitSections(dashboard, units) : html`<p class="card">${emptyText}</p>`}
       </div>
       <div class="column">

@@ -67,7 +67,7 @@ export function renderTotals(dashboard: SharedDashboard, units: UnitCard[]): Htm
     Command: icName ?? 'Not yet taken',
     Strategy: strategy ? STRATEGY_LABELS[strategy] : 'Not declared',
     'In hazard zone': sumHeadCounts(units.filter((unit) => unit.isInHazardZone)),
-    'People on scene': sumHeadCounts(unitsOnScene) + countPeople(dashboard, null),
+    'On scene': sumHeadCounts(unitsOnScene) + countPeople(dashboard, null),
     RIT: ritCallSigns.join(', ') || 'None',
   };
   return html`<ul class="totals">

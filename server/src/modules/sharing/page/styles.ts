@@ -27,7 +27,7 @@ h2, .label {
   color: var(--muted); font-size: 0.75rem; font-weight: 600; letter-spacing: 0.04em;
   text-transform: uppercase;
 }
-h3 { font-size: 1.125rem; }
+h3 { font-size: 1rem; }
 section { display: grid; gap: 10px; align-content: start; }
 .muted { color: var(--muted); }
 .content { max-width: 1180px; margin: 0 auto; padding: 16px; }
@@ -43,12 +43,14 @@ header .row { flex-wrap: wrap; }
 .layout { display: grid; gap: 20px; }
 .column { display: grid; gap: 20px; align-content: start; }
 .card { background: var(--surface); border: 1px solid var(--outline); border-radius: 14px; padding: 12px 14px; }
-.totals { display: grid; gap: 10px; grid-template-columns: repeat(auto-fit, minmax(150px, 1fr)); }
+.totals { display: flex; flex-wrap: wrap; gap: 10px; }
+.totals li { flex: 1 1 140px; }
 .totals strong { display: block; font-size: 1.25rem; }
-.units { display: grid; gap: 10px; grid-template-columns: repeat(auto-fill, minmax(165px, 1fr)); }
-.unit { border-width: 2px; }
-.unit .row { gap: 8px; }
-.unit time { color: var(--muted); font-size: 1.125rem; font-weight: 700; }
+.units { display: grid; gap: 10px; grid-template-columns: repeat(auto-fill, minmax(158px, 1fr)); }
+.unit { border-width: 2px; padding: 10px; }
+.unit .row { gap: 6px; }
+.unit .muted { font-size: 0.875rem; }
+.unit time { color: var(--muted); font-size: 1rem; font-weight: 700; }
 .unit.hazard { border-color: var(--danger-solid); }
 .unit.normal time { color: var(--success); }
 .unit.warning { background: var(--warning-soft); }
@@ -68,6 +70,7 @@ footer .row { flex-wrap: wrap; gap: 12px; }
 @media (min-width: 860px) {
   .layout { grid-template-columns: 1fr 290px; }
   .totals { grid-column: 1 / -1; }
-  .units { grid-template-columns: repeat(auto-fill, minmax(200px, 1fr)); }
+  .divisions { grid-template-columns: repeat(auto-fit, minmax(400px, 1fr)); }
+  .units { grid-template-columns: repeat(auto-fill, minmax(190px, 1fr)); }
 }
 `;

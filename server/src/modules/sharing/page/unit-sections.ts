@@ -14,7 +14,7 @@ const STATUS_LABELS: Record<UnitCard['status'], string> = {
 };
 
 const TIMER_LABELS: Partial<Record<UnitCard['timerLevel'], string>> = {
-  warning: 'Due for relief',
+  warning: 'Relief due',
   alarm: 'Overdue',
 };
 
