@@ -114,8 +114,8 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
   {
-    // Playwright fixtures receive a function named `use`, which is not React's.
+    // Playwright fixtures must destructure their first argument, and their `use` is not React's.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
 ]);
