@@ -1,25 +1,39 @@
-import { createTestPhotoPicker } from './adapters/photo-picker';
+import { createTestPhotoPicker, type TestPhotoPicker } from './adapters/photo-picker';
 import { createTestDateTimePicker } from './adapters/date-time-picker';
-import { createTestWebView } from './adapters/web-view';
-import { createTestOrientation } from './adapters/orientation';
-import { createTestKeepAwake } from './adapters/keep-awake';
-import { createTestPager } from './adapters/pager';
-import { createTestMap } from './adapters/map';
+import { createTestWebView, type TestWebView } from './adapters/web-view';
+import { createTestOrientation, type TestOrientation } from './adapters/orientation';
+import { createTestKeepAwake, type TestKeepAwake } from './adapters/keep-awake';
+import { createTestPager, type TestPager } from './adapters/pager';
+import { createTestMap, type TestMap } from './adapters/map';
 import { testPdfView } from './adapters/pdf-view';
-import { createTestDocumentPicker } from './adapters/document-picker';
-import { createTestLocation } from './adapters/location';
-import { createTestSound } from './adapters/sound';
-import { createTestNotifications } from './adapters/notifications';
+import { createTestDocumentPicker, type TestDocumentPicker } from './adapters/document-picker';
+import { createTestLocation, type TestLocation } from './adapters/location';
+import { createTestSound, type TestSound } from './adapters/sound';
+import { createTestNotifications, type TestNotifications } from './adapters/notifications';
 import type { Adapters } from '@/adapters';
 
-import { createTestHaptics } from './adapters/haptics';
-import { createTestSharing } from './adapters/sharing';
-import { createTestServiceAdapters } from './service-adapters';
+import { createTestHaptics, type TestHaptics } from './adapters/haptics';
+import { createTestSharing, type TestSharing } from './adapters/sharing';
+import { createTestServiceAdapters, type TestServiceAdapters } from './service-adapters';
 
-export type TestAdapters = ReturnType<typeof createTestAdapters>;
+export interface TestAdapters
+  extends TestServiceAdapters, Pick<Adapters, 'dateTimePicker' | 'pdfView'> {
+  documentPicker: TestDocumentPicker;
+  haptics: TestHaptics;
+  keepAwake: TestKeepAwake;
+  location: TestLocation;
+  map: TestMap;
+  notifications: TestNotifications;
+  orientation: TestOrientation;
+  pager: TestPager;
+  photoPicker: TestPhotoPicker;
+  sharing: TestSharing;
+  sound: TestSound;
+  webView: TestWebView;
+}
 
 /** One simulated device. Reuse the result across two renders to simulate a restart. */
-export function createTestAdapters() {
+export function createTestAdapters(): TestAdapters {
   return {
     ...createTestServiceAdapters(),
     haptics: createTestHaptics(),
@@ -36,5 +50,5 @@ export function createTestAdapters() {
     webView: createTestWebView(),
     dateTimePicker: createTestDateTimePicker(),
     photoPicker: createTestPhotoPicker(),
-  } satisfies Adapters;
+  };
 }
