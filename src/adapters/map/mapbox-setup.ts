@@ -8,10 +8,17 @@ export const STYLE_URLS: Record<MapColorScheme, string> = {
   dark: 'mapbox://styles/mapbox/dark-v11',
 };
 
-/** Android creates a map view to change the telemetry setting, which throws without a token. */
+let configuredToken: string | undefined;
+
+/**
+ * Android creates a whole map view to change the telemetry setting. That throws without a token
+ * and is costly, so it comes second and happens once for each token.
+ */
 export async function configureMapbox(accessToken: string): Promise<void> {
+  if (accessToken === configuredToken) return;
   await setAccessToken(accessToken);
   setTelemetryEnabled(false);
+  configuredToken = accessToken;
 }
 
 /** A style that loads with no network, so that the app's layers have a style to attach to. */

@@ -16,6 +16,7 @@ jest.mock('@rnmapbox/maps', () => ({
   offlineManager: {
     createPack: jest.fn(),
     deletePack: jest.fn(),
+    getPack: jest.fn(),
     getPacks: jest.fn(),
     unsubscribe: jest.fn(),
   },
@@ -61,7 +62,7 @@ describe('the map view', () => {
   });
 
   it('sets the token, and then turns telemetry off', async () => {
-    await renderMap();
+    await renderMap({ accessToken: 'pk.unused' });
 
     expect(setTelemetryEnabled).toHaveBeenCalledWith(false);
     const [tokenCallOrder = NaN] = jest.mocked(setAccessToken).mock.invocationCallOrder;
@@ -119,6 +120,10 @@ describe('the map view', () => {
   });
 });
 
+function buildPack(state: string) {
+  return { status: async () => ({ state, requiredResourceCount: 9 }) };
+}
+
 describe('offline regions', () => {
   const REQUEST = {
     accessToken: 'pk.test',
@@ -126,12 +131,15 @@ describe('offline regions', () => {
     bounds: { north: 41, east: -99, south: 40, west: -100 },
     maxZoom: 14,
   };
-  const manager = offlineManager as unknown as Record<'createPack' | 'getPacks', jest.Mock>;
+  const manager = offlineManager as unknown as Record<
+    'createPack' | 'getPack' | 'getPacks',
+    jest.Mock
+  >;
 
   it('downloads a light and a dark pack, with north-east bounds first and one progress figure', async () => {
     manager.createPack.mockImplementation(async (_options, onProgress) => {
       onProgress(null, { state: 'active', percentage: 50 });
-      onProgress(null, { state: 'complete', percentage: 100 });
+      onProgress(null, { state: 'complete', percentage: 100, requiredResourceCount: 9 });
     });
     const onProgress = jest.fn();
 
@@ -160,18 +168,22 @@ describe('offline regions', () => {
     await expect(nativeMap.downloadRegion(REQUEST)).rejects.toThrow('tile count exceeded');
   });
 
+  it('finishes when a pack completes without a progress event', async () => {
+    manager.createPack.mockResolvedValue(undefined);
+    manager.getPack.mockResolvedValue(buildPack('complete'));
+
+    const download = nativeMap.downloadRegion(REQUEST);
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    await expect(download).resolves.toBeUndefined();
+  });
+
   it('lists a region as complete only when both of its packs are', async () => {
-    const packStates = {
-      'a/light': 'complete',
-      'a/dark': 'complete',
-      'b/light': 'complete',
-      'b/dark': 'active',
-    };
     manager.getPacks.mockResolvedValue(
-      Object.entries(packStates).map(([name, state]) => ({
-        name,
-        status: async () => ({ state }),
-      })),
+      ['a/light', 'a/dark', 'b/light', 'b/dark'].map((name) => ({ name })),
+    );
+    manager.getPack.mockImplementation(async (name) =>
+      buildPack(name === 'b/dark' ? 'active' : 'complete'),
     );
 
     expect(await nativeMap.listRegions('pk.test')).toEqual([
