@@ -1,7 +1,7 @@
 import type { StorageAdapter } from '@/adapters/storage/types';
 
 export interface TestStorage extends StorageAdapter {
-  /** While true, `set` throws as it does on a full disk. */
+  /** While true, `set` throws and `remove` does nothing, as with MMKV on a full disk. */
   isFull: boolean;
 }
 
@@ -14,7 +14,9 @@ export function createTestStorage(): TestStorage {
       if (storage.isFull) throw new Error(`Failed to set value for key "${key}"`);
       values.set(key, value);
     },
-    remove: (key) => void values.delete(key),
+    remove(key) {
+      if (!storage.isFull) values.delete(key);
+    },
     getAllKeys: () => [...values.keys()],
   };
   return storage;

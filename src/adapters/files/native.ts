@@ -19,6 +19,10 @@ export const nativeFiles: FilesAdapter = {
     const file = new File(openDirectory(), name);
     file.create({ overwrite: true });
     file.write(bytes);
+    // On a nearly full disk, Android can write part of the bytes and report no error.
+    if (file.size !== bytes.length) {
+      throw new Error(`${name} holds ${file.size} bytes after writing ${bytes.length}`);
+    }
   },
   read: async (name) => findFile(name)?.bytes() ?? null,
   getUri: async (name) => findFile(name)?.uri ?? null,

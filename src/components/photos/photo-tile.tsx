@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { Photo } from '@/domain/photos/photos';
-import { formatTimeWithSeconds } from '@/lib/time';
+import { formatTime } from '@/lib/time';
 
 import { AbsentImage, UploadBadge } from './photo-status';
 import { usePhotoAuthor } from './use-photo-author';
@@ -23,7 +23,7 @@ interface PhotoTileProps {
 export function PhotoTile({ photo, onOpen }: PhotoTileProps): ReactElement {
   const { t } = useTranslation();
   const { uri, absence, uploadState } = usePhotoImage(photo.id);
-  const time = formatTimeWithSeconds(photo.takenAt, useDashboard().timezone);
+  const time = formatTime(photo.takenAt, useDashboard().timezone);
   const authorName = usePhotoAuthor(photo);
   const labelParts = [
     t('photos.photoAt', { time }),
@@ -37,7 +37,7 @@ export function PhotoTile({ photo, onOpen }: PhotoTileProps): ReactElement {
         {uri ? (
           <Image
             source={{ uri }}
-            alt=""
+            accessibilityLabel=""
             recyclingKey={photo.id}
             cachePolicy="memory"
             style={StyleSheet.absoluteFill}

@@ -49,11 +49,8 @@ export function PhotoViewer({ photos, photo, onSelect }: PhotoViewerProps): Reac
   const time = formatTimeWithSeconds(photo.takenAt, timezone);
   const title = t('photos.photoAt', { time });
   const position = getPosition(photo);
-  const details = [
-    formatDate(photo.takenAt, timezone),
-    authorName,
-    position ? formatPosition(position) : t('photos.noLocation'),
-  ];
+  const origin = [formatDate(photo.takenAt, timezone), authorName].filter(Boolean).join(' · ');
+  const location = position ? formatPosition(position) : t('photos.noLocation');
   const canRetry = uploadState === 'refused' || (!uri && absence === 'unavailable');
 
   async function sharePhoto(): Promise<void> {
@@ -115,7 +112,7 @@ export function PhotoViewer({ photos, photo, onSelect }: PhotoViewerProps): Reac
     <Sheet
       size="full"
       title={title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={`${origin}\n${location}`}
       isScrollable={false}
       footer={footer}
       onClose={() => onSelect(null)}

@@ -57,7 +57,8 @@ export function ZoomableImage({ uri, label }: ZoomableImageProps): ReactElement 
         <Animated.View style={[StyleSheet.absoluteFill, imageStyle]}>
           <Image
             source={{ uri }}
-            alt={label}
+            accessible
+            accessibilityLabel={label}
             contentFit="contain"
             cachePolicy="none"
             allowDownscaling={false}

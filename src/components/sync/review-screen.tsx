@@ -34,8 +34,8 @@ export function ReviewScreen(): ReactElement {
       .catch(() => showToast({ message: t('common.errors.unexpected'), tone: 'danger' }));
   }
 
-  function retryItem({ id }: ReviewItem): void {
-    review.retry(id);
+  function retryItem({ writeIds }: ReviewItem): void {
+    review.retry(...writeIds);
     showToast({ message: t('sync.review.retrying') });
   }
 
@@ -62,7 +62,7 @@ export function ReviewScreen(): ReactElement {
           description={t('sync.review.emptyDescription')}
         />
       ) : (
-        <View className="w-full max-w-3xl flex-1 self-center">
+        <View className="flex-1">
           <FlashList
             data={items}
             keyExtractor={({ id }) => id}
@@ -80,12 +80,12 @@ export function ReviewScreen(): ReactElement {
       )}
       {itemToDiscard && (
         <ConfirmSheet
-          title={t('sync.review.discardTitle', { count: Math.max(itemToDiscard.lines.length, 1) })}
+          title={t('sync.review.discardTitle', { count: itemToDiscard.writeIds.length })}
           message={t('sync.review.discardMessage')}
           confirmLabel={t('sync.review.discardConfirm')}
           isDestructive
           onConfirm={() => {
-            review.discard(itemToDiscard.id);
+            review.discard(...itemToDiscard.writeIds);
             setItemToDiscard(null);
           }}
           onClose={() => setItemToDiscard(null)}

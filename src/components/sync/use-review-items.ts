@@ -16,21 +16,29 @@ const EXPLAINED_CODES = [
   'incidentClosed',
   'incidentDeleted',
   'integrationNotLinked',
+  'lastAdmin',
   'notFound',
   'requestAlreadyDelivered',
   'simulationNotSent',
   'subscriptionInactive',
 ] as const;
 
-/** A refused write together with the writes that were held back with it. */
+/** Refused writes that the user decides on together. */
 export interface ReviewItem {
   id: string;
+  writeIds: string[];
   title: string;
   reason: string;
   /** The server's own message, or the stored text of an unreadable write. */
   detail: string;
   lines: { id: string; time: string | null; text: string }[];
   canRetry: boolean;
+}
+
+/** One item for an incident's entries with the same reason, and one for each refused request. */
+function getGroupKey(write: RefusedWrite): string {
+  const { causeWriteId = write.id, code } = write.refusal;
+  return write.type === 'entry' ? `${write.entry.incidentId}:${code}` : causeWriteId;
 }
 
 export function useReviewItems(): ReviewItem[] {
@@ -54,19 +62,20 @@ export function useReviewItems(): ReviewItem[] {
       : { id: write.id, time: null, text: write.request.description };
   }
 
-  const groups = groupBy(refusedWrites, ({ id, refusal }) => refusal.causeWriteId ?? id);
+  const groups = groupBy(refusedWrites, getGroupKey);
   const refusedItems = [...groups].flatMap(([id, writes]): ReviewItem[] => {
     const [write] = writes;
     if (!write) return [];
     const code = EXPLAINED_CODES.find((candidate) => candidate === write.refusal.code);
     const reason = t(`sync.review.reasons.${code ?? 'other'}`);
     const detail = code ? '' : write.refusal.message;
-    return [
-      { id, title: getTitle(write), reason, detail, lines: writes.map(toLine), canRetry: true },
-    ];
+    const writeIds = writes.map((each) => each.id);
+    const lines = writes.map(toLine);
+    return [{ id, writeIds, title: getTitle(write), reason, detail, lines, canRetry: true }];
   });
   const unreadableItems = unreadableWrites.map(({ id, rawText }): ReviewItem => ({
     id,
+    writeIds: [id],
     title: t('sync.review.unreadable'),
     reason: t('sync.review.reasons.unreadable'),
     detail: rawText,

@@ -11,8 +11,14 @@ import type { IncidentState } from '@/domain/log/types';
 import { listOpenMaydays, listOpenMissingAlerts } from '@/domain/safety/open-emergencies';
 import { isRitMissing, listRitUnits } from '@/domain/tasks/rit';
 import { getSceneCounts } from '@/domain/units/scene-counts';
+import type { UnitSummary } from '@/domain/units/types';
 import { listUnitsOnScene } from '@/domain/units/unit-summary';
 import { listVictims } from '@/domain/victims/victims';
+import { groupBy } from '@/lib/group-by';
+
+function listCallSigns(units: readonly UnitSummary[]): string {
+  return units.map((unit) => unit.callSign).join(', ');
+}
 
 interface FigureProps {
   label: string;
@@ -47,18 +53,17 @@ export function Briefing({ state }: BriefingProps): ReactElement {
     maydayCount > 0 && t('transfer.briefing.maydays', { count: maydayCount }),
     missingCount > 0 && t('transfer.briefing.missing', { count: missingCount }),
   ].filter(Boolean);
-  const hazardZoneUnits = listUnitsOnScene(state)
-    .filter((unit) => unit.isInHazardZone)
-    .map(({ callSign, division }) => (division ? `${callSign} (${division.name})` : callSign));
+  const hazardZoneUnits = listUnitsOnScene(state).filter((unit) => unit.isInHazardZone);
+  const hazardZoneLines = [...groupBy(hazardZoneUnits, ({ division }) => division?.name)].map(
+    ([name, units]) => [name, listCallSigns(units)].filter(Boolean).join(': '),
+  );
 
   const rows = [
     { key: 'strategy', value: strategy && t(`transfer.briefing.${strategy}`) },
-    { key: 'hazardZone', value: hazardZoneUnits.join(', ') },
+    { key: 'hazardZone', value: hazardZoneLines.join('\n') },
     {
       key: 'rit',
-      value: listRitUnits(state)
-        .map((unit) => unit.callSign)
-        .join(', '),
+      value: listCallSigns(listRitUnits(state)),
       isWarning: isRitMissing(state),
     },
     { key: 'benchmark', value: getLatestBenchmark(state)?.kind },

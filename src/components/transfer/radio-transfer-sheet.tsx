@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { TextField } from '@/components/ui/form';
 import { Sheet } from '@/components/ui/sheet';
+import { listPeople } from '@/domain/staffing/people';
 import { COMMANDER_NAME_MAX_LENGTH, recordRadioTransfer } from '@/domain/transfer/command-changes';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useRunCommand } from '@/hooks/use-run-command';
@@ -30,6 +31,9 @@ export function RadioTransferSheet({ onClose, onRecorded }: RadioTransferSheetPr
   const { icMemberId, icName } = useIncidentState((state) => state.incident);
   const roster = useSettings(({ members }) =>
     members.filter(({ id, isActive }) => isActive && id !== icMemberId),
+  );
+  const sceneMemberIds = useIncidentState(
+    (state) => new Set(listPeople(state).map((person) => person.memberId)),
   );
   const schema = z
     .object({
@@ -60,6 +64,10 @@ export function RadioTransferSheet({ onClose, onRecorded }: RadioTransferSheetPr
       search
         ? `${member.name} ${formatMemberName(member)}`.toLowerCase().includes(search)
         : member.role !== 'member',
+    )
+    .sort(
+      (first, second) =>
+        Number(sceneMemberIds.has(second.id)) - Number(sceneMemberIds.has(first.id)),
     )
     .slice(0, SUGGESTION_COUNT);
 

@@ -35,6 +35,9 @@ function TransferSheet({ onClose }: TransferSheetProps): ReactElement {
   const [isRecordingRadio, setIsRecordingRadio] = useState(false);
   const canAssume = canAssumeCommand(incident, member);
 
+  if (isRecordingRadio) {
+    return <RadioTransferSheet onClose={() => setIsRecordingRadio(false)} onRecorded={onClose} />;
+  }
   return (
     <Sheet
       title={t('transfer.title')}
@@ -71,9 +74,6 @@ function TransferSheet({ onClose }: TransferSheetProps): ReactElement {
             <CandidateList onRequested={onClose} />
           )}
         </View>
-      )}
-      {isRecordingRadio && (
-        <RadioTransferSheet onClose={() => setIsRecordingRadio(false)} onRecorded={onClose} />
       )}
     </Sheet>
   );

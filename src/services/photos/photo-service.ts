@@ -58,6 +58,23 @@ export function startPhotoService(
   });
   /** Photos whose image is stored and whose entry is not yet. */
   const addingIds = new Set<string>();
+  let lastDownload: Promise<void> = Promise.resolve();
+
+  async function findUri(photoId: string): Promise<string | null> {
+    return files.store.getState().files.has(photoId) ? files.getUri(photoId) : null;
+  }
+
+  async function downloadImage(path: PhotoReference, loadSignal?: AbortSignal): Promise<void> {
+    try {
+      const options = { client, path, signal: loadSignal, timeout: TRANSFER_TIMEOUT_MS };
+      const response = await getPhotoImage({ ...options, responseType: 'arraybuffer' });
+      // The generated type names a Blob, whatever responseType is.
+      const bytes = new Uint8Array(response.data as unknown as ArrayBuffer);
+      await files.save(path.photoId, { incidentId: path.incidentId, status: 'downloaded' }, bytes);
+    } catch (error) {
+      if (getPermanentError(error)?.status !== 404) throw error;
+    }
+  }
 
   async function uploadImage(path: PhotoReference, stepSignal: AbortSignal): Promise<void> {
     const bytes = await files.read(path.photoId);
@@ -105,20 +122,14 @@ export function startPhotoService(
         if (!queue.has(photoId)) await files.remove(photoId);
       }
     },
-    async loadUri(path, loadSignal) {
-      const { incidentId, photoId } = path;
-      const uri = files.store.getState().files.has(photoId) ? await files.getUri(photoId) : null;
+    async loadUri(reference, loadSignal) {
+      const uri = await findUri(reference.photoId);
       if (uri) return uri;
-      try {
-        const options = { client, path, signal: loadSignal, timeout: TRANSFER_TIMEOUT_MS };
-        const response = await getPhotoImage({ ...options, responseType: 'arraybuffer' });
-        // The generated type names a Blob, whatever responseType is.
-        const bytes = new Uint8Array(response.data as unknown as ArrayBuffer);
-        await files.save(photoId, { incidentId, status: 'downloaded' }, bytes);
-      } catch (error) {
-        if (getPermanentError(error)?.status !== 404) throw error;
-      }
-      return files.getUri(photoId);
+      // A phone opens about five connections to a host, and a grid of photos would take them all.
+      const download = lastDownload.then(() => downloadImage(reference, loadSignal));
+      lastDownload = download.catch(() => undefined);
+      await download;
+      return findUri(reference.photoId);
     },
     uploadAgain() {
       for (const [photoId, { status }] of files.store.getState().files) {

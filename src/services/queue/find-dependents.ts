@@ -8,6 +8,15 @@ const createBodySchema = z.object({ id: z.string() });
 /** True when a stored entry has also created the record, as two devices can. */
 type IsRecordStored = (incidentId: string, recordId: string) => boolean;
 
+// Each refused write of a batch scans the rest of the queue.
+const jsonByWrite = new WeakMap<QueuedWrite, string>();
+
+function serializeWrite(write: QueuedWrite): string {
+  const json = jsonByWrite.get(write) ?? JSON.stringify(write);
+  jsonByWrite.set(write, json);
+  return json;
+}
+
 function listCreatedIds(write: QueuedWrite, isRecordStored: IsRecordStored): string[] {
   if (write.type === 'request') {
     const body = createBodySchema.safeParse(write.request.body);
@@ -33,7 +42,7 @@ export function findDependents(
   for (const write of laterWrites) {
     // An incident copies what it uses from the settings, so no entry depends on a request.
     if (refusedWrite.type === 'request' && write.type === 'entry') continue;
-    const json = JSON.stringify(write);
+    const json = serializeWrite(write);
     if (!createdIds.some((id) => json.includes(id))) continue;
     dependents.push(write);
     createdIds.push(...listCreatedIds(write, isRecordStored));

@@ -7,10 +7,10 @@ import type { WriteQueue } from './write-queue';
 export interface WriteReview {
   /** Moves each write to review, together with the later writes that depend on it. */
   refuse(refusals: ReadonlyMap<string, Refusal>): void;
-  /** Returns a refused write and its dependents to their positions in the queue. */
-  retry(writeId: string): void;
-  /** Permanently deletes a refused write and its dependents, or an unreadable write. */
-  discard(writeId: string): void;
+  /** Returns refused writes and their dependents to their positions in the queue. */
+  retry(...writeIds: string[]): void;
+  /** Permanently deletes refused writes and their dependents, or unreadable writes. */
+  discard(...writeIds: string[]): void;
 }
 
 export function createWriteReview(queue: WriteQueue, incidents: IncidentLogs): WriteReview {
@@ -21,10 +21,11 @@ export function createWriteReview(queue: WriteQueue, incidents: IncidentLogs): W
     new Set(entries.map((entry) => entry.incidentId)).forEach(incidents.rebuild);
   }
 
-  function listWithDependents(writeId: string): RefusedWrite[] {
+  function listWithDependents(writeIds: readonly string[]): RefusedWrite[] {
+    const ids = new Set(writeIds);
     const { refusedWrites } = queue.store.getState();
     return refusedWrites.filter(
-      ({ id, refusal }) => id === writeId || refusal.causeWriteId === writeId,
+      ({ id, refusal }) => ids.has(id) || ids.has(refusal.causeWriteId ?? id),
     );
   }
 
@@ -47,11 +48,11 @@ export function createWriteReview(queue: WriteQueue, incidents: IncidentLogs): W
       });
       updateWrites([...refusedWrites.values()]);
     },
-    retry(writeId) {
-      updateWrites(listWithDependents(writeId).map((write) => ({ ...write, refusal: undefined })));
+    retry(...writeIds) {
+      updateWrites(listWithDependents(writeIds).map((write) => ({ ...write, refusal: undefined })));
     },
-    discard(writeId) {
-      queue.remove([writeId, ...listWithDependents(writeId).map(({ id }) => id)]);
+    discard(...writeIds) {
+      queue.remove([...writeIds, ...listWithDependents(writeIds).map(({ id }) => id)]);
     },
   };
 }

@@ -6,7 +6,6 @@ import { zDepartment, zMember } from '@/api/generated/zod.gen';
 import type { VersionedStorage } from '../storage/versioned-storage';
 
 const SESSION_KEY = 'session';
-const TOKEN_KEY = 'sessionToken';
 
 const sessionSchema = z.object({
   member: zMember,
@@ -19,6 +18,11 @@ export type Session = z.infer<typeof sessionSchema>;
 export interface Credentials {
   session: Session;
   token: string;
+}
+
+/** A token is filed under its member, so a session that outlived a failed removal gets no other. */
+function getTokenKey({ member }: Session): string {
+  return `sessionToken.${member.id}`;
 }
 
 /** Keeps the token in the keychain and the rest of the session in storage. Both must be present. */
@@ -35,26 +39,30 @@ export function createSessionStorage(
   storage: VersionedStorage,
   secureStore: SecureStoreAdapter,
 ): SessionStorage {
+  async function clear(): Promise<void> {
+    const session = storage.read(SESSION_KEY, sessionSchema);
+    storage.remove(SESSION_KEY);
+    // A token that a locked keychain keeps is never loaded without its session.
+    if (session) await secureStore.deleteItem(getTokenKey(session)).catch(() => undefined);
+  }
+
   return {
     async load() {
       const session = storage.read(SESSION_KEY, sessionSchema);
-      const token = session && (await secureStore.getItem(TOKEN_KEY));
+      const token = session && (await secureStore.getItem(getTokenKey(session)));
       return session && token ? { session, token } : null;
     },
     async save({ session, token }) {
-      storage.remove(SESSION_KEY);
-      await secureStore.setItem(TOKEN_KEY, token).then(
-        () => storage.tryWrite(SESSION_KEY, session),
-        () => undefined,
-      );
+      await clear();
+      if (!storage.tryWrite(SESSION_KEY, session)) return;
+      await secureStore
+        .setItem(getTokenKey(session), token)
+        .catch(() => storage.remove(SESSION_KEY));
     },
     update(session) {
-      if (storage.readRaw(SESSION_KEY) !== undefined) storage.tryWrite(SESSION_KEY, session);
+      const isStored = storage.read(SESSION_KEY, sessionSchema)?.member.id === session.member.id;
+      if (isStored) storage.tryWrite(SESSION_KEY, session);
     },
-    async clear() {
-      storage.remove(SESSION_KEY);
-      // A token that a locked keychain keeps is never loaded without its session.
-      await secureStore.deleteItem(TOKEN_KEY).catch(() => undefined);
-    },
+    clear,
   };
 }

@@ -69,8 +69,8 @@ export async function recoverEntries(
     await recoverIncident(dependencies, incidentId, signal);
   }
   // An upload that ran before the restore was detected may have found its incident missing.
-  queue.store
-    .getState()
-    .refusedWrites.filter(({ refusal }) => refusal.code === 'notFound')
-    .forEach(({ id }) => review.retry(id));
+  const { refusedWrites } = queue.store.getState();
+  review.retry(
+    ...refusedWrites.filter(({ refusal }) => refusal.code === 'notFound').map(({ id }) => id),
+  );
 }

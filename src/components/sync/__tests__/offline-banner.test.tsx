@@ -1,6 +1,7 @@
 import { buildIncident } from '@dev/testing/builders/incident';
-import { advanceApp, renderApp } from '@dev/testing/render-app';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '@dev/testing/interactions';
+import { renderApp } from '@dev/testing/render-app';
+import { screen } from '@testing-library/react-native';
 
 describe('offline banner', () => {
   it('is absent while the server answers', async () => {
@@ -33,9 +34,7 @@ describe('offline banner', () => {
     await app.restart();
     expect(screen.getByText('Offline — read-only')).toBeOnTheScreen();
 
-    await advanceApp(0, () =>
-      fireEvent.press(screen.getByRole('button', { name: 'Work offline' })),
-    );
+    await pressControl('Work offline');
 
     expect(screen.getByText('Offline — saving locally')).toBeOnTheScreen();
   });

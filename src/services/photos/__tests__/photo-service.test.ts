@@ -10,6 +10,7 @@ import {
   writeNote,
 } from '@dev/testing/sync-scenario';
 import { advanceTime, startTestDevice, type TestDevice } from '@dev/testing/test-device';
+import { v4 } from 'uuid';
 
 import { deleteIncident } from '@/domain/incidents/delete-incident';
 import { StorageWriteError } from '@/services/storage/versioned-storage';
@@ -46,6 +47,18 @@ describe('photo images', () => {
     await advanceTime();
 
     expect(listStoredNotes(server)).toEqual(['Water on fire']);
+  });
+
+  it('download one at a time, which leaves connections free for the log', async () => {
+    const { server, device } = await startSyncScenario();
+    server.injectFault('GET', PHOTO_URL, 'hang');
+
+    for (const photoId of [v4(), v4()]) {
+      void device.department.photos.loadUri({ incidentId: INCIDENT_ID, photoId });
+    }
+    await advanceTime();
+
+    expect(server.listRequests('GET', PHOTO_URL)).toHaveLength(1);
   });
 
   it('wait until the server has their entry', async () => {

@@ -90,6 +90,17 @@ describe('signing out', () => {
     expect(getStatus(device)).toBe('signedOut');
   });
 
+  it("does not reopen with the next member's token when storage was full", async () => {
+    const { device } = await startSyncScenario();
+    device.adapters.storage.isFull = true;
+    await device.services.session.signOut();
+    await device.signIn(OFFICER);
+
+    await device.restart();
+
+    expect(getStatus(device)).toBe('signedOut');
+  });
+
   it('keeps the queue, which the next member uploads under its author', async () => {
     const { server, device } = await startSyncScenario();
     device.adapters.network.setConnected(false);

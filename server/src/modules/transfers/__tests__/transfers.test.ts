@@ -217,7 +217,7 @@ describe('the two-minute limit', () => {
     server.clock.advance(TWO_MINUTES_MS);
 
     await server.restart();
-    await server.startWorkers();
+    server.startWorkers();
 
     await vi.waitFor(
       async () => {

@@ -1,0 +1,32 @@
+import { startSeededIncident } from '@dev/seed/incident-writer';
+
+import { deleteIncident } from '@/domain/incidents/delete-incident';
+
+import { LAYOUTS } from '../support/devices';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+
+for (const layout of LAYOUTS) {
+  test(`offline and review on a ${layout}`, async ({ admin, openDevice, server }) => {
+    const incident = await startSeededIncident(admin, { address: '418 Alder Street' });
+    const page = await openDevice({ session: admin, layout });
+    await expect(page.getByText('418 Alder Street')).toBeVisible();
+
+    await page.route(`${server.url}/**`, (route) => route.abort());
+    await page.goto(`/incidents/${incident.id}?tab=victims`);
+    await expect(page.getByText('Offline — read-only').last()).toBeVisible();
+    await captureScreen(page, 'offline-read-only');
+
+    await page.getByRole('button', { name: 'Work offline' }).last().click();
+    await page.getByRole('button', { name: 'Add immediate victim' }).click();
+    await page.getByRole('button', { name: 'Add minor victim' }).click();
+    await captureScreen(page, 'offline');
+
+    incident.run(deleteIncident, undefined);
+    await incident.upload();
+    await page.unrouteAll();
+    await page.goto('/review');
+    await expect(page.getByText('The incident was deleted.').first()).toBeVisible();
+    await captureScreen(page, 'review');
+  });
+}

@@ -1,0 +1,67 @@
+import { createAccount } from '@dev/seed/accounts';
+import { fetchIncidentState, startSeededIncident } from '@dev/seed/incident-writer';
+
+import { closeIncident } from '@/domain/closing/close-incident';
+import { updateIncidentDetails } from '@/domain/incidents/edit-incident';
+import { addNote } from '@/domain/notes/notes';
+
+import { expect } from './support/fixtures';
+import { test, waitUntilSynced } from './support/node-devices';
+
+// The app's services against the real server, with no browser: rules that need both sides.
+
+test('the later edit wins although its device clock is ten minutes behind', async ({
+  admin,
+  startDevice,
+}) => {
+  const { id } = await startSeededIncident(admin);
+  const aheadDevice = await startDevice(admin, 600_000);
+  const behindDevice = await startDevice(admin, -600_000);
+  aheadDevice.department.writer.runCommand(id, updateIncidentDetails, { address: 'First' });
+  await expect
+    .poll(() => behindDevice.department.incidents.open(id)?.incident.address)
+    .toBe('First');
+
+  behindDevice.department.writer.runCommand(id, updateIncidentDetails, { address: 'Second' });
+
+  await expect
+    .poll(() => aheadDevice.department.incidents.open(id)?.incident.address)
+    .toBe('Second');
+});
+
+test('a closed incident accepts, as late, what an offline device wrote', async ({
+  admin,
+  startDevice,
+}) => {
+  const incident = await startSeededIncident(admin);
+  const device = await startDevice(admin);
+  device.adapters.network.setConnected(false);
+  incident.run(closeIncident, undefined);
+  await incident.upload();
+  device.department.writer.runCommand(incident.id, addNote, { text: 'Written offline' });
+
+  device.adapters.network.setConnected(true);
+  await waitUntilSynced(device);
+
+  const { entries } = await fetchIncidentState(admin, incident.id);
+  expect(entries.at(-1)).toMatchObject({ text: 'Written offline', isLate: true });
+});
+
+test('the next member to sign in uploads the queue under its author', async ({
+  admin,
+  startDevice,
+}) => {
+  const firefighter = await createAccount(admin, { name: 'Sam Bell', rank: '', role: 'member' });
+  const { id } = await startSeededIncident(admin);
+  const device = await startDevice(admin);
+  device.adapters.network.setConnected(false);
+  device.department.writer.runCommand(id, closeIncident, undefined);
+  await device.services.session.signOut();
+  device.adapters.network.setConnected(true);
+
+  await device.signIn(firefighter);
+  await waitUntilSynced(device);
+
+  const { entries } = await fetchIncidentState(admin, id);
+  expect(entries.at(-1)).toMatchObject({ kind: 'closed', memberId: admin.member.id });
+});
