@@ -110,7 +110,8 @@ export function ShareSheet({ sharing, canChange, onClose }: ShareSheetProps): Re
       {isOnline && error && (
         <Banner
           tone="danger"
-          title={
+          title={t(`sharing.failed.${sharing.error ? failedChange : 'load'}`)}
+          description={
             getApiError(error)?.status === 404 ? t('sharing.notUploaded') : getErrorMessage(error)
           }
         />

@@ -42,7 +42,10 @@ function drawImage(document: Document, image: Uint8Array | null, x: number, y: n
     drawText(document, text, TEXT_STYLES.caption, box);
   };
   document.rect(x, y, WIDTH, IMAGE_HEIGHT).fill(COLORS.fill);
-  if (!image) return drawNotice('Not yet uploaded from its device');
+  if (!image) {
+    drawNotice('Not yet uploaded from its device');
+    return;
+  }
   try {
     document.image(Buffer.from(image), x, y, {
       fit: [WIDTH, IMAGE_HEIGHT],
