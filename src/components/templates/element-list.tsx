@@ -20,6 +20,8 @@ interface ElementListProps<Element> {
   describeElement: (element: Element) => { subtitle?: string; trailing?: ReactNode };
   /** Called with no element to add one. */
   onEdit: (element?: Element) => void;
+  /** Replaces `onEdit` for the roles that cannot edit. */
+  onView?: (element: Element) => void;
   onReorder: (elements: Element[]) => void;
 }
 
@@ -30,12 +32,14 @@ export function ElementList<Element extends { id: string; name: string }>({
   maxCount,
   describeElement,
   onEdit,
+  onView,
   onReorder,
 }: ElementListProps<Element>): ReactElement {
   const { t } = useTranslation();
   const isAdmin = useIsAdmin();
   const [isReordering, setIsReordering] = useState(false);
   const title = t(`templates.${kind}.title`);
+  const onOpen = isAdmin ? onEdit : onView;
   const isFull = elements.length >= maxCount;
 
   function renderMoveButtons(name: string, index: number): ReactElement {
@@ -80,7 +84,7 @@ export function ElementList<Element extends { id: string; name: string }>({
             {...describeElement(element)}
             {...(isReordering
               ? { trailing: renderMoveButtons(element.name, index) }
-              : { onPress: isAdmin ? () => onEdit(element) : undefined })}
+              : { onPress: onOpen && (() => onOpen(element)) })}
           />
         ))}
         {isAdmin && (

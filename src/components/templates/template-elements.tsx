@@ -6,7 +6,8 @@ import type { Template, TemplateBenchmark, TemplateChecklist, TemplateTask } fro
 import { zTemplate } from '@/api/generated/zod.gen';
 import { getMaxLength } from '@/components/settings/form-validation';
 import { Badge } from '@/components/ui/badge';
-import { useIsAdmin } from '@/hooks/use-is-admin';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 
 import { BenchmarkSheet } from './benchmark-sheet';
 import { ChecklistSheet } from './checklist-sheet';
@@ -23,7 +24,8 @@ const MAX_COUNTS = {
 type Editor =
   | { kind: 'task'; task?: TemplateTask }
   | { kind: 'benchmark'; benchmark?: TemplateBenchmark }
-  | { kind: 'checklist'; checklist?: TemplateChecklist };
+  | { kind: 'checklist'; checklist?: TemplateChecklist }
+  | { kind: 'checklistItems'; checklist: TemplateChecklist };
 
 interface TemplateElementsProps {
   template: Template;
@@ -31,7 +33,6 @@ interface TemplateElementsProps {
 
 export function TemplateElements({ template }: TemplateElementsProps): ReactElement {
   const { t } = useTranslation();
-  const isAdmin = useIsAdmin();
   const updateTemplate = useUpdateTemplate(template);
   const [editor, setEditor] = useState<Editor | null>(null);
   const sheetProps = { template, onClose: () => setEditor(null) };
@@ -41,10 +42,7 @@ export function TemplateElements({ template }: TemplateElementsProps): ReactElem
     const triggerText = t(`templates.checklists.opens.${isAtStart ? 'start' : trigger.kind}`, {
       value: trigger.value,
     });
-    // Other roles cannot open the editor, so they read the items here.
-    const itemText = isAdmin
-      ? t('templates.checklists.itemCount', { count: items.length })
-      : items.join(' · ');
+    const itemText = t('templates.checklists.itemCount', { count: items.length });
     return { subtitle: `${triggerText} · ${itemText}` };
   }
 
@@ -79,6 +77,7 @@ export function TemplateElements({ template }: TemplateElementsProps): ReactElem
         maxCount={MAX_COUNTS.checklists}
         describeElement={describeChecklist}
         onEdit={(checklist) => setEditor({ kind: 'checklist', checklist })}
+        onView={(checklist) => setEditor({ kind: 'checklistItems', checklist })}
         onReorder={(checklists) => updateTemplate({ checklists })}
       />
       {editor?.kind === 'task' && <TaskSheet task={editor.task} {...sheetProps} />}
@@ -87,6 +86,17 @@ export function TemplateElements({ template }: TemplateElementsProps): ReactElem
       )}
       {editor?.kind === 'checklist' && (
         <ChecklistSheet checklist={editor.checklist} {...sheetProps} />
+      )}
+      {editor?.kind === 'checklistItems' && (
+        <Sheet
+          title={editor.checklist.name}
+          {...describeChecklist(editor.checklist)}
+          onClose={sheetProps.onClose}
+        >
+          {editor.checklist.items.map((item, index) => (
+            <Text key={index}>{item}</Text>
+          ))}
+        </Sheet>
       )}
     </>
   );

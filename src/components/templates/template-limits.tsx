@@ -24,9 +24,9 @@ export function TemplateLimits({ template }: TemplateLimitsProps): ReactElement 
         <View
           key={key}
           accessible
-          className={`flex-1 justify-between gap-0.5 px-3.5 py-3 ${index > 0 ? 'border-l border-outline' : ''}`}
+          className={`flex-1 justify-between gap-0.5 px-3 py-3 ${index > 0 ? 'border-l border-outline' : ''}`}
         >
-          <Text variant="detail" tone="muted">
+          <Text variant="caption" tone="muted" className="font-semibold">
             {t(`templates.limits.${key}`)}
           </Text>
           <Text variant="heading" tone={tone} isTabular>

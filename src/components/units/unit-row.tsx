@@ -8,7 +8,7 @@ import { Badge } from '@/components/ui/badge';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { abbreviateCallSign } from '@/domain/units/call-sign';
-import { formatMemberName } from '@/lib/member-name';
+import { getLastName } from '@/lib/member-name';
 
 interface UnitRowProps {
   unit: Unit;
@@ -24,7 +24,9 @@ export function UnitRow({ unit, crew, emptyCrewText, ...rowProps }: UnitRowProps
   return (
     <ListRow
       title={callSign}
-      subtitle={crew.length > 0 ? crew.map(formatMemberName).join(', ') : emptyCrewText}
+      subtitle={
+        crew.length > 0 ? crew.map(({ name }) => getLastName(name)).join(', ') : emptyCrewText
+      }
       leading={
         <View
           aria-hidden

@@ -1,3 +1,4 @@
+import { FIREFIGHTER } from '@dev/testing/builders/department';
 import { buildEditableTemplate } from '@dev/testing/builders/settings';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceApp } from '@dev/testing/render-app';
@@ -127,4 +128,16 @@ it('cannot retire the only template', async () => {
   await renderTemplate();
 
   expect(screen.getByRole('button', { name: /^Retire/ })).toBeDisabled();
+});
+
+it("lets a member read a checklist's items but not edit them", async () => {
+  await renderScreen(TestTemplateScreen, {
+    member: FIREFIGHTER,
+    settings: { templates: [TEMPLATE] },
+  });
+
+  await pressControl(/After control/);
+
+  expect(screen.getByText('Run a PAR')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
