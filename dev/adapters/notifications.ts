@@ -36,6 +36,7 @@ export function createBrowserNotifications(): NotificationsAdapter {
       const timeoutId = setTimeout(() => void display(notification), deviceTime - Date.now());
       cancellers.set(notification.id, () => clearTimeout(timeoutId));
     },
+    listIds: async () => [...cancellers.keys()],
     cancel,
     async cancelAll() {
       await Promise.all([...cancellers.keys()].map(cancel));

@@ -45,6 +45,7 @@ export function createTestNotifications(): TestNotifications {
       }
       scheduled.set(notification.id, { ...notification, deviceTime });
     },
+    listIds: async () => [...notifications.scheduled.keys(), ...notifications.displayed.keys()],
     async cancel(id) {
       notifications.displayed.delete(id);
       notifications.scheduled.delete(id);

@@ -16,10 +16,21 @@ import type { NotificationChannel, NotificationPermission, NotificationsAdapter 
 
 const CHANNELS: NotificationChannel[] = ['emergency', 'alarm', 'notice', 'muted', 'quiet'];
 
-function toPermission(settings: NotificationSettings): NotificationPermission {
+const REQUIRED_CHANNELS: NotificationChannel[] = ['emergency', 'alarm'];
+
+function allowsExactAlarms(settings: NotificationSettings): boolean {
+  return settings.android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
+async function toPermission(settings: NotificationSettings): Promise<NotificationPermission> {
   if (settings.authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
   if (settings.authorizationStatus === AuthorizationStatus.DENIED) return 'denied';
-  return settings.android.alarm === AndroidNotificationSetting.DISABLED ? 'inexact' : 'granted';
+  // Android lets the user turn off one channel while the app's permission stays granted.
+  const blockedStates = await Promise.all(
+    REQUIRED_CHANNELS.map((id) => notifee.isChannelBlocked(id)),
+  );
+  if (blockedStates.includes(true)) return 'denied';
+  return allowsExactAlarms(settings) ? 'granted' : 'inexact';
 }
 
 async function getPermission(): Promise<NotificationPermission> {
@@ -66,15 +77,23 @@ export function createNativeNotifications(): NotificationsAdapter {
 
     async schedule(notification, deviceTime) {
       // Android silently drops an exact alarm that lacks the permission. An inexact one is late.
-      const alarmType =
-        (await getPermission()) === 'granted'
-          ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-          : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+      const alarmType = allowsExactAlarms(await notifee.getNotificationSettings())
+        ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+        : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
       await notifee.createTriggerNotification(buildNotification(notification), {
         type: TriggerType.TIMESTAMP,
-        timestamp: deviceTime,
+        // iOS truncates to the second, and never fires a trigger that this puts in the past.
+        timestamp: Math.ceil(deviceTime / 1000) * 1000,
         alarmManager: { type: alarmType },
       });
+    },
+
+    async listIds() {
+      const displayed = await notifee.getDisplayedNotifications();
+      return [
+        ...(await notifee.getTriggerNotificationIds()),
+        ...displayed.flatMap(({ id }) => id ?? []),
+      ];
     },
 
     cancel: (id) => notifee.cancelNotification(id),

@@ -33,6 +33,8 @@ export interface NotificationsAdapter {
   display(notification: LocalNotification): Promise<void>;
   /** `deviceTime` is a future time in epoch milliseconds on the uncorrected device clock. */
   schedule(notification: LocalNotification, deviceTime: number): Promise<void>;
+  /** Lists the ids of the scheduled and the displayed notifications. */
+  listIds(): Promise<string[]>;
   /** Removes the notification, whether scheduled or displayed. */
   cancel(id: string): Promise<void>;
   cancelAll(): Promise<void>;

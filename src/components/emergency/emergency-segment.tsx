@@ -6,6 +6,7 @@ import { ElapsedTime } from '@/components/common/elapsed-time';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useLayout } from '@/hooks/use-layout';
 
 export interface EmergencySegmentProps {
   label: string;
@@ -29,11 +30,12 @@ export function EmergencySegment({
   isSelected = false,
   onPress,
 }: EmergencySegmentProps): ReactElement {
+  const { isTablet } = useLayout();
   return (
     <Pressable
       aria-label={`${label}, ${description}`}
       disabled={!onPress}
-      className={`min-h-13 min-w-36 max-w-full shrink flex-row items-center gap-1 rounded-control px-2 ${isSelected ? 'bg-scrim/25' : ''}`}
+      className={`min-h-13 min-w-36 max-w-full shrink flex-row items-center gap-1 rounded-control px-2 ${isSelected ? 'bg-scrim/25' : ''} ${isTablet ? '' : 'grow justify-between'}`}
       onPress={onPress}
     >
       <View className={isCompact ? 'shrink' : 'shrink flex-row items-center gap-4'}>

@@ -9,12 +9,14 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
+import { useLayout } from '@/hooks/use-layout';
 
 import { StrategySheet } from './strategy-sheet';
 
 const chipStyle = tva({
   base: 'flex-row items-center gap-1 rounded-lg border px-2.5 py-1.5',
   variants: {
+    isTablet: { false: 'gap-0 pl-2 pr-1' },
     strategy: {
       undeclared: 'border-outline-strong',
       offensive: 'border-primary bg-primary',
@@ -28,6 +30,7 @@ const TONES = { undeclared: 'default', offensive: 'on-primary', defensive: 'on-w
 /** Shows the strategy, and opens the sheet that changes it or orders an evacuation. */
 export function StrategyButton(): ReactElement | null {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const isReadOnly = useIsReadOnly();
   const strategy = useIncidentState((state) => state.incident.strategy) ?? 'undeclared';
   const [isOpen, setIsOpen] = useState(false);
@@ -42,12 +45,12 @@ export function StrategyButton(): ReactElement | null {
         className="min-h-13 justify-center"
         onPress={() => setIsOpen(true)}
       >
-        <View className={chipStyle({ strategy })}>
+        <View className={chipStyle({ strategy, isTablet })}>
           <Text
             variant="detail"
             tone={TONES[strategy]}
             maxFontSizeMultiplier={1.2}
-            className="font-bold uppercase"
+            className={isTablet ? 'font-bold uppercase' : 'font-bold text-xs uppercase'}
           >
             {strategy === 'undeclared' ? t('mayday.strategy.title') : name}
           </Text>

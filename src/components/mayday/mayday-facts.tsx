@@ -13,7 +13,7 @@ interface FactProps {
 
 function Fact({ label, children }: FactProps): ReactElement {
   return (
-    <View accessible className="flex-auto rounded-control bg-surface-raised px-3 py-2">
+    <View accessible className="shrink grow rounded-control bg-surface-raised px-3 py-2">
       <Text variant="label" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}
       </Text>

@@ -49,7 +49,11 @@ export function MaydayHistory(): ReactElement | null {
               trailing={
                 <Badge
                   tone={resolvedAt ? 'neutral' : 'danger'}
-                  label={outcome ? t(`mayday.outcomes.${outcome}`) : t('mayday.history.unresolved')}
+                  label={
+                    outcome
+                      ? t(`mayday.outcomes.${outcome}`)
+                      : t(resolvedAt ? 'mayday.history.resolved' : 'mayday.history.unresolved')
+                  }
                   className="max-w-[45%]"
                 />
               }

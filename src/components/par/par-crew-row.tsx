@@ -10,12 +10,8 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { markAccounted } from '@/domain/par/answer-par';
 import type { ParRow } from '@/domain/par/current-par';
-import { useEmergencyCommands } from '@/hooks/use-emergency-commands';
-import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useLayout } from '@/hooks/use-layout';
-import { useRunCommand } from '@/hooks/use-run-command';
 import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { formatTimeWithSeconds } from '@/lib/time';
 
@@ -26,6 +22,12 @@ const rowStyle = tva({
     isMissing: { true: 'border-danger-solid bg-danger-soft' },
   },
 });
+
+export interface ParRowActions {
+  markAccounted(crewId: string): void;
+  markMissing(crewId: string): void;
+  openAnswer(row: ParRow): void;
+}
 
 interface CrewLabelProps {
   row: ParRow;
@@ -58,14 +60,13 @@ function CrewLabel({ row: { crew, state, hasMayday }, detail }: CrewLabelProps):
 interface PendingRowProps {
   row: ParRow;
   isOverdue: boolean;
+  /** Absent on a read-only dashboard. */
+  actions?: ParRowActions;
 }
 
-export function PendingRow({ row, isOverdue }: PendingRowProps): ReactElement {
+export function PendingRow({ row, isOverdue, actions }: PendingRowProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const isReadOnly = useIsReadOnly();
-  const runCommand = useRunCommand();
-  const { markMissing } = useEmergencyCommands();
   const { id: crewId, name, division, group, lastNames } = row.crew;
   const hasNames = group !== 'noUnit' && (isTablet || !division);
   const detail = joinDetails(
@@ -76,20 +77,20 @@ export function PendingRow({ row, isOverdue }: PendingRowProps): ReactElement {
   return (
     <View className={rowStyle({ isOverdue })}>
       <CrewLabel row={row} detail={detail} />
-      {!isReadOnly && (
+      {actions && (
         <>
           <Button
             label={t('par.missing')}
             aria-label={t('par.markMissing', { name })}
             variant="destructive"
             className="max-w-[30%] px-3"
-            onPress={() => markMissing(crewId)}
+            onPress={() => actions.markMissing(crewId)}
           />
           <Button
             label={t('par.accounted')}
             aria-label={t('par.markAccounted', { name })}
             className="max-w-[38%] px-3"
-            onPress={() => runCommand(markAccounted, { crewId })}
+            onPress={() => actions.markAccounted(crewId)}
           />
         </>
       )}
@@ -99,14 +100,14 @@ export function PendingRow({ row, isOverdue }: PendingRowProps): ReactElement {
 
 interface AnsweredRowProps {
   row: ParRow;
-  onPress: () => void;
+  /** Absent on a read-only dashboard. */
+  actions?: ParRowActions;
 }
 
-export function AnsweredRow({ row, onPress }: AnsweredRowProps): ReactElement {
+export function AnsweredRow({ row, actions }: AnsweredRowProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const { timezone } = useDashboard();
-  const isReadOnly = useIsReadOnly();
   const { crew, missing, accountedCount, answeredAt } = row;
 
   function getStatus(): string {
@@ -132,9 +133,9 @@ export function AnsweredRow({ row, onPress }: AnsweredRowProps): ReactElement {
   return (
     <Pressable
       aria-label={[crew.name, getStatus(), detail].filter(Boolean).join(', ')}
-      disabled={isReadOnly}
+      disabled={!actions}
       className={rowStyle({ isMissing: missing !== undefined })}
-      onPress={onPress}
+      onPress={() => actions?.openAnswer(row)}
     >
       <CrewLabel row={row} detail={detail} />
       <Icon as={missing ? CircleAlert : CircleCheck} tone={tone} />

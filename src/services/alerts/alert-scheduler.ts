@@ -30,7 +30,11 @@ export interface AlertScheduler {
   update(alerts: readonly Alert[], conditions: AlertConditions): void;
   /** Makes the next `update` schedule every trigger again, as needed after a permission change. */
   invalidateTriggers(): void;
-  /** Withdraws every alert, also those that an earlier run of the app scheduled. */
+  /**
+   * Withdraws what an earlier run of the app left with the system and the latest `update` lacks.
+   * The rest must stay, because Android starts the app in the background when a trigger fires.
+   */
+  cancelStale(): void;
   cancelAll(): void;
 }
 
@@ -66,6 +70,7 @@ export function createAlertScheduler({
   const enqueue = createNotificationQueue();
   const triggerSchedule = createTriggerSchedule(notifications, enqueue);
   let deliveredIds = new Set<string>();
+  let currentIds = new Set<string>();
   let isLooping = false;
 
   enqueue(() => notifications.createChannels(channelNames));
@@ -114,12 +119,15 @@ export function createAlertScheduler({
       // delivered alert stays due when a clock correction moves `now` back.
       const isDue = ({ id, at, level }: Alert): boolean =>
         at <= now || level === 'emergency' || deliveredIds.has(id);
+      currentIds = new Set(alerts.map(({ id }) => id));
       const dueAlerts = alerts.filter(isDue);
       const dueIds = new Set(dueAlerts.map(({ id }) => id));
 
       for (const id of deliveredIds) {
         if (!dueIds.has(id)) enqueue(() => notifications.cancel(id));
       }
+      // In the background the trigger has fired. Canceling and displaying it would sound twice.
+      if (!isForeground) dueIds.forEach(triggerSchedule.release);
       scheduleAlerts(
         alerts.filter((alert) => !isDue(alert)),
         conditions,
@@ -135,6 +143,13 @@ export function createAlertScheduler({
     },
 
     invalidateTriggers: triggerSchedule.invalidate,
+
+    cancelStale() {
+      enqueue(async () => {
+        const staleIds = (await notifications.listIds()).filter((id) => !currentIds.has(id));
+        await Promise.all(staleIds.map((id) => notifications.cancel(id)));
+      });
+    },
 
     cancelAll() {
       deliveredIds = new Set();

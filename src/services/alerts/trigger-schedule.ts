@@ -17,6 +17,8 @@ export interface Trigger {
 export interface TriggerSchedule {
   /** Schedules and cancels the difference between `triggers` and the previous call's. */
   update(triggers: readonly Trigger[]): void;
+  /** Stops tracking the trigger `id` without canceling it. */
+  release(id: string): void;
   /** Forgets what is scheduled, so the next `update` schedules everything again. */
   invalidate(): void;
 }
@@ -64,6 +66,8 @@ export function createTriggerSchedule(
           scheduleTrigger(trigger);
       }
     },
+
+    release: (id) => void scheduledTriggers.delete(id),
 
     invalidate() {
       for (const id of scheduledTriggers.keys()) scheduledTriggers.set(id, null);

@@ -123,8 +123,7 @@ export function createAlertStores(context: FeatureStoreContext): AlertStores {
     scheduler.cancelAll();
   });
 
-  // The incident may have been closed since an earlier run of the app scheduled its alerts.
-  scheduler.cancelAll();
   planAlerts();
+  scheduler.cancelStale();
   return { alerts: store, alertPreferences };
 }

@@ -26,6 +26,9 @@ const nativeModule = {
   ),
   getNotificationSettings: jest.fn(),
   getInitialNotification: jest.fn(),
+  isChannelBlocked: jest.fn(),
+  getTriggerNotificationIds: jest.fn(async () => ['scheduled']),
+  getDisplayedNotifications: jest.fn(async () => [{ id: 'displayed' }]),
   openAlarmPermissionSettings: jest.fn(),
   openNotificationSettings: jest.fn(),
 };
@@ -47,6 +50,7 @@ function setSettings(authorizationStatus: number, alarm: number): void {
 beforeEach(() => {
   jest.clearAllMocks();
   setSettings(AUTHORIZED, 1);
+  nativeModule.isChannelBlocked.mockResolvedValue(false);
   nativeModule.getInitialNotification.mockResolvedValue(null);
   notifications = createNativeNotifications();
 });
@@ -61,13 +65,17 @@ it('displays a notification with its target and tone', async () => {
   });
 });
 
-it('schedules a timestamp trigger that fires while the device is idle', async () => {
-  const timestamp = Date.now() + 600_000;
-  await notifications.schedule(NOTIFICATION, timestamp);
+it('schedules a trigger on the next whole second that fires while the device is idle', async () => {
+  const timestamp = Date.parse('2100-01-01T00:00:00Z');
+  await notifications.schedule(NOTIFICATION, timestamp - 400);
   expect(nativeModule.createTriggerNotification.mock.lastCall?.[1]).toMatchObject({
     timestamp,
     alarmManager: { type: ALARM_TYPES.exactWhileIdle },
   });
+});
+
+it('lists scheduled and displayed notifications', async () => {
+  expect(await notifications.listIds()).toEqual(['scheduled', 'displayed']);
 });
 
 it('reports a refused notification permission', async () => {
@@ -116,6 +124,11 @@ if (isAndroid) {
       expect(nativeModule.createTriggerNotification.mock.lastCall?.[1]).toMatchObject({
         alarmManager: { type: ALARM_TYPES.inexactWhileIdle },
       });
+    });
+
+    it('reports the permission as denied when the alarm channel is turned off', async () => {
+      nativeModule.isChannelBlocked.mockImplementation(async (id) => id === 'alarm');
+      expect(await notifications.getPermission()).toBe('denied');
     });
 
     it('opens Alarms & reminders when only that permission is missing', async () => {

@@ -174,6 +174,24 @@ describe('a due alert', () => {
   });
 });
 
+describe('a notification that the system already holds', () => {
+  it('is not canceled when its trigger fires in the background', async () => {
+    const cancel = jest.spyOn(notifications, 'cancel');
+    await update([UPCOMING], { isForeground: false });
+    await update([UPCOMING], { isForeground: false, now: NOW + 60_500 });
+    expect(cancel).not.toHaveBeenCalled();
+  });
+
+  it('is canceled at startup only if its cause has ended', async () => {
+    await notifications.schedule({ ...UPCOMING, id: 'stale', channel: 'alarm' }, UPCOMING.at);
+    await notifications.schedule({ ...UPCOMING, channel: 'alarm' }, UPCOMING.at);
+    await update([UPCOMING]);
+    scheduler.cancelStale();
+    await update([UPCOMING]);
+    expect(await notifications.listIds()).toEqual(['par']);
+  });
+});
+
 describe('an emergency', () => {
   it('repeats its tone even with sounds off', async () => {
     await update([MAYDAY], { isSoundEnabled: false });
