@@ -59,7 +59,7 @@ export function UnitSheet({ unitOnSceneId, onClose }: UnitSheetProps): ReactElem
             <Button
               label={t(unit.task ? 'board.sheet.changeTask' : 'board.sheet.assignTask')}
               icon={ClipboardList}
-              className="flex-1"
+              className="flex-1 px-2"
               onPress={() => setIsPickingTask(true)}
             />
           </>

@@ -28,7 +28,8 @@ interface Candidate {
   id: string;
   title: string;
   subtitle?: string;
-  onPress: () => void;
+  /** Omitted for a person who is listed only to prevent a second check-in. */
+  onPress?: () => void;
 }
 
 interface CandidateListProps {
@@ -50,7 +51,7 @@ function CandidateList({ label, candidates }: CandidateListProps): ReactElement 
           <ListRow
             key={id}
             {...row}
-            trailing={<Icon as={Plus} tone="accent" />}
+            trailing={row.onPress ? <Icon as={Plus} tone="accent" /> : null}
             hasDivider={index > 0}
             className="min-h-13 py-1.5"
           />
@@ -105,7 +106,9 @@ export function CheckInSheet({ unit, onDone, onClose }: CheckInSheetProps): Reac
       id: person.id,
       title: person.name ?? t('staffing.unnamed'),
       subtitle: getPersonUnit(state, person)?.callSign ?? t('staffing.noUnit'),
-      onPress: () => runCommand(movePerson, { personId: person.id, unitOnSceneId }) && onDone(),
+      onPress: unit
+        ? () => runCommand(movePerson, { personId: person.id, unitOnSceneId }) && onDone()
+        : undefined,
     }));
 
   return (
@@ -140,7 +143,7 @@ export function CheckInSheet({ unit, onDone, onClose }: CheckInSheetProps): Reac
         maxLength={MAX_NAME_LENGTH}
         onChangeText={setSearch}
       />
-      {unit && (
+      {(unit !== null || typedName !== '') && (
         <CandidateList label={t('staffing.checkIn.onIncident')} candidates={movablePeople} />
       )}
       <CandidateList label={t('staffing.checkIn.roster')} candidates={absentMembers} />

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import PagerView from 'react-native-pager-view';
@@ -19,7 +19,7 @@ function buildPager(props: Partial<PagerProps> = {}): ReactElement {
 }
 
 function selectPage(position: number): void {
-  act(() => screen.UNSAFE_getByType(PagerView).props.onPageSelected({ nativeEvent: { position } }));
+  fireEvent(screen.UNSAFE_getByType(PagerView), 'pageSelected', { nativeEvent: { position } });
 }
 
 it('opens on pageIndex, with swiping as given', () => {

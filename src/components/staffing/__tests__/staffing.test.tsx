@@ -70,6 +70,16 @@ describe('a member in their own vehicle', () => {
     expect(screen.getByLabelText('4 on scene')).toBeOnTheScreen();
   });
 
+  it('is shown as already there when their name is typed again', async () => {
+    await renderDashboard(incident);
+    await pressControl('Add unit or person');
+    await pressControl('Check in');
+
+    enterText('Search or type a name', 'Kim');
+
+    expect(screen.getByText('Jo Kim')).toBeOnTheScreen();
+  });
+
   it('can then join a unit', async () => {
     const app = await renderDashboard(incident);
     await checkInShaw();
