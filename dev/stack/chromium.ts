@@ -1,7 +1,12 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Launches the installed Chromium: `CHROMIUM_PATH`, or the first one on `PATH`. */
 export function getChromiumLaunchOptions(): LaunchOptions {
@@ -12,5 +17,8 @@ export function getChromiumLaunchOptions(): LaunchOptions {
     throw new Error(`none of ${EXECUTABLE_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH`);
   }
   // The map stand-in needs WebGL, which a machine without a GPU renders in software.
-  return { executablePath, args: ['--disable-quic', '--enable-unsafe-swiftshader'] };
+  return {
+    executablePath,
+    args: ['--disable-quic', '--disable-gpu-compositing', '--enable-unsafe-swiftshader'],
+  };
 }

@@ -8,6 +8,9 @@ const LAYOUT_DELAY_MS = 350;
 
 async function listAccessibilityViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
+    // Without it, each check opens a second page to merge the results of cross-origin frames.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     // These concern the preview's HTML document and keyboard scrolling; a device has neither.
     .disableRules(['document-title', 'scrollable-region-focusable'])
