@@ -23,6 +23,7 @@ const layerZones = LAYER_ROWS.slice(1).map((row, index) => ({
 }));
 
 const restrictedPackages = [
+  { name: 'date-fns', message: 'Import date-fns/<name>: the barrel adds 300 modules.' },
   {
     name: 'lucide-react-native',
     allowTypeImports: true,
