@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
