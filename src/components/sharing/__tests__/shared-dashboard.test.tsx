@@ -55,6 +55,14 @@ describe('shared dashboard', () => {
     expect(screen.getByText('Read-only · Alder Creek Fire')).toBeOnTheScreen();
   });
 
+  it.each([/^Engine 1, /, /^Incident menu$/])('opens %s with no session', async (name) => {
+    await renderViewer();
+
+    await pressControl(name);
+
+    expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
+  });
+
   it('follows the incident', async () => {
     const { server } = await renderViewer();
 
