@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import type { IncidentState } from '@/domain/log/types';
 
-import { advanceApp, renderApp, type RenderAppOptions, type RenderedApp } from './render-app';
+import { pressControl } from './interactions';
+import { renderApp, type RenderAppOptions, type RenderedApp } from './render-app';
 
 interface DashboardOptions extends RenderAppOptions {
   tab?: string;
@@ -36,18 +37,6 @@ export function getUnitCard(callSign: string): ReactTestInstance {
   return screen.getByLabelText(new RegExp(`^${callSign}, `));
 }
 
-// Long enough for an upload, and for one sheet to replace another on iOS.
-const SETTLE_DURATION_MS = 200;
-
-export async function pressElement(element: ReactTestInstance): Promise<void> {
-  await advanceApp(0, () => fireEvent.press(element));
-  await advanceApp(SETTLE_DURATION_MS);
-}
-
-export function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  return pressElement(screen.getByRole(role, { name }));
-}
-
-export function enterText(label: string, text: string): void {
-  fireEvent.changeText(screen.getByLabelText(label), text);
+export function pressUnitCard(callSign: string): Promise<void> {
+  return pressControl(new RegExp(`^${callSign}, `));
 }

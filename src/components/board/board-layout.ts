@@ -30,6 +30,9 @@ const REGULAR_GAP = 10;
 const COMPACT_GAP = 7;
 const MAX_FONT_SCALE = 1.5;
 const HEADING_HEIGHT_IN_CARDS = 0.5;
+// The smallest tablet shows this many rows. Past it, narrower cards are better than scrolling.
+const MAX_VISIBLE_ROW_COUNT = 7;
+const NARROWEST_CARD_WIDTH = 124;
 
 function sum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
@@ -86,13 +89,22 @@ export function computeBoardLayout({
   const isRegular = isTablet && !isCrowded;
   const gap = isRegular ? REGULAR_GAP : COMPACT_GAP;
   const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
-  const minWidth = MIN_CARD_WIDTHS[isRegular ? 'regular' : 'dense'] * scale;
-  const maxColumnCount = Math.max(Math.floor((width + gap) / (minWidth + gap)), 1);
+  const countColumns = (minWidth: number): number =>
+    Math.max(Math.floor((width + gap) / (minWidth * scale + gap)), 1);
+  const maxColumnCount = countColumns(MIN_CARD_WIDTHS[isRegular ? 'regular' : 'dense']);
 
   const wrappedLines = wrapGroups(groupSizes, maxColumnCount);
-  const singleLine = isCrowded ? fitSideBySide(groupSizes, maxColumnCount) : null;
+  const usualLine = fitSideBySide(groupSizes, maxColumnCount);
+  const isVisible =
+    usualLine !== null &&
+    getHeightInCards(usualLine) <= MAX_VISIBLE_ROW_COUNT + HEADING_HEIGHT_IN_CARDS;
+  const singleLine = isVisible
+    ? usualLine
+    : fitSideBySide(groupSizes, countColumns(NARROWEST_CARD_WIDTH));
   const isSideBySide =
-    singleLine !== null && getHeightInCards(singleLine) <= sum(wrappedLines.map(getHeightInCards));
+    isCrowded &&
+    singleLine !== null &&
+    getHeightInCards(singleLine) <= sum(wrappedLines.map(getHeightInCards));
 
   const columnCount = isSideBySide ? sumSpans(singleLine) : maxColumnCount;
   const cardWidth = Math.floor((width - gap * (columnCount - 1)) / columnCount);

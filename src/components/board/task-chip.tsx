@@ -29,7 +29,7 @@ export function TaskChip({ task, isSelected, hasGrip, onPress }: TaskChipProps):
   const holders = useIncidentState((state) =>
     listTaskHolders(state, task.id).map((unit) => unit.callSign),
   );
-  const [firstHolder, ...otherHolders] = holders;
+  const [firstHolder] = holders;
   const isHighRisk = task.riskLevel === 'high';
   const tone = isSelected ? 'on-accent' : undefined;
   const label = [
@@ -62,8 +62,7 @@ export function TaskChip({ task, isSelected, hasGrip, onPress }: TaskChipProps):
           maxFontSizeMultiplier={1.2}
           className="max-w-16 shrink-0 font-semibold text-[13px]"
         >
-          {abbreviateCallSign(firstHolder)}
-          {otherHolders.length > 0 && ` +${otherHolders.length}`}
+          {holders.length > 1 ? `×${holders.length}` : abbreviateCallSign(firstHolder)}
         </Text>
       ) : null}
       {isHighRisk && <Icon as={TriangleAlert} size={17} tone={tone ?? 'danger'} />}

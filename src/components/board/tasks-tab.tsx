@@ -97,7 +97,7 @@ export function TasksTab(): ReactElement {
             footer={
               hasAddFooter && (
                 <View className="border-t border-outline px-3 py-2">
-                  <Button {...addAction} className="px-2" />
+                  <Button label={addAction.label} className="px-2" onPress={addAction.onPress} />
                 </View>
               )
             }

@@ -24,6 +24,7 @@ const HEADINGS = {
   small: { className: 'text-lg', iconSize: 15, reservedWidth: 86, letterWidth: 8.3 },
 };
 const LARGE_HEADING_MIN_WIDTH = 210;
+const SMALL_TIMER_MAX_WIDTH = 140;
 // A timer of an hour or more is this many letters wider.
 const HOUR_LETTER_COUNT = 2;
 
@@ -85,7 +86,11 @@ export const UnitCard = memo(function UnitCard({
             level={level}
             tone={tone}
             iconSize={heading.iconSize}
-            className={size === 'dense' && hasHours ? 'text-sm' : heading.className}
+            className={
+              size === 'dense' && (hasHours || width < SMALL_TIMER_MAX_WIDTH)
+                ? 'text-sm'
+                : heading.className
+            }
           />
         )}
       </View>

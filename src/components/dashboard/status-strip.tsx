@@ -69,7 +69,7 @@ function RitStatus(): ReactElement | null {
         onPress={() => selectTask(ritTask.id)}
       >
         <View className="flex-row items-center gap-1.5 rounded-lg bg-warning-soft px-2.5 py-1.5">
-          <Icon as={TriangleAlert} size={16} tone="warning" />
+          {isTablet && <Icon as={TriangleAlert} size={16} tone="warning" />}
           <Text
             variant="detail"
             tone="warning"

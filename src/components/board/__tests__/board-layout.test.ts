@@ -33,8 +33,15 @@ it('sets five divisions side by side when that is shorter', () => {
   expect(layOut([7, 7, 7, 7, 2]).columnSpans).toEqual([1, 1, 1, 1, 1]);
 });
 
+it('adds a narrower column on a small tablet when a division would scroll', () => {
+  expect(layOut([12, 6, 5, 4, 3], { width: 792 })).toMatchObject({
+    cardWidth: 126,
+    columnSpans: [2, 1, 1, 1, 1],
+  });
+});
+
 it('wraps the divisions when one of them would make a tall column', () => {
-  expect(layOut([22, 2, 2, 2, 2]).columnSpans).toEqual([6, 2, 2, 2, 6]);
+  expect(layOut([26, 1, 1, 1, 1]).columnSpans).toEqual([6, 1, 1, 1, 3]);
 });
 
 it('has two columns on a phone', () => {

@@ -1,10 +1,6 @@
 import { buildIncidentWithTasks, withUnit } from '@dev/testing/builders/units';
-import {
-  getUnitCard,
-  pressControl,
-  type RenderedDashboard,
-  renderDashboard,
-} from '@dev/testing/dashboard';
+import { getUnitCard, type RenderedDashboard, renderDashboard } from '@dev/testing/dashboard';
+import { pressControl } from '@dev/testing/interactions';
 import { layOutDropTargets, PANE, startDrag, TARGET_HEIGHT } from '@dev/testing/drag';
 import { advanceApp } from '@dev/testing/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';

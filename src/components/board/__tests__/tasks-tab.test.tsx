@@ -1,9 +1,10 @@
 import { ADMIN, buildMember } from '@dev/testing/builders/department';
 import { getTimestamp, runCommand } from '@dev/testing/builders/incident';
 import { buildIncidentWithTasks, getUnit, withUnit } from '@dev/testing/builders/units';
-import { getUnitCard, pressControl, pressElement, renderDashboard } from '@dev/testing/dashboard';
+import { getUnitCard, pressUnitCard, renderDashboard } from '@dev/testing/dashboard';
+import { pressControl } from '@dev/testing/interactions';
 import { advanceApp } from '@dev/testing/render-app';
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { v4 } from 'uuid';
 
 import type { Unit } from '@/api/generated/types.gen';
@@ -23,7 +24,7 @@ describe('assigning by tap', () => {
     const app = await renderDashboard(arrived, { layout });
 
     await pressControl(/^Fire attack/);
-    await pressElement(getUnitCard('Engine 1'));
+    await pressUnitCard('Engine 1');
 
     expect(getUnitCard('Engine 1')).toHaveAccessibleName(
       'Engine 1, Fire attack, hazard zone, 2 people',
@@ -34,11 +35,9 @@ describe('assigning by tap', () => {
   it('writes the same entry from the unit sheet', async () => {
     const app = await renderDashboard(arrived);
 
-    await pressElement(getUnitCard('Engine 1'));
+    await pressUnitCard('Engine 1');
     await pressControl('Assign task');
-    await pressElement(
-      within(screen.getByLabelText('Task for Engine 1')).getByLabelText(/^Fire attack/),
-    );
+    await pressControl(/^Fire attack/);
 
     expect(app.listWrittenText()).toEqual(['Engine 1 assigned Fire attack']);
   });
@@ -48,7 +47,7 @@ describe('assigning by tap', () => {
 
     await pressControl(/^Fire attack/);
     await pressControl(/^Fire attack/);
-    await pressElement(getUnitCard('Engine 1'));
+    await pressUnitCard('Engine 1');
 
     expect(screen.getByText('Crew of 2')).toBeOnTheScreen();
   });
@@ -56,7 +55,7 @@ describe('assigning by tap', () => {
   it('is reversed by Undo', async () => {
     await renderDashboard(arrived);
     await pressControl(/^Fire attack/);
-    await pressElement(getUnitCard('Engine 1'));
+    await pressUnitCard('Engine 1');
 
     await pressControl('Undo');
 
@@ -66,7 +65,7 @@ describe('assigning by tap', () => {
   it('adds a second unit to a task after confirmation', async () => {
     await renderDashboard(withUnit(working, 'Ladder 1'));
     await pressControl(/^Fire attack, high risk/);
-    await pressElement(getUnitCard('Ladder 1'));
+    await pressUnitCard('Ladder 1');
 
     await pressControl('Add second unit');
 
@@ -124,7 +123,7 @@ describe('a unit timer', () => {
   it('restarts and shows the second cycle after Fresh air', async () => {
     await renderDashboard(working, { now: getTimestamp(22) });
 
-    await pressElement(getUnitCard('Engine 1'));
+    await pressUnitCard('Engine 1');
     await pressControl('Fresh air');
 
     expect(getUnitCard('Engine 1')).toHaveTextContent(/00:00.*Cycle 2/);
@@ -132,7 +131,7 @@ describe('a unit timer', () => {
 
   it('shows a crew as ready after its rest', async () => {
     const app = await renderDashboard(working);
-    await pressElement(getUnitCard('Engine 1'));
+    await pressUnitCard('Engine 1');
     await pressControl('Rehab', 'radio');
     expect(getUnitCard('Engine 1')).toHaveTextContent(/Rehab/);
 
@@ -146,7 +145,7 @@ describe('releasing a unit', () => {
   it('takes it off the board', async () => {
     await renderDashboard(working);
 
-    await pressElement(getUnitCard('Engine 1'));
+    await pressUnitCard('Engine 1');
     await pressControl('Release');
 
     expect(screen.getByText('No units yet')).toBeOnTheScreen();
@@ -157,7 +156,7 @@ describe('releasing a unit', () => {
       runCommand(working, declareMayday, { crewId: getUnit(working, 'Engine 1').id }),
     );
 
-    await pressElement(screen.getByLabelText(/^Engine 1, MAYDAY/));
+    await pressControl(/^Engine 1, MAYDAY/);
 
     expect(screen.getByRole('button', { name: 'Release' })).toBeDisabled();
   });

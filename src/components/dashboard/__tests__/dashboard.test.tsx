@@ -1,6 +1,7 @@
 import { getTimestamp, runCommand } from '@dev/testing/builders/incident';
 import { buildIncidentWithTasks, withUnit } from '@dev/testing/builders/units';
-import { getUnitCard, pressControl, pressElement, renderDashboard } from '@dev/testing/dashboard';
+import { pressUnitCard, renderDashboard } from '@dev/testing/dashboard';
+import { pressControl } from '@dev/testing/interactions';
 import { advanceApp, renderApp } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 import { v4 } from 'uuid';
@@ -79,7 +80,7 @@ describe('RIT warning', () => {
     const app = await renderDashboard(withUnit(inside, 'Engine 4'), { tab: 'log' });
 
     await pressControl('No RIT standing by');
-    await pressElement(getUnitCard('Engine 4'));
+    await pressUnitCard('Engine 4');
 
     expect(app.listWrittenText()).toEqual(['Engine 4 assigned RIT']);
     expect(screen.queryByText('No RIT')).not.toBeOnTheScreen();
@@ -88,7 +89,7 @@ describe('RIT warning', () => {
   it('returns when the RIT is deployed', async () => {
     await renderDashboard(incident);
 
-    await pressElement(getUnitCard('Engine 4'));
+    await pressUnitCard('Engine 4');
     await pressControl('Deploy RIT');
 
     expect(screen.getByText('No RIT')).toBeOnTheScreen();

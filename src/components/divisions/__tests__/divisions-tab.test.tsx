@@ -1,11 +1,6 @@
 import { buildIncidentWithTasks, getUnit, withUnit } from '@dev/testing/builders/units';
-import {
-  enterText,
-  getUnitCard,
-  pressControl,
-  pressElement,
-  renderDashboard,
-} from '@dev/testing/dashboard';
+import { pressUnitCard, renderDashboard } from '@dev/testing/dashboard';
+import { enterText, pressControl } from '@dev/testing/interactions';
 import { layOutDropTargets, startDrag } from '@dev/testing/drag';
 import { screen } from '@testing-library/react-native';
 
@@ -27,7 +22,7 @@ it('creates a group by name', async () => {
   await renderDashboard(incident, { tab });
 
   await pressControl('New');
-  enterText('Name', 'Vent group');
+  await enterText('Name', 'Vent group');
   await pressControl('Create');
 
   expect(screen.getByRole('button', { name: 'Edit Vent group' })).toBeOnTheScreen();
@@ -37,7 +32,7 @@ it('refuses a name that a division already has', async () => {
   await renderDashboard(incident, { tab });
 
   await pressControl('New');
-  enterText('Name', 'floor 1');
+  await enterText('Name', 'floor 1');
   await pressControl('Create');
 
   expect(
@@ -75,7 +70,7 @@ const WAYS_TO_MOVE: Record<string, () => Promise<void>> = {
     await pressControl('Move to Floor 1');
   },
   async 'the unit sheet'() {
-    await pressElement(getUnitCard('Ladder 1'));
+    await pressUnitCard('Ladder 1');
     await pressControl('Floor 1', 'radio');
   },
 };

@@ -1,11 +1,6 @@
 import { buildIncidentWithTasks, withUnit } from '@dev/testing/builders/units';
-import {
-  enterText,
-  getUnitCard,
-  pressControl,
-  pressElement,
-  renderDashboard,
-} from '@dev/testing/dashboard';
+import { getUnitCard, pressUnitCard, renderDashboard } from '@dev/testing/dashboard';
+import { enterText, pressControl } from '@dev/testing/interactions';
 import { screen } from '@testing-library/react-native';
 
 const incident = withUnit(
@@ -31,7 +26,7 @@ async function openMutualAidForm(): Promise<void> {
 it('moves a person to another unit from the crew list', async () => {
   const app = await renderDashboard(incident);
 
-  await pressElement(getUnitCard('Engine 1'));
+  await pressUnitCard('Engine 1');
   await pressControl(/Jo Kim/);
   await pressControl('Ladder 1');
 
@@ -42,7 +37,7 @@ it('moves a person to another unit from the crew list', async () => {
 it('checks a person out', async () => {
   const app = await renderDashboard(incident);
 
-  await pressElement(getUnitCard('Engine 1'));
+  await pressUnitCard('Engine 1');
   await pressControl(/Jo Kim/);
   await pressControl('Check out');
 
@@ -52,7 +47,7 @@ it('checks a person out', async () => {
 it('splits a crew', async () => {
   const app = await renderDashboard(incident);
 
-  await pressElement(getUnitCard('Engine 1'));
+  await pressUnitCard('Engine 1');
   await pressControl('Split crew');
   await pressControl('FF Kim', 'checkbox');
   await pressControl('Form crew');
@@ -75,7 +70,7 @@ describe('a member in their own vehicle', () => {
     await pressControl('Add unit or person');
     await pressControl('Check in');
 
-    enterText('Search or type a name', 'Kim');
+    await enterText('Search or type a name', 'Kim');
 
     expect(screen.getByText('Jo Kim')).toBeOnTheScreen();
   });
@@ -84,7 +79,7 @@ describe('a member in their own vehicle', () => {
     const app = await renderDashboard(incident);
     await checkInShaw();
 
-    await pressElement(getUnitCard('Ladder 1'));
+    await pressUnitCard('Ladder 1');
     await pressControl('Add person');
     await pressControl(/Lee Shaw/);
 
@@ -109,9 +104,9 @@ describe('a mutual-aid unit', () => {
     await renderDashboard(incident);
     await openMutualAidForm();
 
-    enterText('Call sign', 'Engine 71');
-    enterText('Agency', 'Fairview Fire');
-    enterText('Names', 'Reed, Stone');
+    await enterText('Call sign', 'Engine 71');
+    await enterText('Agency', 'Fairview Fire');
+    await enterText('Names', 'Reed, Stone');
     await pressControl('Add unit');
 
     expect(getUnitCard('Engine 71')).toHaveTextContent(/4Fairview Fire · Reed, Stone/);
@@ -121,7 +116,7 @@ describe('a mutual-aid unit', () => {
     await renderDashboard(incident);
     await openMutualAidForm();
 
-    enterText('Call sign', 'engine-1');
+    await enterText('Call sign', 'engine-1');
     await pressControl('Add unit');
 
     expect(screen.getByText(/^That call sign is in use/)).toBeOnTheScreen();
@@ -131,8 +126,8 @@ describe('a mutual-aid unit', () => {
     await renderDashboard(incident);
     await openMutualAidForm();
 
-    enterText('Call sign', 'Engine 71');
-    enterText('Names', 'A, B, C, D, E');
+    await enterText('Call sign', 'Engine 71');
+    await enterText('Names', 'A, B, C, D, E');
     await pressControl('Add unit');
 
     expect(screen.getByText('There are more names than the head count.')).toBeOnTheScreen();
