@@ -16,7 +16,7 @@ async function chooseTransfer(page: Page, name: RegExp): Promise<void> {
 }
 
 async function expectCommander(page: Page, name: string): Promise<void> {
-  const readout = page.getByText('Command', { exact: true }).locator('..');
+  const readout = page.getByText('Command', { exact: true }).first().locator('..');
   await expect(readout).toContainText(name);
 }
 
