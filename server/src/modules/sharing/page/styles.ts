@@ -46,7 +46,7 @@ header .row { flex-wrap: wrap; }
 .totals { display: flex; flex-wrap: wrap; gap: 10px; }
 .totals li { flex: 1 1 140px; }
 .totals strong { display: block; font-size: 1.25rem; }
-.units { display: grid; gap: 10px; grid-template-columns: repeat(auto-fill, minmax(158px, 1fr)); }
+.units { display: grid; gap: 10px; grid-template-columns: repeat(auto-fill, minmax(168px, 1fr)); }
 .unit { border-width: 2px; padding: 10px; }
 .unit .row { gap: 6px; }
 .unit .muted { font-size: 0.875rem; }
