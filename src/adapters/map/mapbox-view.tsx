@@ -1,10 +1,9 @@
-import { Camera, MapView, MarkerView, Style } from '@rnmapbox/maps';
+import { Camera, MapView, MarkerView } from '@rnmapbox/maps';
 import {
   type ComponentRef,
   type ReactElement,
   useEffect,
   useImperativeHandle,
-  useMemo,
   useRef,
   useState,
 } from 'react';
@@ -12,13 +11,12 @@ import { StyleSheet } from 'react-native';
 
 import { fromCoordinates, toCoordinates } from '@/lib/geo/position';
 
+import { MapboxLayers } from './mapbox-layers';
 import { configureMapbox } from './mapbox-setup';
 import type { MapViewProps } from './types';
 import { useMapboxStyle } from './use-mapbox-style';
 
 const ORNAMENT_MARGIN = 8;
-/** The style specification's default, which the library's type requires to be explicit. */
-const SOURCE_BUFFER = 128;
 
 function ConfiguredMapboxView({ ref, ...props }: MapViewProps): ReactElement {
   const { initialCamera, sources, layers, pins } = props;
@@ -35,21 +33,6 @@ function ConfiguredMapboxView({ ref, ...props }: MapViewProps): ReactElement {
         animationMode: durationMs > 0 ? 'easeTo' : 'none',
       }),
   }));
-
-  const styleSources = useMemo(
-    () =>
-      Object.fromEntries(
-        Object.entries(sources).map(([id, data]) => [
-          id,
-          { type: 'geojson', data, buffer: SOURCE_BUFFER },
-        ]),
-      ),
-    [sources],
-  );
-  const styleLayers = useMemo(
-    () => layers.map((layer) => ({ ...layer, 'source-layer': '' })),
-    [layers],
-  );
 
   return (
     <MapView
@@ -76,7 +59,7 @@ function ConfiguredMapboxView({ ref, ...props }: MapViewProps): ReactElement {
           zoomLevel: initialCamera.zoom,
         }}
       />
-      <Style json={{ sources: styleSources, layers: styleLayers }} />
+      <MapboxLayers sources={sources} layers={layers} />
       {pins.map((pin) => (
         <MarkerView key={pin.id} coordinate={toCoordinates(pin.position)} allowOverlap>
           {pin.element}

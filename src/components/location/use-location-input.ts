@@ -15,10 +15,9 @@ export interface LocationValue {
 }
 
 /** Where the position came from. Only one that came from the address changes with the address. */
-export type PositionSource = 'saved' | 'address' | 'device' | 'pin';
+type PositionSource = 'saved' | 'address' | 'device' | 'pin';
 
-export type LocationProblem =
-  'denied' | 'unavailable' | 'noMatch' | 'chooseMatch' | 'lookupOffline';
+type LocationProblem = 'denied' | 'unavailable' | 'noMatch' | 'chooseMatch' | 'lookupOffline';
 
 interface LocationInput {
   source: PositionSource;

@@ -80,6 +80,7 @@ export function MeasureSurface({
     );
   }
 
+  /* eslint-disable react-hooks/refs -- the builders only store these callbacks for later events */
   const gesture = Gesture.Race(
     Gesture.Pinch().runOnJS(true).onStart(recordPinchStart).onUpdate(followPinch),
     Gesture.Pan()
@@ -96,6 +97,7 @@ export function MeasureSurface({
       .maxDistance(MIN_SWIPE_POINTS)
       .onEnd(measureTap),
   );
+  /* eslint-enable react-hooks/refs */
 
   return (
     <GestureDetector gesture={gesture}>

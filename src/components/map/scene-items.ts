@@ -25,7 +25,7 @@ export type SceneItem = { id: string; position: Position } & (
   | { type: 'marker'; marker: Marker }
 );
 
-export function toHydrantItem(hydrant: Hydrant): SceneItem {
+function toHydrantItem(hydrant: Hydrant): SceneItem {
   return { type: 'hydrant', id: hydrant.id, position: hydrant, hydrant };
 }
 

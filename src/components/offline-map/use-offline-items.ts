@@ -4,7 +4,7 @@ import { useFeatureStores } from '@/hooks/use-feature-stores';
 import { useOverlays } from '@/hooks/use-map-data';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 
-export interface OfflineItem {
+interface OfflineItem {
   id: 'hydrants' | 'plans' | 'districtMap';
   label: string;
   isStored: boolean;

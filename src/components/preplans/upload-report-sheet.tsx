@@ -22,6 +22,7 @@ export function UploadReportSheet({
 }: UploadReportSheetProps): ReactElement {
   const { t } = useTranslation();
   const { preplan, importedCount, failedCount, rowErrors } = result;
+  const isHydrantFile = preplan.kind === 'hydrants';
   return (
     <Sheet
       title={t('preplans.report.title')}
@@ -32,11 +33,14 @@ export function UploadReportSheet({
       <Banner
         tone="success"
         icon={CircleCheck}
-        title={t(
-          preplan.kind === 'hydrants' ? 'preplans.report.hydrants' : 'preplans.report.features',
-          { count: importedCount },
-        )}
-        description={failedCount > 0 ? t('preplans.report.fixHint') : undefined}
+        title={t(isHydrantFile ? 'preplans.report.hydrants' : 'preplans.report.features', {
+          count: importedCount,
+        })}
+        description={
+          failedCount > 0
+            ? t(isHydrantFile ? 'preplans.report.fixHint' : 'preplans.report.replaceHint')
+            : undefined
+        }
       />
       <RowErrorList
         title={t('preplans.report.skipped', { count: failedCount })}

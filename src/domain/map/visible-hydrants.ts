@@ -13,7 +13,7 @@ const MAX_PIN_COUNT = 40;
 /** Hydrants just outside the view are ready when a pan reveals them. */
 const OVERSCAN_POINTS = 120;
 
-export interface VisibleHydrants {
+interface VisibleHydrants {
   dots: Hydrant[];
   pins: Hydrant[];
 }

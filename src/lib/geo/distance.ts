@@ -5,7 +5,7 @@ const METERS_PER_FOOT = 0.3048;
 const METERS_PER_MILE = 1_609.344;
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;

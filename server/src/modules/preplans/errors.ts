@@ -8,6 +8,7 @@ export const FILE_ERROR_CODES = [
   'fileHasNoHeader',
   'fileHasBrokenQuote',
   'fileHasTooManyRows',
+  'fileTooComplex',
   'unknownColumn',
   'positionColumnsMissing',
   'projectedCoordinates',

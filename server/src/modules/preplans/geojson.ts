@@ -1,7 +1,7 @@
 import type { Feature } from 'geojson';
 
 import { createFileError } from './errors.js';
-import { assertRowCount } from './row-limits.js';
+import { assertJsonContainerCount, assertRowCount } from './import-limits.js';
 
 const MAX_PROPERTY_COUNT = 500;
 
@@ -10,6 +10,10 @@ export type UncheckedFeature = { [Key in keyof Feature]?: unknown };
 
 export function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+export function isArray(value: unknown): value is unknown[] {
+  return Array.isArray(value);
 }
 
 function parseJson(text: string): unknown {
@@ -41,6 +45,7 @@ function getFeatureItems(root: unknown): unknown[] {
 
 /** Returns the elements of a FeatureCollection or an array, or a lone Feature. */
 export function readFeatureItems(text: string): unknown[] {
+  assertJsonContainerCount(text);
   const items = getFeatureItems(parseJson(text));
   assertRowCount(items.length);
   return items;

@@ -1,14 +1,14 @@
 import type { Geometry, GeometryCollection, Position } from 'geojson';
 
 import { isInRange, isProjected, roundCoordinate } from './coordinates.js';
-import { isObject } from './geojson.js';
+import { isArray, isObject } from './geojson.js';
 
 export type OverlayGeometry = Exclude<Geometry, GeometryCollection>;
 
 type Reader<Result> = (value: unknown) => Result | null;
 
 const readPosition: Reader<Position> = (value) => {
-  const [lon, lat]: unknown[] = Array.isArray(value) ? value : [];
+  const [lon, lat] = isArray(value) ? value : [];
   if (typeof lon !== 'number' || typeof lat !== 'number' || !isInRange(lon, lat)) return null;
   return [roundCoordinate(lon), roundCoordinate(lat)];
 };

@@ -8,7 +8,7 @@ const ADDRESS_PATTERNS = [/^(full|site|street)?(address|addr)$/];
 const HOUSE_NUMBER_PATTERNS = [/^(addr|add|address|house|addrhouse|street|st)?(number|num)$/];
 const STREET_PATTERNS = [/^(addr|full)?(street|st)(name|nm)?$/];
 
-export interface FeatureLabels {
+interface FeatureLabels {
   /** What the map prints: a name, or else the house number. */
   label: string;
   address: string;

@@ -12,18 +12,18 @@ import {
   readGeometry,
 } from './overlay-geometry.js';
 import { createLabelReader } from './overlay-labels.js';
-import { describeFailures, hasTooManyFailures, MAX_LISTED_ERROR_COUNT } from './row-limits.js';
+import { describeFailures, hasTooManyFailures, MAX_LISTED_ERROR_COUNT } from './import-limits.js';
 import type { OverlayType } from './schemas.js';
 
 type OverlayFeature = Feature<OverlayGeometry, { label: string }>;
 
-export interface OverlayAddress {
+interface OverlayAddress {
   address: string;
   lat: number;
   lon: number;
 }
 
-export interface ParsedOverlay {
+interface ParsedOverlay {
   /** Only geometry and a label: other properties, which may name people, never reach a device. */
   collection: FeatureCollection<OverlayGeometry, { label: string }>;
   addresses: OverlayAddress[];

@@ -8,7 +8,7 @@ const SAMPLE_ROW_COUNT = 50;
 const SAMPLE_LENGTH = 200_000;
 const NUMBER_PATTERN = /^[-+−]?\d[\d.,]*$/;
 
-export interface CsvHeader {
+interface CsvHeader {
   delimiter: string;
   /** Offset in the text at which the header row starts; titles and blank rows come before it. */
   startOffset: number;

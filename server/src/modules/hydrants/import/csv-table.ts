@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import { createFileError } from '../../preplans/errors.js';
+import { assertLineLengths } from '../../preplans/import-limits.js';
 import { findCsvHeader, isBlankRow } from './csv-header.js';
 import type { RowProblem, SourceTable } from './types.js';
 
@@ -24,7 +25,8 @@ function indexColumns(headerCells: string[]): Map<string, number> {
 }
 
 export function readCsvTable(fileText: string): SourceTable {
-  const text = fileText.replace(/\r+\n|\r/g, '\n');
+  const text = fileText.replace(/\r\r?\n|\r/g, '\n');
+  assertLineLengths(text);
   const header = findCsvHeader(text);
   const body = text.slice(header.startOffset);
   const indexes = indexColumns(header.cells);

@@ -1,5 +1,6 @@
 import {
   getProperties,
+  isArray,
   isObject,
   listPropertyNames,
   readFeatureItems,
@@ -14,9 +15,9 @@ const ID_COLUMN = 'id';
 
 /** Returns null for any geometry but a point. GIS tools also export a point as a MultiPoint. */
 function getPointCoordinates({ type, coordinates }: Record<string, unknown>): unknown[] | null {
-  if (!Array.isArray(coordinates)) return null;
-  const [first]: unknown[] = coordinates;
-  if (type === 'MultiPoint' && coordinates.length === 1 && Array.isArray(first)) return first;
+  if (!isArray(coordinates)) return null;
+  const [first] = coordinates;
+  if (type === 'MultiPoint' && coordinates.length === 1 && isArray(first)) return first;
   return type === 'Point' ? coordinates : null;
 }
 

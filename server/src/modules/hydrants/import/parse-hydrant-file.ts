@@ -6,7 +6,7 @@ import {
   describeFailures,
   hasTooManyFailures,
   MAX_LISTED_ERROR_COUNT,
-} from '../../preplans/row-limits.js';
+} from '../../preplans/import-limits.js';
 import type { ColumnMapping, RowError, RowErrorCode } from '../schemas.js';
 import { detectColumnMapping, listMappedColumns } from './column-mapping.js';
 import { readCsvTable } from './csv-table.js';

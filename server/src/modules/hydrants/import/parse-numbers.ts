@@ -1,4 +1,4 @@
-const DECIMAL_PATTERN = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
+const DECIMAL_PATTERN = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?$/i;
 
 function parseDecimal(text: string): number | null {
   return DECIMAL_PATTERN.test(text) ? Number(text) : null;

@@ -8,6 +8,8 @@ import type { ParsedHydrant, RowProblem, SourceRow } from './types.js';
 /** South of this is Antarctica, where swapped North American coordinates land. */
 const MIN_INHABITED_LAT = -60;
 const MAX_QUOTED_LENGTH = 60;
+/** Longer than any field that is stored; it bounds the work of every pattern. */
+const MAX_CELL_LENGTH = 1_000;
 
 function createProblem(code: RowErrorCode, text: string, requirement: string): RowProblem {
   const value = cleanText(text, MAX_QUOTED_LENGTH);
@@ -70,7 +72,8 @@ export function parseRow(
   allowMissingFlow: boolean,
 ): ParsedHydrant | RowProblem {
   if (row.problem) return row.problem;
-  const getValue = (column: string | null): string => (column === null ? '' : row.getValue(column));
+  const getValue = (column: string | null): string =>
+    column === null ? '' : row.getValue(column).slice(0, MAX_CELL_LENGTH);
 
   const position = readPosition(getValue(mapping.lat), getValue(mapping.lon));
   if ('code' in position) return position;

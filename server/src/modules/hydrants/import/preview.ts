@@ -1,4 +1,4 @@
-import { hasTooManyFailures } from '../../preplans/row-limits.js';
+import { hasTooManyFailures } from '../../preplans/import-limits.js';
 import type { ColumnMapping, HydrantPreview } from '../schemas.js';
 import { parseHydrantFile } from './parse-hydrant-file.js';
 

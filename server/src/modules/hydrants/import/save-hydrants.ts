@@ -6,7 +6,8 @@ import type { Transaction } from '../../../db/database.js';
 import { normalizeAddress } from '../../addresses/normalize-address.js';
 import type { ParsedHydrant } from './types.js';
 
-const BATCH_SIZE = 2_000;
+/** A small batch is garbage before it is promoted to the old heap, which keeps memory low. */
+const BATCH_SIZE = 500;
 
 interface ImportTarget {
   departmentId: string;
@@ -17,20 +18,19 @@ type HydrantRow = ParsedHydrant & { importKey: string; normalizedAddress: string
 
 /**
  * Ids in real files repeat or are empty, so a hydrant is identified by its position, and by its
- * order among different rows at that position. A repeat of the first such row is skipped.
+ * order among different rows at that position. A repeated row is skipped.
  */
 function* listDistinctRows(hydrants: ParsedHydrant[]): Generator<HydrantRow> {
-  const firstByPosition = new Map<string, ParsedHydrant>();
-  const repeatCounts = new Map<string, number>();
-  for (const hydrant of hydrants) {
-    const position = [hydrant.lat, hydrant.lon].join();
-    const first = firstByPosition.get(position);
-    if (!first) firstByPosition.set(position, hydrant);
-    else if (isDeepStrictEqual(first, hydrant)) continue;
-    else repeatCounts.set(position, (repeatCounts.get(position) ?? 0) + 1);
-
-    const importKey = `${position},${repeatCounts.get(position) ?? 0}`;
-    yield { ...hydrant, importKey, normalizedAddress: normalizeAddress(hydrant.address) };
+  let previous: ParsedHydrant | undefined;
+  let ordinal = 0;
+  // The sort is stable, so rows at one position keep the file's order.
+  for (const hydrant of hydrants.toSorted((a, b) => a.lat - b.lat || a.lon - b.lon)) {
+    const isSamePosition = previous?.lat === hydrant.lat && previous.lon === hydrant.lon;
+    if (isSamePosition && isDeepStrictEqual(previous, hydrant)) continue;
+    ordinal = isSamePosition ? ordinal + 1 : 0;
+    previous = hydrant;
+    const importKey = `${hydrant.lat},${hydrant.lon},${ordinal}`;
+    yield { importKey, normalizedAddress: normalizeAddress(hydrant.address), ...hydrant };
   }
 }
 

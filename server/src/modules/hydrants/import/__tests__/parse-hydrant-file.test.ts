@@ -138,6 +138,8 @@ describe('rejection', () => {
     ['truncated JSON', Buffer.from('{"type":"FeatureCollection","features":['), /not GeoJSON/],
     ['an unclosed quote', Buffer.from('lat,lon,gpm\n42.3,-71.1,"900\n42.4,-71.1,900'), /line 2/],
     ['only a header', Buffer.from('lat,lon,gpm\n'), /no rows/],
+    ['a line of a million cells', Buffer.from(`lat,lon,gpm\n${','.repeat(1e6)}`), /line over/],
+    ['a million nested arrays', Buffer.from('['.repeat(1e6)), /objects and arrays/],
     ['nothing', Buffer.from(''), /empty/],
   ])('names the cause for %s', (_description, bytes, expectedMessage) => {
     expect(() => parseHydrantFile(bytes, { allowMissingFlow: false })).toThrow(expectedMessage);
@@ -222,6 +224,12 @@ describe('a GeoJSON file', () => {
     ]);
 
     expect(parseText(text).hydrants).toMatchObject([{ label: 'h41', lat: 40.7128, gpm: 1200 }]);
+  });
+
+  it('reports a flow of a million digits as a bad row', () => {
+    const text = buildGeoJson(buildPoint({ gpm: `${'1'.repeat(1e6)}x` }));
+
+    expect(parseText(text).rowErrors).toMatchObject([{ code: 'flowTooHigh' }]);
   });
 
   it('drops characters that PostgreSQL cannot store', () => {

@@ -1,6 +1,8 @@
 import { createFileError } from './errors.js';
 
 const MAX_ROW_COUNT = 250_000;
+const MAX_LINE_LENGTH = 50_000;
+const MAX_JSON_CONTAINER_COUNT = 600_000;
 const MAX_FAILED_FRACTION = 0.1;
 
 export const MAX_LISTED_ERROR_COUNT = 5_000;
@@ -9,6 +11,27 @@ export const MAX_LISTED_ERROR_COUNT = 5_000;
 export function assertRowCount(rowCount: number): void {
   if (rowCount > MAX_ROW_COUNT) {
     throw createFileError('fileHasTooManyRows', `file has more than ${MAX_ROW_COUNT} rows`);
+  }
+}
+
+/** Bounds memory: the CSV parser holds every cell of a row at once. */
+export function assertLineLengths(text: string): void {
+  if (new RegExp(`^.{${MAX_LINE_LENGTH + 1}}`, 'm').test(text)) {
+    throw createFileError('fileTooComplex', `file has a line over ${MAX_LINE_LENGTH} characters`);
+  }
+}
+
+/** Bounds memory before parsing: two characters of JSON can take a hundred bytes of heap. */
+export function assertJsonContainerCount(text: string): void {
+  let count = 0;
+  for (const character of text) {
+    if (character === '{' || character === '[') count += 1;
+  }
+  if (count > MAX_JSON_CONTAINER_COUNT) {
+    throw createFileError(
+      'fileTooComplex',
+      `file has more than ${MAX_JSON_CONTAINER_COUNT} JSON objects and arrays`,
+    );
   }
 }
 
