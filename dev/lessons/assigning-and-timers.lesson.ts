@@ -1,12 +1,13 @@
 import { getTaskChip, getUnitCard } from '../../e2e/support/board';
 import { expect, test } from '../../e2e/support/fixtures';
 import { getButton } from '../../e2e/support/safety';
-import { getDialogButton } from './locators';
+import { getDialogButton, openAlderFire } from './navigation';
 import { Recorder } from './recorder';
 import { saveLesson } from './save-lesson';
 
 test('Assigning and timers', async ({ demo, openDevice }) => {
-  const page = await openDevice({ session: demo.admin, path: `/incidents/${demo.alderFire.id}` });
+  const page = await openDevice({ session: demo.admin });
+  await openAlderFire(page);
   await expect(getUnitCard(page, 'Ladder 2')).toBeVisible();
   const recorder = new Recorder(page);
   await recorder.captureThumbnail();

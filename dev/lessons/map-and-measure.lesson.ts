@@ -1,16 +1,17 @@
 import { test } from '../../e2e/support/fixtures';
 import { getIncidentPin, getMapPoint, getPin, waitForMap } from '../../e2e/support/map';
 import { getButton } from '../../e2e/support/safety';
+import { getTab, openAlderFire } from './navigation';
 import { Recorder } from './recorder';
 import { saveLesson } from './save-lesson';
 
 test('Map and measure', async ({ demo, openDevice }) => {
-  const page = await openDevice({
-    session: demo.admin,
-    path: `/incidents/${demo.alderFire.id}?tab=map`,
-  });
+  const page = await openDevice({ session: demo.admin });
+  await openAlderFire(page);
+  await getTab(page, 'Map').tap();
   await waitForMap(page);
   const recorder = new Recorder(page);
+  const measureSwitch = page.getByRole('switch', { name: 'Measure' });
   const hydrant = getPin(page, /^Hydrant H-41 /);
 
   await recorder.caption('The Map tab shows the incident, your units, markers and hydrants.', () =>
@@ -20,7 +21,7 @@ test('Map and measure', async ({ demo, openDevice }) => {
     recorder.highlight(hydrant),
   );
   await recorder.caption('To measure, tap the ruler and swipe between two points.', async () => {
-    await recorder.tap(getButton(page, 'Measure'));
+    await recorder.tap(measureSwitch);
     await recorder.drag(getIncidentPin(page), hydrant);
   });
   await recorder.captureThumbnail();
@@ -28,12 +29,8 @@ test('Map and measure', async ({ demo, openDevice }) => {
     'You get the distance, the nearest hydrant and the least hose you need. The real lay is longer.',
     () => recorder.highlight(page.getByRole('group', { name: 'Measure' })),
   );
-  await recorder.caption(
-    'Add it to the log, then tap the ruler again to move the map.',
-    async () => {
-      await recorder.tap(getButton(page, 'Add to log'));
-      await recorder.tap(getButton(page, 'Measure'));
-    },
+  await recorder.caption('One tap adds the measurement to the log.', () =>
+    recorder.tap(getButton(page, 'Add to log')),
   );
   await recorder.caption(
     'Press and hold to place a roadblock, a hazard or staging. Every device sees it.',

@@ -1,12 +1,12 @@
-import { expect, test } from '../../e2e/support/fixtures';
+import { test } from '../../e2e/support/fixtures';
 import { getButton, getEmergencyBar } from '../../e2e/support/safety';
-import { getDialogButton, getTab } from './locators';
+import { getDialogButton, getTab, openAlderFire } from './navigation';
 import { Recorder } from './recorder';
 import { saveLesson } from './save-lesson';
 
 test('PAR and Mayday', async ({ demo, openDevice }) => {
-  const page = await openDevice({ session: demo.admin, path: `/incidents/${demo.alderFire.id}` });
-  await expect(getButton(page, 'Declare a Mayday')).toBeVisible();
+  const page = await openDevice({ session: demo.admin });
+  await openAlderFire(page);
   const recorder = new Recorder(page);
   const dialog = page.getByRole('dialog');
 

@@ -15,7 +15,7 @@ const DRAG_STEP_SEC = 1 / 12;
 const TYPING_CHUNK_LENGTH = 3;
 const TYPING_CHUNK_SEC = 1 / 6;
 
-export interface Frame {
+interface Frame {
   image: Buffer;
   durationSec: number;
 }

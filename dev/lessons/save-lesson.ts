@@ -12,12 +12,12 @@ const MAX_DURATION_SEC = 89;
 const MAX_VIDEO_BYTES = 2_000_000;
 
 // Captions get a band above the picture, where a player's controls never cover them.
+const CAPTION_STYLE = 'FontName=Inter SemiBold,FontSize=104,Alignment=10,MarginV=0,Outline=0';
 const VIDEO_FILTER = [
-  'fps=12',
-  'pad=1200:960:(ow-iw)/2:oh-ih-3:color=0x0F172A',
-  "subtitles=captions.vtt:fontsdir=fonts:force_style='FontName=Inter SemiBold,FontSize=14,Alignment=6,MarginV=4,MarginL=12,MarginR=12,Outline=0'",
-  'format=yuv420p',
-].join(',');
+  `color=0x0F172A:size=1200x126:rate=12,subtitles=captions.vtt:fontsdir=fonts:force_style='${CAPTION_STYLE}'[band]`,
+  '[0]fps=12,pad=1200:834:(ow-iw)/2:0:color=0x0F172A,format=yuv420p[picture]',
+  '[band][picture]vstack=shortest=1',
+].join(';');
 
 interface LessonDetails {
   videoId: string;
@@ -62,7 +62,7 @@ async function encodeLesson(
   await writeFile(path.join(directory, 'frames.txt'), frameList.join(''));
 
   await runFfmpeg(directory, [
-    ...['-f', 'concat', '-i', 'frames.txt', '-vf', VIDEO_FILTER],
+    ...['-f', 'concat', '-i', 'frames.txt', '-filter_complex', VIDEO_FILTER],
     ...['-c:v', 'libx264', '-crf', '26', '-tune', 'animation', '-g', '120'],
     // The index goes first, so playback starts before the download ends.
     ...['-movflags', '+faststart', 'video.mp4'],

@@ -1,6 +1,6 @@
 import { expect, test } from '../../e2e/support/fixtures';
 import { getButton } from '../../e2e/support/safety';
-import { getDialogButton, getTab } from './locators';
+import { getDialogButton, getTab } from './navigation';
 import { Recorder } from './recorder';
 import { saveLesson } from './save-lesson';
 
@@ -13,10 +13,10 @@ test('Starting an incident', async ({ demo, openDevice }) => {
     'Running incidents are at the top of the list. Calls from CAD appear there on their own.',
     () => recorder.highlight(page.getByRole('button', { name: /418 Alder Street/ })),
   );
+  await recorder.captureThumbnail();
   await recorder.caption('To start one yourself, tap New incident.', () =>
     recorder.tap(getButton(page, 'New incident')),
   );
-  await recorder.captureThumbnail();
   await recorder.caption(
     'Type the address if you have it. It can also wait until later.',
     async () => {

@@ -1,7 +1,7 @@
 import { expect, test } from '../../e2e/support/fixtures';
 import { getButton } from '../../e2e/support/safety';
 import { createAccount } from '../seed/accounts';
-import { getDialogButton, getTab } from './locators';
+import { getDialogButton, getTab, openAlderFire } from './navigation';
 import { Recorder } from './recorder';
 import { saveLesson } from './save-lesson';
 
@@ -11,10 +11,10 @@ test('Transfer and export', async ({ demo, openDevice }) => {
     rank: 'Deputy chief',
     role: 'officer',
   });
-  const path = `/incidents/${demo.alderFire.id}`;
-  const page = await openDevice({ session: demo.admin, path });
-  const deputyPage = await openDevice({ session: deputy, path });
-  await expect(getButton(deputyPage, 'Incident menu')).toBeVisible();
+  const page = await openDevice({ session: demo.admin });
+  await openAlderFire(page);
+  const deputyPage = await openDevice({ session: deputy });
+  await openAlderFire(deputyPage);
   const recorder = new Recorder(page);
 
   await recorder.caption('To hand over, open the menu and tap Transfer command.', async () => {

@@ -1,12 +1,13 @@
 import { getTaskChip, getUnitCard } from '../../e2e/support/board';
 import { expect, test } from '../../e2e/support/fixtures';
 import { getButton } from '../../e2e/support/safety';
-import { getTab } from './locators';
+import { getTab, openAlderFire } from './navigation';
 import { Recorder } from './recorder';
 import { saveLesson } from './save-lesson';
 
 test('Working offline', async ({ demo, openDevice }) => {
-  const page = await openDevice({ session: demo.admin, path: `/incidents/${demo.alderFire.id}` });
+  const page = await openDevice({ session: demo.admin });
+  await openAlderFire(page);
   const syncedStatus = page.getByText('Synced', { exact: true });
   const offlineBanner = page.getByRole('status').filter({ hasText: 'Offline — saving locally' });
   await expect(syncedStatus).toBeVisible();

@@ -1,9 +1,11 @@
-import { differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import { toWallClock } from './time-zone';
 
 /** An ISO 8601 string or epoch milliseconds. */
-export type Instant = string | number;
+type Instant = string | number;
 
 function toEpochMs(instant: Instant): number {
   return new Date(instant).getTime();

@@ -13,11 +13,7 @@ export function isNoteDeleted(state: IncidentState, entryId: string): boolean {
   return Boolean(state.records.note.get(entryId)?.deletedAt);
 }
 
-export function canDeleteNote(
-  state: IncidentState,
-  entry: IncidentEntry,
-  memberId: string,
-): boolean {
+function canDeleteNote(state: IncidentState, entry: IncidentEntry, memberId: string): boolean {
   return entry.kind === 'note' && entry.memberId === memberId && !isNoteDeleted(state, entry.id);
 }
 

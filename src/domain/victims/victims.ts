@@ -5,7 +5,7 @@ import { memoizeByState } from '@/domain/units/memoize-by-state';
 type VictimRecord = IncidentRecord<'victim'>;
 
 export type Triage = NonNullable<VictimRecord['triage']>;
-export type VictimStatus = VictimRecord['status'];
+type VictimStatus = VictimRecord['status'];
 
 export interface Victim extends VictimRecord {
   /** The tag, with a number after it when an earlier victim has the same tag: "V3 (2)". */

@@ -63,20 +63,43 @@ describe('sign-out', () => {
 });
 
 describe('error boundary', () => {
-  it('replaces a screen that throws, and reloads it', async () => {
-    const consoleError = jest.spyOn(console, 'error').mockImplementation();
-    let isBroken = true;
-    function FragileScreen() {
-      if (isBroken) throw new Error('render failed');
-      return <Text>Recovered</Text>;
-    }
-    await renderApp({ routes: { _layout: rootLayout, index: FragileScreen } });
-    expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
+  let isBroken: boolean;
 
+  function FragileScreen() {
+    if (isBroken) throw new Error('render failed');
+    return <Text>Recovered</Text>;
+  }
+
+  function renderBrokenScreen() {
+    const routes = {
+      _layout: rootLayout,
+      index: () => <Text>Incident list</Text>,
+      fragile: FragileScreen,
+    };
+    return renderApp({ route: '/fragile', routes });
+  }
+
+  beforeEach(() => {
+    isBroken = true;
+    jest.spyOn(console, 'error').mockImplementation();
+  });
+
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  it('reloads the screen that threw', async () => {
+    await renderBrokenScreen();
     isBroken = false;
+
     await pressControl('Reload');
 
     expect(screen.getByText('Recovered')).toBeOnTheScreen();
-    consoleError.mockRestore();
+  });
+
+  it('leads to the incident list from a screen that keeps throwing', async () => {
+    await renderBrokenScreen();
+
+    await pressControl('Go to incidents');
+
+    expect(screen.getByText('Incident list')).toBeOnTheScreen();
   });
 });
