@@ -1,5 +1,3 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
+import { useLayout } from '@/hooks/use-layout';
 
 import type { ReviewItem } from './use-review-items';
 
@@ -23,6 +22,7 @@ interface ReviewCardProps {
 
 export function ReviewCard({ item, onRetry, onShare, onDiscard }: ReviewCardProps): ReactElement {
   const { t } = useTranslation();
+  const buttonClassName = useLayout().isTablet ? 'min-w-32' : 'grow';
   const hiddenLineCount = item.lines.length - VISIBLE_LINE_COUNT;
   return (
     <Card className="mb-3 gap-3">
@@ -62,9 +62,21 @@ export function ReviewCard({ item, onRetry, onShare, onDiscard }: ReviewCardProp
         )}
       </View>
       <View className="flex-row flex-wrap justify-end gap-2">
-        <Button label={t('common.discard')} variant="destructive" onPress={onDiscard} />
-        <Button label={t('sync.review.share')} icon={Share} variant="secondary" onPress={onShare} />
-        {item.canRetry && <Button label={t('common.retry')} icon={RotateCw} onPress={onRetry} />}
+        <Button
+          className={buttonClassName}
+          label={t('common.discard')}
+          variant="destructive"
+          onPress={onDiscard}
+        />
+        <Button
+          className={buttonClassName}
+          label={t('sync.review.share')}
+          variant="secondary"
+          onPress={onShare}
+        />
+        {item.canRetry && (
+          <Button className={buttonClassName} label={t('common.retry')} onPress={onRetry} />
+        )}
       </View>
     </Card>
   );

@@ -16,8 +16,9 @@ import { listUnitsOnScene } from '@/domain/units/unit-summary';
 import { listVictims } from '@/domain/victims/victims';
 import { groupBy } from '@/lib/group-by';
 
-function listCallSigns(units: readonly UnitSummary[]): string {
-  return units.map((unit) => unit.callSign).join(', ');
+/** No-break spaces keep each call sign on one line. */
+function formatCallSigns(units: readonly UnitSummary[]): string {
+  return units.map((unit) => unit.callSign.replaceAll(' ', '\u00a0')).join(', ');
 }
 
 interface FigureProps {
@@ -55,7 +56,7 @@ export function Briefing({ state }: BriefingProps): ReactElement {
   ].filter(Boolean);
   const hazardZoneUnits = listUnitsOnScene(state).filter((unit) => unit.isInHazardZone);
   const hazardZoneLines = [...groupBy(hazardZoneUnits, ({ division }) => division?.name)].map(
-    ([name, units]) => [name, listCallSigns(units)].filter(Boolean).join(': '),
+    ([name, units]) => [name, formatCallSigns(units)].filter(Boolean).join(': '),
   );
 
   const rows = [
@@ -63,7 +64,7 @@ export function Briefing({ state }: BriefingProps): ReactElement {
     { key: 'hazardZone', value: hazardZoneLines.join('\n') },
     {
       key: 'rit',
-      value: listCallSigns(listRitUnits(state)),
+      value: formatCallSigns(listRitUnits(state)),
       isWarning: isRitMissing(state),
     },
     { key: 'benchmark', value: getLatestBenchmark(state)?.kind },

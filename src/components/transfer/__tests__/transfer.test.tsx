@@ -60,7 +60,7 @@ describe('the IC', () => {
     await pressInOrder('Incident menu', 'Transfer command', /Lee Shaw/);
 
     expect(screen.getByText('Waiting for Capt Shaw')).toBeOnTheScreen();
-    expect(screen.getByText(/^Command offer ends in 0(2:00|1:59)$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^0(2:00|1:59) left to accept$/)).toBeOnTheScreen();
   });
 
   it('can cancel the offer', async () => {
