@@ -100,10 +100,10 @@ export const DASHBOARD_REGISTRY: DashboardRegistry = {
     { id: 'incidentTileCache', Component: IncidentTileCache },
   ],
   prompts: [
+    { id: 'transfer', Component: TransferPrompt },
     { id: 'par', Component: ParPrompt },
     { id: 'checklist', Component: ChecklistPrompt },
     { id: 'nearbyPlan', Component: NearbyPlanPrompt },
-    { id: 'transfer', Component: TransferPrompt },
     { id: 'template', Component: TemplatePrompt },
     { id: 'eoc', Component: RequestsPrompt },
   ],
