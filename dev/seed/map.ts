@@ -13,17 +13,17 @@ import type { SeedContext } from './types';
 
 /** Positions are meters up Alder Street and north of it, from 4th Avenue. */
 const UNIT_POSITIONS: [callSign: string, along: number, across: number][] = [
-  ['Engine 1', 122, 0],
-  ['Ladder 1', 92, 2],
+  ['Engine 1', 124, 3],
+  ['Ladder 1', 88, 4],
   ['Engine 3', 0, 14],
-  ['Medic 1', 154, 40],
+  ['Medic 1', 154, -48],
 ];
 
 const MARKERS: [kind: MarkerKind, note: string, along: number, across: number][] = [
-  ['command', 'Battalion 1', 146, 0],
+  ['command', 'Battalion 1', 154, 22],
   ['roadblock', 'Police', -28, 0],
   ['roadblock', 'Police', 204, 0],
-  ['hazard', 'Service drop down in the back yard', 108, -52],
+  ['hazard', 'Service drop down in the back yard', 104, -60],
 ];
 
 /** Uploads the fictional district through the routes that an admin uses. */

@@ -7,15 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
-import { useLayout } from '@/hooks/use-layout';
 
 import { MapButton } from './map-button';
 import { MAP_STYLES } from './map-styles';
 
 interface MapToolbarProps {
   isMeasuring: boolean;
-  /** On a phone, a panel leaves room only for a row. */
-  hasPanel: boolean;
+  /** For a map with no room for a column. */
+  isRow: boolean;
   onOpenLayers: () => void;
   onRecenter: () => void;
   onAdd: () => void;
@@ -24,12 +23,11 @@ interface MapToolbarProps {
 
 export function MapToolbar(props: MapToolbarProps): ReactElement {
   const { t } = useTranslation();
-  const { isTablet } = useLayout();
   const isReadOnly = useIsReadOnly();
   return (
     <View
       role="toolbar"
-      className={`gap-2 ${!isTablet && props.hasPanel ? 'flex-row' : ''}`}
+      className={`gap-2 ${props.isRow ? 'flex-row' : ''}`}
       style={MAP_STYLES.passThrough}
     >
       <MapButton icon={Layers} label={t('map.layers.title')} onPress={props.onOpenLayers} />

@@ -1,5 +1,4 @@
 import { type ReactElement, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -32,7 +31,6 @@ export function MeasureSurface({
   line,
   onChange,
 }: MeasureSurfaceProps): ReactElement {
-  const { t } = useTranslation();
   const swipeStartRef = useRef<ScreenPoint>({ x: 0, y: 0 });
   const pinchStartRef = useRef({ position: controls.initialCamera.center, zoom: 0 });
 
@@ -101,11 +99,7 @@ export function MeasureSurface({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        collapsable={false}
-        aria-label={t('map.measure.surface')}
-        className="absolute inset-0"
-      />
+      <View collapsable={false} className="absolute inset-0" />
     </GestureDetector>
   );
 }

@@ -29,6 +29,9 @@ import { LayersSheet } from './sheets/layers-sheet';
 import { BROWSE_MODE, useMapMode } from './use-map-mode';
 import { useVisibleLayers } from './use-visible-layers';
 
+/** Four buttons and, under them, the nearest-hydrant card. */
+const MIN_TOOLBAR_COLUMN_HEIGHT = 330;
+
 type OpenSheet = { type: 'layers' } | { type: 'add'; position: Position | null } | null;
 
 interface SceneMapProps {
@@ -54,6 +57,8 @@ export function SceneMap({ scene }: SceneMapProps): ReactElement {
     line && !isSamePosition(line.from, line.to) ? measureLine(line, hydrants) : null;
   const selectedItem = items.find(({ id }) => mode.type === 'browse' && id === mode.selectedId);
   const hasPanel = mode.type !== 'browse' || selectedItem !== undefined;
+  const isShort = viewport.height > 0 && viewport.height < MIN_TOOLBAR_COLUMN_HEIGHT;
+  const isToolbarRow = isShort || (hasPanel && !isTablet);
   const placement = mode.type === 'place' ? mode.placement : null;
 
   // Stable while measuring, so that a swipe does not render every pin on every frame.
@@ -117,11 +122,11 @@ export function SceneMap({ scene }: SceneMapProps): ReactElement {
         style={MAP_STYLES.passThrough}
       >
         <View className="flex-1 items-start" style={MAP_STYLES.passThrough}>
-          {(isTablet || !hasPanel) && <NearbyPlanCard />}
+          {!isToolbarRow && <NearbyPlanCard />}
         </View>
         <MapToolbar
           isMeasuring={mode.type === 'measure'}
-          hasPanel={hasPanel}
+          isRow={isToolbarRow}
           onOpenLayers={() => setOpenSheet({ type: 'layers' })}
           onRecenter={scene ? () => controls.centerOn(scene) : centerOnDevice}
           onAdd={() => setOpenSheet({ type: 'add', position: null })}

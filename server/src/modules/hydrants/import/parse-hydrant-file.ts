@@ -2,7 +2,6 @@ import { describeProjectedCoordinates } from '../../preplans/coordinates.js';
 import { createFileError, type FileErrorCode } from '../../preplans/errors.js';
 import { cleanText, readFileText } from '../../preplans/file-text.js';
 import {
-  assertRowCount,
   describeFailures,
   hasTooManyFailures,
   MAX_LISTED_ERROR_COUNT,
@@ -52,7 +51,6 @@ function parseRows(
 
   table.forEachRow((row) => {
     rows.rowCount += 1;
-    assertRowCount(rows.rowCount);
     if (rows.rowCount <= EXAMPLE_ROW_COUNT) {
       for (const column of table.columns) {
         if (!rows.examples.get(column))
