@@ -30,7 +30,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 }
 
 /** Milliseconds by which `timeZone` is ahead of UTC at `epochMs`. */
-export function getZoneOffsetMs(epochMs: number, timeZone: string): number {
+function getZoneOffsetMs(epochMs: number, timeZone: string): number {
   const parts = getFormatter(timeZone).formatToParts(epochMs);
   const getField = (type: Intl.DateTimeFormatPartTypes): number =>
     Number(parts.find((part) => part.type === type)?.value);

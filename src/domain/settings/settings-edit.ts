@@ -1,6 +1,6 @@
 import type { Department, Settings, ShiftBatch } from '@/api/generated';
 
-export const COLLECTION_PATHS = {
+const COLLECTION_PATHS = {
   members: '/members',
   units: '/units',
   templates: '/templates',

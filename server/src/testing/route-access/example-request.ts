@@ -43,8 +43,8 @@ function holdsId(reference: JsonSchema): boolean {
 }
 
 function buildNewId(name: string, getId: GetId): string {
-  // A new transfer's id is unique only within its incident, so no value of it is foreign.
-  return name === 'transfer' ? randomUUID() : getId(getKind(name), true);
+  // These ids are unique only within an incident, so another department's is simply a new id.
+  return ['transfer', 'requests'].includes(name) ? randomUUID() : getId(getKind(name), true);
 }
 
 /** Builds the required properties, and every optional one that holds an id or has an example. */
