@@ -7,7 +7,7 @@ import { isOnScene } from '@/domain/units/unit-status';
 import { listActiveUnits } from '@/domain/units/unit-summary';
 
 /** The most units that one supervisor can manage. */
-export const MAX_SPAN_OF_CONTROL = 7;
+const MAX_SPAN_OF_CONTROL = 7;
 
 /** One group per division in creation order, empty ones included, then the units in none. */
 export const listUnitGroups = memoizeByState((state): readonly UnitGroup[] =>

@@ -27,7 +27,7 @@ export interface UnitInput {
   crew: readonly PersonInput[];
 }
 
-export function getUnitOnSceneId(
+function getUnitOnSceneId(
   state: IncidentState,
   { unitId, callSign }: Pick<UnitInput, 'unitId' | 'callSign'>,
 ): string {
