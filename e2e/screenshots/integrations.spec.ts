@@ -45,7 +45,7 @@ for (const layout of ['tablet', 'phone'] as const) {
     await captureScreen(page, 'dispatch');
 
     await page.goto('/settings/integrations');
-    await expect(page.getByText('Needs attention')).toBeVisible();
+    await expect(page.getByText('Failing')).toBeVisible();
     await captureScreen(page, 'integrations');
     await pressButton(page, 'Test CAD');
     await page.getByLabel('Call type', { exact: true }).fill('F RES STRUC');

@@ -10,7 +10,7 @@ await runCommand(async () => {
   const config = loadConfig(process.env);
   const logger = createLogger(config.logLevel);
   const server = await startServer({ config, logger, clock: systemClock });
-  await server.dependencies.jobQueue.startWorkers(server.dependencies);
+  server.dependencies.jobQueue.startWorkers(server.dependencies);
   logger.info({ port: server.port }, 'Server listening');
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);

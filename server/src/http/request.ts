@@ -1,6 +1,4 @@
-import { promisify } from 'node:util';
-
-import express, { type Request, type Response } from 'express';
+import express, { type Request, type RequestHandler, type Response } from 'express';
 import multer from 'multer';
 
 import type { Config } from '../config.js';
@@ -11,7 +9,16 @@ const MAX_JSON_BYTES = 1024 * 1024;
 const MAX_UPLOAD_FIELD_COUNT = 20;
 const MAX_UPLOAD_FIELD_BYTES = 16 * 1024;
 
-const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
+const jsonParser = express.json({ limit: MAX_JSON_BYTES });
+
+async function runParser(
+  parser: RequestHandler,
+  request: Request,
+  response: Response,
+): Promise<void> {
+  const error = await new Promise<unknown>((resolve) => void parser(request, response, resolve));
+  if (error instanceof Error) throw error;
+}
 
 export function getBearerToken(request: Request): string | undefined {
   return /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
@@ -29,7 +36,7 @@ function isSizeLimitError(error: unknown): boolean {
 
 /** Sets `request.body`. */
 export async function readJsonBody(request: Request, response: Response): Promise<void> {
-  await parseJson(request, response).catch((error: unknown) => {
+  await runParser(jsonParser, request, response).catch((error: unknown) => {
     throw isSizeLimitError(error)
       ? httpErrors.payloadTooLarge('body', MAX_JSON_BYTES)
       : httpErrors.invalidRequest('body must be a JSON object in UTF-8');
@@ -42,7 +49,7 @@ async function readRawFile(
   maxBytes: number,
   contentType: string,
 ): Promise<UploadedFile | undefined> {
-  await promisify(express.raw({ limit: maxBytes, type: contentType }))(request, response);
+  await runParser(express.raw({ limit: maxBytes, type: contentType }), request, response);
   const content: unknown = request.body;
   return Buffer.isBuffer(content) ? { content, fileName: '', contentType } : undefined;
 }
@@ -61,7 +68,7 @@ async function readMultipartFile(
       fieldSize: MAX_UPLOAD_FIELD_BYTES,
     },
   });
-  await promisify(parser.single('file'))(request, response);
+  await runParser(parser.single('file'), request, response);
   const { file } = request;
   return file && { content: file.buffer, fileName: file.originalname, contentType: file.mimetype };
 }

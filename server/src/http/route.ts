@@ -96,7 +96,7 @@ export function defineRoute<
   Upload extends UploadDeclaration | undefined = undefined,
   Result extends ResponseDeclaration = undefined,
 >(route: Route<RouteAccess, Params, Query, Body, Upload, Result>): Route {
-  // Erases the type parameters so that routes fit in one list. The router upholds them by passing
-  // each handler only values that the same route's schemas have parsed.
-  return route as unknown as Route;
+  // Returning the general type lets routes fit in one list. The router upholds the specific types
+  // by passing each handler only values that the same route's schemas have parsed.
+  return route;
 }

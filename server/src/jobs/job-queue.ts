@@ -4,12 +4,9 @@ import type { Logger } from 'pino';
 import type { Database, Transaction } from '../db/database.js';
 import type { Dependencies } from '../dependencies.js';
 import type { Job } from './job.js';
+import { runWorker } from './job-worker.js';
 
-const POLLING_INTERVAL_SECONDS = 1;
-/** pg-boss waits one polling interval after each job, so workers bound a queue's throughput. */
-const BATCH_SIZE = 20;
 const MAINTENANCE_INTERVAL_SECONDS = 30;
-const STOP_TIMEOUT_MS = 15_000;
 /** A job whose process died is retried after `expireInSeconds`. */
 const RETRY_OPTIONS = { retryLimit: 16, retryDelay: 1, retryBackoff: true, expireInSeconds: 30 };
 
@@ -21,7 +18,7 @@ export interface JobQueue {
     data: Data,
     runAt: Date,
   ) => Promise<void>;
-  startWorkers: (dependencies: Dependencies) => Promise<void>;
+  startWorkers: (dependencies: Dependencies) => void;
   close: () => Promise<void>;
 }
 
@@ -43,19 +40,8 @@ export async function openJobQueue(
   await boss.start();
   for (const job of jobs) await boss.createQueue(job.name);
 
-  async function runJob(
-    job: Job,
-    { id, data }: PgBoss.Job,
-    dependencies: Dependencies,
-  ): Promise<void> {
-    try {
-      await job.handle(job.data.parse(data), dependencies);
-    } catch (error) {
-      logger.error({ error, jobName: job.name }, 'Job failed');
-      // Failing it here, rather than by rejecting, leaves the rest of its batch unaffected.
-      await boss.fail(job.name, id);
-    }
-  }
+  const shutdown = new AbortController();
+  let workers: Promise<void>[] = [];
 
   return {
     async enqueue(transaction, job, data, runAt) {
@@ -63,14 +49,13 @@ export async function openJobQueue(
       const jobId = await boss.send(job.name, data, options);
       if (jobId === null) throw new Error(`Job ${job.name} is not listed in modules/index.ts`);
     },
-    async startWorkers(dependencies) {
-      const options = { pollingIntervalSeconds: POLLING_INTERVAL_SECONDS, batchSize: BATCH_SIZE };
-      for (const job of jobs) {
-        await boss.work<object>(job.name, options, async (batch) => {
-          await Promise.all(batch.map((queuedJob) => runJob(job, queuedJob, dependencies)));
-        });
-      }
+    startWorkers(dependencies) {
+      workers = jobs.map((job) => runWorker(boss, job, dependencies, shutdown.signal));
     },
-    close: () => boss.stop({ timeout: STOP_TIMEOUT_MS }),
+    async close() {
+      shutdown.abort();
+      await Promise.all(workers);
+      await boss.stop({ graceful: false });
+    },
   };
 }

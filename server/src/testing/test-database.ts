@@ -22,8 +22,8 @@ function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runMaintenanceStatement(statement: string): Promise<void> {
-  const client = new pg.Client(buildConnectionOptions(getDatabaseUrl('postgres')));
+async function runStatement(databaseName: string, statement: string): Promise<void> {
+  const client = new pg.Client(buildConnectionOptions(getDatabaseUrl(databaseName)));
   await client.connect();
   try {
     await client.query(statement);
@@ -32,12 +32,22 @@ async function runMaintenanceStatement(statement: string): Promise<void> {
   }
 }
 
-/** Creates a migrated database, or a copy of `source`, which must have no open connections. */
-export async function createTestDatabase(source?: TestDatabase): Promise<TestDatabase> {
+interface InitialContent {
+  /** A database to copy. It must have no open connections. */
+  source?: TestDatabase;
+  /** SQL to load before migrating. */
+  dump?: string;
+}
+
+export async function createTestDatabase({
+  source,
+  dump,
+}: InitialContent = {}): Promise<TestDatabase> {
   const name = `bugle_test_${randomBytes(6).toString('hex')}`;
   const template = source ? `template ${new URL(source.url).pathname.slice(1)}` : '';
-  await runMaintenanceStatement(`create database ${name} ${template}`);
+  await runStatement('postgres', `create database ${name} ${template}`);
+  if (dump !== undefined) await runStatement(name, dump);
   const url = getDatabaseUrl(name);
   await migrateDatabase(url);
-  return { url, drop: () => runMaintenanceStatement(`drop database ${name} with (force)`) };
+  return { url, drop: () => runStatement('postgres', `drop database ${name} with (force)`) };
 }

@@ -47,8 +47,8 @@ export class TestServer {
     this.running = await startServer({ config, logger, clock: this.clock });
   }
 
-  startWorkers(): Promise<void> {
-    return this.dependencies.jobQueue.startWorkers(this.dependencies);
+  startWorkers(): void {
+    this.dependencies.jobQueue.startWorkers(this.dependencies);
   }
 
   /** Starts again on the same port, so that existing clients keep working. */

@@ -23,7 +23,7 @@ export function limitByAddress(request: Request, scope: string, maxFailures: num
 }
 
 /** Throws 429 if any of `limits` has been reached. */
-export async function assertBelowLimits(
+async function assertBelowLimits(
   { database, clock }: ThrottleDependencies,
   limits: FailureLimit[],
 ): Promise<void> {

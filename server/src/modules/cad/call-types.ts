@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 
 import type { QueryExecutor } from '../../db/database.js';
 import { cadCallTypes } from '../../db/schema/integrations.js';
@@ -32,7 +32,7 @@ export function listCallTypes(
     .select({ callType: cadCallTypes.callType, templateId: cadCallTypes.templateId })
     .from(cadCallTypes)
     .where(eq(cadCallTypes.departmentId, departmentId))
-    .orderBy(cadCallTypes.templateId, cadCallTypes.callType)
+    .orderBy(isNull(cadCallTypes.templateId), cadCallTypes.callType)
     .limit(MAX_LISTED_CALL_TYPES);
 }
 

@@ -11,7 +11,14 @@ const dispatchTimeSchema = z
   .string()
   .trim()
   .overwrite((time) => time.replace(' ', 'T'))
-  .check(z.iso.datetime({ offset: true, local: true }))
+  .check(
+    z.iso.datetime({
+      offset: true,
+      local: true,
+      abort: true,
+      error: 'must be ISO 8601, such as 2026-03-14T14:02:11',
+    }),
+  )
   .regex(/^2\d{3}-/, 'must be in the years 2000 to 2999')
   .describe("ISO 8601. A time without an offset is in the department's time zone.");
 

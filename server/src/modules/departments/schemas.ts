@@ -21,7 +21,7 @@ export const departmentSchema = z
   })
   .meta({ id: 'Department' });
 
-export type Department = z.infer<typeof departmentSchema>;
+type Department = z.infer<typeof departmentSchema>;
 
 export function toDepartment({
   id,

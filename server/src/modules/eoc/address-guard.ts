@@ -39,7 +39,7 @@ const RESERVED_IPV6 = buildBlockList(
   'ipv6',
 );
 
-export function isPublicAddress(address: string): boolean {
+function isPublicAddress(address: string): boolean {
   if (isIP(address) === 4) return !RESERVED_IPV4.check(address, 'ipv4');
   return GLOBAL_IPV6.check(address, 'ipv6') && !RESERVED_IPV6.check(address, 'ipv6');
 }

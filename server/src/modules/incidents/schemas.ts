@@ -31,7 +31,7 @@ export const incidentSchema = z
   })
   .meta({ id: 'Incident' });
 
-export type Incident = z.infer<typeof incidentSchema>;
+type Incident = z.infer<typeof incidentSchema>;
 
 export function toIncident({ closedSequence, deletedAt, ...row }: IncidentRow): Incident {
   return {

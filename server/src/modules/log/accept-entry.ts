@@ -65,7 +65,8 @@ export function createEntryAcceptor(
 
     // An entry that was authorized before a database restore is not judged again.
     const isOwn = entry.memberId === uploader.id;
-    const mayRestore = isOwn || hasRole(uploader, 'officer');
+    // Any member may restore an incident's first entry, because their own entries depend on it.
+    const mayRestore = isOwn || incident === null || hasRole(uploader, 'officer');
     if (mayRestore && hasValidSignature(secretKey, session.departmentId, uploadedEntry)) {
       return { ...entry, memberName, isLate, isRecovered: !isOwn, uploaderMemberId: uploader.id };
     }

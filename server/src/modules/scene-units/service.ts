@@ -129,6 +129,7 @@ export function updateSceneUnit(
     const statusKind = unit ? 'unitStatusChanged' : 'unitAdded';
     const entry = await appendServerEntry(transaction, dependencies, incident, {
       author: member,
+      at,
       kind: statusChanges.length > 0 ? statusKind : 'crewChanged',
       text: describeStatus(callSign, status) + (crewChanges.length > 0 ? ` with ${crewText}` : ''),
       changes: [...statusChanges, ...crewChanges],

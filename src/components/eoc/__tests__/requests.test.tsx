@@ -2,12 +2,8 @@ import { FakeApiError } from '@dev/fake-server/route';
 import { FIREFIGHTER } from '@dev/testing/builders/department';
 import { applyDraft, buildIncident, INCIDENT_ID } from '@dev/testing/builders/incident';
 import { pressControl } from '@dev/testing/interactions';
-import {
-  advanceApp,
-  renderApp,
-  type RenderAppOptions,
-  type RenderedApp,
-} from '@dev/testing/render-app';
+import { advanceApp, type RenderAppOptions, type RenderedApp } from '@dev/testing/render-app';
+import { renderScreen } from '@dev/testing/render-screen';
 import { screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
@@ -30,8 +26,7 @@ function RequestsScreen(): ReactElement {
 }
 
 function renderRequests(options: RenderAppOptions = {}): Promise<RenderedApp> {
-  return renderApp({
-    routes: { index: RequestsScreen },
+  return renderScreen(RequestsScreen, {
     incidents: [buildIncident()],
     settings: { linkedIntegrations: ['eoc'] },
     ...options,

@@ -1,7 +1,8 @@
 import { FakeApiError } from '@dev/fake-server/route';
 import { buildTemplate } from '@dev/testing/builders/template';
 import { enterText, pressControl } from '@dev/testing/interactions';
-import { advanceApp, renderApp, type RenderedApp } from '@dev/testing/render-app';
+import { advanceApp, type RenderedApp } from '@dev/testing/render-app';
+import { renderScreen } from '@dev/testing/render-screen';
 import { screen } from '@testing-library/react-native';
 
 import { IntegrationsSection } from '../integrations-section';
@@ -10,8 +11,7 @@ const KEY = 'a-key-of-sixteen-or-more';
 const template = buildTemplate({ incidentType: 'Structure fire' });
 
 async function renderIntegrations(): Promise<RenderedApp> {
-  const app = await renderApp({
-    routes: { index: IntegrationsSection },
+  const app = await renderScreen(IntegrationsSection, {
     settings: { templates: [template] },
   });
   await advanceApp(200);

@@ -53,13 +53,13 @@ async function createLinkedIncident() {
 test('a request made while the EOC is down is delivered after a restart, and filled once', async () => {
   const { requestId, saveRequest, fetchStatus, fetchLogTexts } = await createLinkedIncident();
   eoc.reply = null;
-  await server.startWorkers();
+  server.startWorkers();
   await saveRequest().expect(200);
   await expect.poll(() => eoc.calls, { timeout: 20_000 }).not.toEqual([]);
 
   await server.restart();
   eoc.reply = { status: 200, body: { status: 'filled' } };
-  await server.startWorkers();
+  server.startWorkers();
 
   await expect.poll(fetchStatus, { timeout: 20_000 }).toBe('filled');
   await server.restart();

@@ -42,5 +42,5 @@ export function defineChange<RecordType extends string, Shape extends z.ZodRawSh
         .optional()
         .describe('When true, a field is written only if no earlier entry wrote it.'),
     })
-    .meta({ id: `${schemaName}Change` }) as ChangeSchema<RecordType, Shape>; // zod cannot resolve partial() on a generic shape.
+    .meta({ id: `${schemaName}Change` });
 }

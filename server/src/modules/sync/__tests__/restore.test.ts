@@ -36,7 +36,7 @@ afterAll(async () => {
 async function takeBackup(): Promise<() => Promise<void>> {
   const port = Number(new URL(server.url).port);
   await server.stop();
-  const backup = await createTestDatabase(liveDatabase);
+  const backup = await createTestDatabase({ source: liveDatabase });
   databases.push(backup);
   await server.start(liveDatabase.url, port);
   return async () => {
@@ -101,6 +101,18 @@ test("a member restores their own entries and nobody else's", async () => {
     { entry: { isRecovered: false } },
     { error: { code: 'authorNotAllowed' } },
   ]);
+});
+
+test("a member restores another member's first entry, which their own entries need", async () => {
+  const { admin, signIn } = await createTestIncident(server);
+  const member = await signIn('member');
+  const restoreBackup = await takeBackup();
+  const [entry] = await fetchLog(member, await startIncident(admin));
+  await restoreBackup();
+
+  const response = await member.api.post('/incidents').send({ entry }).expect(200);
+
+  expect(response.body.incident.createdByMemberId).toBe(admin.member.id);
 });
 
 test("an officer cannot alter another member's entry while restoring it", async () => {
