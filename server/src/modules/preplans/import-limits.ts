@@ -14,8 +14,9 @@ export function assertRowCount(rowCount: number): void {
   }
 }
 
-/** Bounds memory: the CSV parser holds every cell of a row at once. */
-export function assertLineLengths(text: string): void {
+/** Checked before parsing: a blank line costs as much as a row, and a row is held whole. */
+export function assertLineLimits(text: string): void {
+  assertRowCount(text.split(/\r\n?|\n/, MAX_ROW_COUNT + 1).length);
   if (new RegExp(`^.{${MAX_LINE_LENGTH + 1}}`, 'm').test(text)) {
     throw createFileError('fileTooComplex', `file has a line over ${MAX_LINE_LENGTH} characters`);
   }

@@ -4,7 +4,7 @@ import { createFileError } from '../../preplans/errors.js';
 import { detectColumnMapping, listMappedColumns } from './column-mapping.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const SAMPLE_ROW_COUNT = 50;
+const SAMPLE_ROW_COUNT = 100;
 const SAMPLE_LENGTH = 200_000;
 const NUMBER_PATTERN = /^[-+−]?\d[\d.,]*$/;
 
@@ -28,16 +28,18 @@ export function isBlankRow(cells: string[]): boolean {
 function listCandidates(sample: string, delimiter: string): Candidate[] {
   const candidates: Candidate[] = [];
   let startOffset = 0;
+  let rowCount = 0;
   Papa.parse<string[]>(sample, {
     delimiter,
     newline: '\n',
     step: ({ data, meta }, parser) => {
+      rowCount += 1;
       const cells = data.map((cell) => cell.trim());
       const filledCells = cells.filter((cell) => cell !== '');
       const numberCount = filledCells.filter((cell) => NUMBER_PATTERN.test(cell)).length;
       const knownColumnCount = listMappedColumns(detectColumnMapping(cells)).length;
       const isData = numberCount > 1 && knownColumnCount < 2;
-      if (isData || candidates.length === SAMPLE_ROW_COUNT) {
+      if (isData || rowCount > SAMPLE_ROW_COUNT) {
         parser.abort();
         return;
       }

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { createFileError } from '../../preplans/errors.js';
-import { assertLineLengths, assertRowCount } from '../../preplans/import-limits.js';
+import { assertLineLimits } from '../../preplans/import-limits.js';
 import { findCsvHeader, isBlankRow } from './csv-header.js';
 import type { RowProblem, SourceTable } from './types.js';
 
@@ -25,8 +25,8 @@ function indexColumns(headerCells: string[]): Map<string, number> {
 }
 
 export function readCsvTable(fileText: string): SourceTable {
+  assertLineLimits(fileText);
   const text = fileText.replace(/\r\r?\n|\r/g, '\n');
-  assertLineLengths(text);
   const header = findCsvHeader(text);
   const body = text.slice(header.startOffset);
   const indexes = indexColumns(header.cells);
@@ -57,8 +57,6 @@ export function readCsvTable(fileText: string): SourceTable {
     Papa.parse<string[]>(body, {
       ...options,
       step: ({ data: cells, errors, meta }) => {
-        // Blank rows count too, since each costs as much to parse as a hydrant.
-        assertRowCount(lineNumber);
         // A stray quote swallows the lines after it, which would drop hydrants unreported.
         if (errors.length > 0) {
           const message = `line ${lineNumber} has an unclosed or misplaced quote`;

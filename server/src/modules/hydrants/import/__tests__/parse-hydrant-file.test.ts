@@ -140,6 +140,7 @@ describe('rejection', () => {
     ['only a header', Buffer.from('lat,lon,gpm\n'), /no rows/],
     ['a line of a million cells', Buffer.from(`lat,lon,gpm\n${','.repeat(1e6)}`), /line over/],
     ['a million nested arrays', Buffer.from('['.repeat(1e6)), /objects and arrays/],
+    ['a million blank lines', Buffer.from(`lat,lon,gpm${'\r'.repeat(1e6)}`), /250000 rows/],
     ['nothing', Buffer.from(''), /empty/],
   ])('names the cause for %s', (_description, bytes, expectedMessage) => {
     expect(() => parseHydrantFile(bytes, { allowMissingFlow: false })).toThrow(expectedMessage);
