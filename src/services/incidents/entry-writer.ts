@@ -8,6 +8,8 @@ import type { SyncPosition } from '../sync/sync-position';
 import type { EntryCache } from './entry-cache';
 import type { IncidentLogs } from './incident-logs';
 
+const TEXT_MAX_LENGTH = 4000;
+
 /**
  * The one write path, online or not. Each method returns null when there was nothing to write,
  * and throws, with nothing shown or queued, when the entry could not be stored.
@@ -31,6 +33,12 @@ interface EntryWriterDependencies {
   getMember: () => CommandContext['member'];
 }
 
+/** The server rejects a longer text, and half of a surrogate pair. */
+function truncateText(text: string): string {
+  if (text.length <= TEXT_MAX_LENGTH) return text;
+  return `${text.slice(0, TEXT_MAX_LENGTH - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}
+
 export function createEntryWriter(dependencies: EntryWriterDependencies): EntryWriter {
   const { cache, clock, incidents, queue, syncPosition, createId, getDeviceTime, getMember } =
     dependencies;
@@ -51,6 +59,7 @@ export function createEntryWriter(dependencies: EntryWriterDependencies): EntryW
       ...draft,
       id,
       incidentId,
+      text: truncateText(draft.text),
       at: draft.at ?? at,
       deviceTime: new Date(getDeviceTime()).toISOString(),
       memberId: getMember().id,

@@ -45,9 +45,14 @@ async function recoverIncident(
   if (serverLog === 'deleted') return incidents.remove(incidentId);
 
   const serverIds = new Set(serverLog === 'unknown' ? [] : serverLog.map(({ id }) => id));
+  const isOwn = (entry: IncidentEntry): boolean => entry.memberId === member.id;
+  // A member's entries need their incident to exist. Its start alone would reopen a closed one.
+  const isStartNeeded = state.incident.status === 'active' || state.entries.some(isOwn);
   const lostEntries = state.entries
     .filter((entry) => entry.sequence !== undefined && !serverIds.has(entry.id))
-    .filter((entry) => entry.memberId === member.id || member.role !== 'member')
+    .filter(
+      (entry) => isOwn(entry) || member.role !== 'member' || (isStartNeeded && isStartEntry(entry)),
+    )
     .sort(compareUploadOrder);
   if (lostEntries.length === 0) return;
 

@@ -47,6 +47,12 @@ describe('storing', () => {
     expect(getPendingCount(device)).toBe(0);
   });
 
+  it("cuts a text to the server's limit, between characters", async () => {
+    const { device } = await startSyncScenario();
+
+    expect(writeNote(device, '🔥'.repeat(2500)).text).toBe(`${'🔥'.repeat(1999)}…`);
+  });
+
   it('writes once when a command is repeated by a double tap', async () => {
     const { device } = await startSyncScenario();
 

@@ -10,6 +10,7 @@ import {
 } from '@dev/testing/sync-scenario';
 import { advanceTime } from '@dev/testing/test-device';
 
+import { closeIncident } from '@/domain/closing/close-incident';
 import { deleteIncident } from '@/domain/incidents/delete-incident';
 
 /** Restores a backup that holds the first `entryCount` entries, and lets devices reconnect. */
@@ -36,6 +37,28 @@ describe('after a database restore', () => {
     await restoreBackup(server, 1);
 
     expect(listStoredNotes(server)).toEqual(['Own']);
+  });
+
+  it("lets a member's device restore the start of someone else's incident", async () => {
+    const { server, device } = await startSyncScenario({ member: FIREFIGHTER });
+    writeNote(device, 'Own');
+    await advanceTime();
+
+    await restoreBackup(server, 0);
+
+    expect(server.database.entries.map(({ kind }) => kind)).toEqual(['started', 'note']);
+  });
+
+  it("does not let a member's device reopen a closed incident that it only watched", async () => {
+    const { server } = await startSyncScenario({ member: FIREFIGHTER });
+    server.addIncident(
+      runCommand(server.database.getIncident(INCIDENT_ID), closeIncident, undefined),
+    );
+    await advanceTime();
+
+    await restoreBackup(server, 0);
+
+    expect(server.database.entries).toEqual([]);
   });
 
   it('keeps in its cache the lost entries that it may not upload', async () => {
