@@ -12,6 +12,7 @@ import {
   buildIncidentChange,
   closeIncident,
   postEntries,
+  startIncident,
 } from '../../../testing/test-incident.js';
 import { useTestServer } from '../../../testing/test-server.js';
 
@@ -25,7 +26,7 @@ beforeEach(async () => {
   incidentId = await startWorkingFire(admin);
 });
 
-async function fetchPdfText(format?: 'ics214'): Promise<string> {
+async function fetchPdfText(format?: 'pdf' | 'ics214'): Promise<string> {
   return (await fetchPdfPages(admin, incidentId, format)).join(' ');
 }
 
@@ -65,6 +66,32 @@ describe('PDF incident report', () => {
 
     expect(await fetchPdfText()).toContain('Mar 15 01:00:00 15:00:00 Rekindle');
   });
+
+  it('prints a duration of over 100 hours in full', async () => {
+    server.clock.set(getMinuteTime(1000 * 60));
+
+    expect(await fetchPdfText()).toContain('1000:00:00 Duration');
+  });
+
+  it.each(['王伟', '🚒'])('says where to find %s, which its font lacks', async (text) => {
+    await appendEntry(admin, incidentId, { text });
+
+    expect(await fetchPdfText()).toContain('only the CSV and Excel exports can show');
+  });
+
+  it('has no notice about missing characters when it prints them all', async () => {
+    expect(await fetchPdfText()).not.toContain('Boxes replace');
+  });
+
+  it.each(['pdf', 'ics214'] as const)(
+    'prints the longest address in full in format %s',
+    async (format) => {
+      const address = `${'WAREHOUSE '.repeat(29)}DOCK-NINE`;
+      incidentId = await startIncident(admin, { address });
+
+      expect(await fetchPdfText(format)).toContain(address);
+    },
+  );
 
   it('numbers every page', async () => {
     const entries = Array.from({ length: 100 }, () => buildEntry(admin, incidentId));
@@ -148,12 +175,26 @@ describe('ICS 214', () => {
     expect(await fetchPdfText('ics214')).toContain(expectedText);
   });
 
+  it('gives the offset of a time after a daylight saving change', async () => {
+    incidentId = await startIncident(admin, { startedAt: '2025-11-02T05:30:00.000Z' });
+    await appendEntry(admin, incidentId, { at: '2025-11-02T06:30:00.000Z', text: 'Rekindle' });
+
+    expect(await fetchPdfText('ics214')).toContain(
+      '11/02/2025 01:30 Incident started 11/02/2025 01:30 UTC-05:00 Rekindle',
+    );
+  });
+
   it('leaves out an action that was undone', async () => {
-    const entry = await appendEntry(admin, incidentId, { text: 'Ladder 9 on scene' });
+    const change = buildChange('unitOnScene', { callSign: 'Ladder 9' });
+    const entry = await appendEntry(admin, incidentId, {
+      text: 'Ladder 9 on scene',
+      changes: [change],
+    });
     await appendEntry(admin, incidentId, {
       kind: 'undo',
       text: 'Undone: Ladder 9 on scene',
       undoesEntryId: entry.id,
+      changes: [buildChange('unitOnScene', { deletedAt: getMinuteTime(0) }, change.recordId)],
     });
 
     expect(await fetchPdfText('ics214')).not.toContain('Ladder 9');

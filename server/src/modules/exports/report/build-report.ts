@@ -1,3 +1,4 @@
+import { formatDuration, formatTimeZone } from '../../../lib/time-format.js';
 import { type IncidentSummary, listRecords } from '../../log/summary.js';
 import { joinParts, toLabelCell } from './cells.js';
 import { buildCommandTable, listCommandTerms } from './command-table.js';
@@ -8,7 +9,6 @@ import {
   buildResourceRequestTable,
   buildVictimTable,
 } from './scene-tables.js';
-import { formatDuration, formatTimeZone } from '../../../lib/time-format.js';
 import type {
   ActivityLog,
   IncidentReport,
@@ -17,6 +17,7 @@ import type {
   ReportPhoto,
   ReportTable,
 } from './types.js';
+import { listPersonnel } from './unit-history.js';
 import {
   buildAssignmentTable,
   buildDivisionTable,
@@ -59,7 +60,7 @@ function buildTotals(summary: IncidentSummary, heading: ReportHeading): ReportFi
       value: formatDuration(heading.startedAt, heading.closedAt ?? heading.generatedAt),
     },
     { label: 'Units', value: listRecords(summary, 'unitOnScene').length },
-    { label: 'Personnel', value: listRecords(summary, 'crewMembership').length },
+    { label: 'Personnel', value: listPersonnel(summary).length },
     { label: 'PARs', value: listRecords(summary, 'parCheck').length },
     {
       label: 'Maydays',

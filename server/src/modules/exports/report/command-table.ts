@@ -5,17 +5,19 @@ import type { ReportTable } from './types.js';
 interface CommandTerm {
   name: string;
   startedAt: string;
+  entryId: string;
   entryText: string;
 }
 
-/** Lists each change of incident commander, in time order. */
+/** Lists each change of incident commander, in time order, except one that was undone. */
 export function listCommandTerms(summary: IncidentSummary): CommandTerm[] {
   const terms: CommandTerm[] = [];
   for (const entry of summary.entries) {
+    if (terms.length > 0 && entry.undoesEntryId === terms.at(-1)?.entryId) terms.pop();
     for (const change of entry.changes) {
       const name = change.recordType === 'incident' ? change.fields.icName : null;
       if (name && name !== terms.at(-1)?.name) {
-        terms.push({ name, startedAt: entry.at, entryText: entry.text });
+        terms.push({ name, startedAt: entry.at, entryId: entry.id, entryText: entry.text });
       }
     }
   }

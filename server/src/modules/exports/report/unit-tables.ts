@@ -1,3 +1,5 @@
+import { groupBy } from '../../../lib/group-by.js';
+import { formatDuration } from '../../../lib/time-format.js';
 import {
   getRecord,
   type IncidentSummary,
@@ -5,15 +7,16 @@ import {
   type SummaryRecord,
 } from '../../log/summary.js';
 import { defineColumns, getCallSign, joinParts, toDateCell, toLabelCell } from './cells.js';
-import { formatDuration } from '../../../lib/time-format.js';
 import type { ReportRow, ReportTable } from './types.js';
+import { listPersonnel, mapAssignmentEndTimes } from './unit-history.js';
 
 type Person = SummaryRecord<'crewMembership'>;
 
-/** The people whose last unit was `unitOnSceneId`, or who had none when it is undefined. */
-function listCrew(summary: IncidentSummary, unitOnSceneId: string | undefined): Person[] {
-  return listRecords(summary, 'crewMembership').filter(
-    (person) => getRecord(summary, 'unitOnScene', person.unitOnSceneId)?.id === unitOnSceneId,
+/** Groups people by the id of their last unit, which is undefined for those who had none. */
+function groupCrews(summary: IncidentSummary): Map<string | undefined, Person[]> {
+  return groupBy(
+    listPersonnel(summary),
+    (person) => getRecord(summary, 'unitOnScene', person.unitOnSceneId)?.id,
   );
 }
 
@@ -26,13 +29,16 @@ function describeCrew(crew: Person[]): string | null {
 }
 
 export function buildUnitTable(summary: IncidentSummary): ReportTable {
+  const crews = groupCrews(summary);
   const rows: ReportRow[] = listRecords(summary, 'unitOnScene').map((unit) => {
-    const crew = listCrew(summary, unit.id);
-    const times = [unit.dispatchedAt, unit.enrouteAt, unit.arrivedAt, unit.releasedAt];
+    const crew = crews.get(unit.id) ?? [];
+    // The close releases only the units that its device knew.
+    const clearedAt = unit.releasedAt ?? summary.incident.closedAt;
+    const times = [unit.dispatchedAt, unit.enrouteAt, unit.arrivedAt, clearedAt];
     const name = joinParts([unit.callSign, unit.agency], '\n');
     return { cells: [name, crew.length || null, describeCrew(crew), ...times.map(toDateCell)] };
   });
-  const individuals = listCrew(summary, undefined);
+  const individuals = crews.get(undefined) ?? [];
   if (individuals.length > 0) {
     rows.push({
       cells: ['No unit', individuals.length, describeCrew(individuals), null, null, null, null],
@@ -56,17 +62,13 @@ export function buildUnitTable(summary: IncidentSummary): ReportTable {
 
 export function buildAssignmentTable(summary: IncidentSummary): ReportTable {
   const assignments = listRecords(summary, 'assignment');
+  const endTimesById = mapAssignmentEndTimes(summary);
   return {
     title: 'Assignments',
     columns: defineColumns({ Unit: 18, Task: 26, Risk: 12, Assigned: 16, Ended: 16, Duration: 12 }),
-    rows: assignments.map(({ unitOnSceneId, taskId, assignedAt, endedAt }, index) => {
+    rows: assignments.map(({ id, unitOnSceneId, taskId, assignedAt, endedAt }) => {
       const task = getRecord(summary, 'task', taskId);
-      // An assignment that lost a conflict between two offline devices has no endedAt of its own.
-      const endTime =
-        endedAt ??
-        assignments.slice(index + 1).find((next) => next.unitOnSceneId === unitOnSceneId)
-          ?.assignedAt ??
-        getRecord(summary, 'unitOnScene', unitOnSceneId)?.releasedAt;
+      const endTime = endedAt ?? endTimesById.get(id) ?? summary.incident.closedAt;
       return {
         cells: [
           getCallSign(summary, unitOnSceneId),
@@ -95,15 +97,16 @@ export function buildDivisionTable(summary: IncidentSummary): ReportTable {
 
 /** Block 6 of ICS 214. */
 export function buildResourceTable(summary: IncidentSummary, departmentName: string): ReportTable {
+  const crews = groupCrews(summary);
   const unitRows = listRecords(summary, 'unitOnScene').map((unit) => {
-    const name = joinParts([unit.callSign, describeCrew(listCrew(summary, unit.id))], ': ');
+    const name = joinParts([unit.callSign, describeCrew(crews.get(unit.id) ?? [])], ': ');
     const position =
       unit.type && unit.type !== 'other' ? toLabelCell(unit.type) : 'Single resource';
     return {
       cells: [name, position, unit.agency ?? (unit.isExternal ? 'Outside agency' : departmentName)],
     };
   });
-  const individualRows = listCrew(summary, undefined).map((person) => ({
+  const individualRows = (crews.get(undefined) ?? []).map((person) => ({
     cells: [describeCrew([person]), person.rank ?? null, person.memberId ? departmentName : null],
   }));
   return {

@@ -3,20 +3,24 @@ import type { ReportCell, ReportHeading } from '../../report/types.js';
 
 export type CellFormatter = (cell: ReportCell) => string;
 
-/**
- * Prints a time alone on the incident's first day, and with its date on any other. The UTC offset
- * is added when it differs from the footer's, as it does after a daylight saving change.
- */
-export function createTableCellFormatter({ startedAt, timeZone }: ReportHeading): CellFormatter {
-  const startDate = formatInZone(startedAt, timeZone, 'MMM d');
+/** Adds the UTC offset where it differs from the footer's, as after a daylight saving change. */
+export function createTimeFormatter(
+  { startedAt, timeZone }: ReportHeading,
+  pattern: string,
+): CellFormatter {
   const startOffset = formatInZone(startedAt, timeZone, 'xxx');
   return (cell) => {
     if (!(cell instanceof Date)) return formatValue(cell);
-    const [date, time, offset] = formatInZone(cell, timeZone, 'MMM d|HH:mm:ss|xxx').split('|');
-    return [date !== startDate && date, time, offset !== startOffset && `UTC${offset}`]
-      .filter(Boolean)
-      .join(' ');
+    return formatInZone(cell, timeZone, `${pattern} 'UTC'xxx`).replace(` UTC${startOffset}`, '');
   };
+}
+
+/** Prints a time alone on the incident's first day, and with its date on any other. */
+export function createTableCellFormatter(heading: ReportHeading): CellFormatter {
+  const startDate = formatInZone(heading.startedAt, heading.timeZone, 'MMM d');
+  const formatCell = createTimeFormatter(heading, 'MMM d HH:mm:ss');
+  return (cell) =>
+    cell instanceof Date ? formatCell(cell).replace(`${startDate} `, '') : formatCell(cell);
 }
 
 export function createFieldFormatter({ timeZone }: ReportHeading): CellFormatter {

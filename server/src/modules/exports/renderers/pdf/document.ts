@@ -5,12 +5,14 @@ import PDFDocument from 'pdfkit';
 import { formatInZone, formatTimeZone } from '../../../../lib/time-format.js';
 import type { ReportHeading } from '../../report/types.js';
 import { SIMULATION_MARK } from '../simulation-mark.js';
-import { drawText } from './text.js';
+import { drawText, hasUnprintableText } from './text.js';
 import { COLORS, CONTENT_WIDTH, FONT_FILES, PAGE, TEXT_STYLES } from './theme.js';
 
 type Document = PDFKit.PDFDocument;
 
 const PAGE_NUMBER_WIDTH = 90;
+const UNPRINTABLE_TEXT_NOTICE =
+  'Boxes replace characters that only the CSV and Excel exports can show.';
 
 /** Creates a document, lets `drawContent` fill it, then adds the marks that every page carries. */
 export function renderDocument(
@@ -84,6 +86,8 @@ function drawFooter(
   const date = formatInZone(startedAt, timeZone, 'MMM d, yyyy');
   drawRule(document, PAGE.bottom + 10);
   const y = drawText(document, [title, date, departmentName, address].join(' · '), caption, box);
-  drawText(document, `Times are ${formatTimeZone(startedAt, timeZone)}.`, caption, { ...box, y });
+  const notices = [`Times are ${formatTimeZone(startedAt, timeZone)}.`];
+  if (hasUnprintableText(document)) notices.push(UNPRINTABLE_TEXT_NOTICE);
+  drawText(document, notices.join(' '), caption, { ...box, y, width: CONTENT_WIDTH });
   drawText(document, pageNumber, label, { ...box, width: CONTENT_WIDTH, align: 'right' });
 }

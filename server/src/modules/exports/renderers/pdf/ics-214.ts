@@ -1,6 +1,5 @@
-import { formatInZone } from '../../../../lib/time-format.js';
-import type { ActivityLog, ReportCell } from '../../report/types.js';
-import { createFieldFormatter } from './cell-format.js';
+import type { ActivityLog } from '../../report/types.js';
+import { createFieldFormatter, createTimeFormatter } from './cell-format.js';
 import { renderDocument, reserveHeight } from './document.js';
 import { drawTable } from './table.js';
 import { drawText } from './text.js';
@@ -18,7 +17,8 @@ interface FormBox {
 const TITLE = 'Activity Log (ICS 214)';
 const BOX_PADDING = 6;
 const MIN_BOX_HEIGHT = 40;
-const MAX_BOX_LINE_COUNT = 6;
+/** Enough for the longest address and type, and few enough that the boxes fit the first page. */
+const MAX_BOX_LINE_COUNT = 18;
 
 /** Renders the eight numbered blocks of FEMA's ICS 214 in the form's order. */
 export function renderIcs214Pdf({
@@ -28,10 +28,7 @@ export function renderIcs214Pdf({
   activities,
 }: ActivityLog): Promise<Buffer> {
   const formatField = createFieldFormatter(heading);
-  const formatCell = (cell: ReportCell): string =>
-    cell instanceof Date
-      ? formatInZone(cell, heading.timeZone, 'MM/dd/yyyy HH:mm')
-      : formatField(cell);
+  const formatCell = createTimeFormatter(heading, 'MM/dd/yyyy HH:mm');
   const periodEnd = formatField(heading.closedAt ?? heading.generatedAt);
 
   return renderDocument(TITLE, heading, (document) => {

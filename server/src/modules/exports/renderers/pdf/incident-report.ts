@@ -21,7 +21,11 @@ type Document = PDFKit.PDFDocument;
 
 const TITLE = 'Incident report';
 const TILE = { height: 46, gap: 6, padding: 8 };
+/** The first tile holds the duration, which can pass 100 hours. */
+const FIRST_TILE_EXTRA_WIDTH = 30;
 const DETAIL_COLUMN_COUNT = 3;
+/** Enough for the longest address. */
+const MAX_DETAIL_LINE_COUNT = 16;
 const SIGNATURE_HEIGHT = 84;
 
 export function renderIncidentReportPdf(
@@ -64,13 +68,16 @@ function drawTitle(document: Document, heading: ReportHeading): void {
 
 function drawTotals(document: Document, totals: ReportField[], formatField: CellFormatter): void {
   const top = document.y + 12;
-  const width = (CONTENT_WIDTH - TILE.gap * (totals.length - 1)) / totals.length;
+  const gapsWidth = TILE.gap * (totals.length - 1);
+  const baseWidth = (CONTENT_WIDTH - FIRST_TILE_EXTRA_WIDTH - gapsWidth) / totals.length;
+  let x = PAGE.margin;
   totals.forEach(({ label, value }, index) => {
-    const x = PAGE.margin + index * (width + TILE.gap);
+    const width = index === 0 ? baseWidth + FIRST_TILE_EXTRA_WIDTH : baseWidth;
     document.roundedRect(x, top, width, TILE.height, 5).fill(COLORS.fill);
     const box = { x: x + TILE.padding, y: top + TILE.padding, width: width - TILE.padding };
     const y = drawText(document, formatField(value), TEXT_STYLES.total, box);
     drawText(document, label, TEXT_STYLES.label, { ...box, y });
+    x += width + TILE.gap;
   });
   document.y = top + TILE.height;
 }
@@ -88,7 +95,13 @@ function drawDetails(document: Document, details: ReportField[], formatField: Ce
         const width = isLastField ? CONTENT_WIDTH - offset : columnWidth - 8;
         const box = { x: PAGE.margin + offset, y: document.y + 5, width };
         const y = drawText(document, label, TEXT_STYLES.label, box);
-        return drawText(document, formatField(value), TEXT_STYLES.value, { ...box, y }, 8);
+        return drawText(
+          document,
+          formatField(value),
+          TEXT_STYLES.value,
+          { ...box, y },
+          MAX_DETAIL_LINE_COUNT,
+        );
       });
     document.y = Math.max(...bottoms) + 5;
   }

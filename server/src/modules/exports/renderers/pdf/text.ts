@@ -9,6 +9,16 @@ export interface TextBox {
   align?: 'left' | 'center' | 'right';
 }
 
+/** Emoji, and the scripts that the embedded font lacks. pdfkit draws a box for each character. */
+const UNPRINTABLE_PATTERN =
+  /[^\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Common}\p{sc=Inherited}]|\p{Emoji_Presentation}/u;
+
+const documentsWithUnprintableText = new WeakSet<Document>();
+
+export function hasUnprintableText(document: Document): boolean {
+  return documentsWithUnprintableText.has(document);
+}
+
 /**
  * Breaks `text` into lines no wider than `width`. Callers draw the lines themselves, because
  * pdfkit's own wrapping adds pages as it goes and cannot continue several columns side by side.
@@ -63,6 +73,7 @@ export function drawLines(
   const cursorY = document.y;
   document.font(style.font).fontSize(style.size).fillColor(style.color);
   lines.forEach((line, index) => {
+    if (UNPRINTABLE_PATTERN.test(line)) documentsWithUnprintableText.add(document);
     const x = box.x + getAlignmentOffset(document, line, box);
     document.text(line, x, box.y + index * style.lineHeight, { lineBreak: false });
   });
