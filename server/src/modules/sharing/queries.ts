@@ -24,12 +24,14 @@ function listLiveLinks(executor: QueryExecutor, now: Date, condition: SQL): Prom
     eq(incidents.status, 'active'),
     gt(incidents.closedAt, getExpiryCutoff(now)),
   );
+  // A database restore can bring back a revoked link; the recovered log still says it was stopped.
+  const isShared = eq(incidents.isShared, true);
   return executor
     .select({ token: shareLinks.token, incident: incidents, department: departments })
     .from(shareLinks)
     .innerJoin(incidents, eq(incidents.id, shareLinks.incidentId))
     .innerJoin(departments, eq(departments.id, incidents.departmentId))
-    .where(and(condition, isNull(incidents.deletedAt), isUnexpired))
+    .where(and(condition, isNull(incidents.deletedAt), isShared, isUnexpired))
     .orderBy(desc(incidents.startedAt));
 }
 

@@ -1,6 +1,7 @@
 import type { Request } from 'express';
 
 import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../http/errors.js';
 import { getPublicUrl } from '../../http/request.js';
 import { defineRoute } from '../../http/route.js';
 import { limitByAddress, recordFailure } from '../auth/throttle.js';
@@ -112,9 +113,15 @@ export const sharingRoutes = [
     params: tokenParamsSchema,
     response: { contentTypes: ['text/html'] },
     handle: async ({ dependencies, params, request, response }) => {
-      const dashboard = await findDashboardThrottled(request, dependencies, params.token);
-      if (dashboard) return renderSituationReport(dashboard, params.token);
-      response.status(404);
+      try {
+        const dashboard = await findDashboardThrottled(request, dependencies, params.token);
+        if (dashboard) return renderSituationReport(dashboard, params.token);
+        response.status(404);
+      } catch (error) {
+        // A JSON error would leave an open page showing the revoked report.
+        if (!(error instanceof ApiError)) throw error;
+        response.status(error.status);
+      }
       return renderEndedPage();
     },
   }),

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import { type QueryExecutor, runTransaction, type Transaction } from '../../db/database.js';
+import { runTransaction, type Transaction } from '../../db/database.js';
 import type { IncidentRow } from '../../db/schema/incidents.js';
 import { shareLinks } from '../../db/schema/sharing.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -8,18 +8,12 @@ import { createToken } from '../../lib/tokens.js';
 import type { Session } from '../auth/sessions.js';
 import { assertCanCommand } from '../incidents/permissions.js';
 import { lockIncident } from '../incidents/queries.js';
-import { listIncidentRecordEntries, loadIncidentSummary } from '../log/queries.js';
+import { loadIncidentSummary } from '../log/queries.js';
 import { appendServerEntry } from '../log/server-entries.js';
-import { buildIncidentSummary } from '../log/summary.js';
 import { sharingErrors } from './errors.js';
 import { findLink, getExpiryCutoff, LINK_LIFETIME_HOURS } from './queries.js';
 import type { SharedDashboard } from './schemas.js';
 import { countVictims, listViewerRecords } from './viewer-records.js';
-
-async function isSharedInLog(executor: QueryExecutor, incident: IncidentRow): Promise<boolean> {
-  const entries = await listIncidentRecordEntries(executor, incident);
-  return buildIncidentSummary(incident.id, entries).incident.isShared === true;
-}
 
 async function logSharing(
   transaction: Transaction,
@@ -54,7 +48,7 @@ export function startSharing(
       .select()
       .from(shareLinks)
       .where(eq(shareLinks.incidentId, incidentId));
-    if (link && (await isSharedInLog(transaction, incident))) return link.token;
+    if (link && incident.isShared) return link.token;
 
     const token = createToken();
     await transaction
@@ -75,7 +69,7 @@ export function stopSharing(
     const incident = await lockIncident(transaction, session.departmentId, incidentId);
     assertCanCommand(incident, session.member, 'stop sharing the dashboard');
     await transaction.delete(shareLinks).where(eq(shareLinks.incidentId, incidentId));
-    if (await isSharedInLog(transaction, incident)) {
+    if (incident.isShared) {
       await logSharing(transaction, dependencies, session, incident, false);
     }
   });
@@ -90,8 +84,6 @@ export async function findSharedDashboard(
   const link = await findLink(database, token, now);
   if (!link) return null;
   const summary = await loadIncidentSummary(database, link.incident);
-  // A database restore can bring back a revoked link; the recovered log still says it was stopped.
-  if (!summary.incident.isShared) return null;
   return {
     incidentId: link.incident.id,
     departmentName: link.department.name,

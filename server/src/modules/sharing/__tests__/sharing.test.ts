@@ -123,6 +123,7 @@ describe('the end of a link', () => {
     await server.dependencies.database.insert(shareLinks).values({ incidentId, token });
 
     await server.api.get(`/shared/${token}`).expect(404);
+    expect(await listSharedIds(admin)).toEqual([]);
   });
 
   it('is logged once when the request is repeated', async () => {
@@ -193,6 +194,7 @@ describe('an unknown token', () => {
     for (let index = 0; index < 100; index += 1) await server.api.get(`/shared/unknown-${index}`);
 
     await server.api.get('/shared/unknown').expect(429);
+    await server.api.get('/shared/unknown/report').expect(429, /This link no longer works/);
     await server.api.get(`/shared/${token}`).expect(200);
   });
 });

@@ -1,9 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createTestDepartment, type TestUser } from '../../../testing/test-department.js';
-import { getMinuteTime, startWorkingFire } from '../../../testing/test-fireground.js';
+import { buildChange, getMinuteTime, startWorkingFire } from '../../../testing/test-fireground.js';
 import { appendEntry, buildIncidentChange, closeIncident } from '../../../testing/test-incident.js';
 import { useTestServer } from '../../../testing/test-server.js';
+import type { Change, RecordType } from '../../log/changes.js';
 import { type SharedDashboard, sharedDashboardSchema, shareLinkSchema } from '../schemas.js';
 
 const server = useTestServer();
@@ -32,6 +33,15 @@ async function fetchPage(): Promise<string> {
 
 async function fetchPageText(): Promise<string> {
   return (await fetchPage()).replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' ');
+}
+
+async function fetchRecordId(recordType: RecordType): Promise<string | undefined> {
+  const { records } = await fetchDashboard();
+  return records.find((record) => record.recordType === recordType)?.recordId;
+}
+
+async function appendChanges(...changes: Change[]): Promise<void> {
+  await appendEntry(admin, incidentId, { at: getMinuteTime(16), changes });
 }
 
 describe("a viewer's responses", () => {
@@ -113,6 +123,33 @@ describe('the situation report', () => {
     ['the age of its data', 'Updated 0 s ago Last change 10:16:00'],
   ])('shows %s', async (_subject, expectedText) => {
     expect(await fetchPageText()).toContain(expectedText);
+  });
+
+  it.each(['staged', 'released'] as const)(
+    'keeps a crew in the hazard zone when dispatch reports it %s',
+    async (status) => {
+      await appendChanges(
+        buildChange('unitOnScene', { status }, await fetchRecordId('unitOnScene')),
+      );
+
+      expect(await fetchPageText()).toContain('In hazard zone 2');
+    },
+  );
+
+  it('counts a person who joined a unit unseen by its release', async () => {
+    const unit = buildChange('unitOnScene', { status: 'released', releasedCrewIds: [] });
+    await appendChanges(unit, buildChange('crewMembership', { unitOnSceneId: unit.recordId }));
+
+    expect(await fetchPageText()).toContain('On scene 3');
+  });
+
+  it('does not count a crew with an open Missing as accounted for', async () => {
+    const unitOnSceneId = await fetchRecordId('unitOnScene');
+    await appendChanges(
+      buildChange('missingAlert', { unitOnSceneId, openedAt: getMinuteTime(13) }),
+    );
+
+    expect(await fetchPageText()).toContain('Crews accounted for 0 of 1');
   });
 
   it('says when the incident closed', async () => {

@@ -8,6 +8,7 @@ export type ViewerRecord<Type extends RecordType> = RecordFields<Type> & { id: s
 type UnitStatus = NonNullable<RecordFields<'unitOnScene'>['status']>;
 
 export interface UnitCard {
+  id: string;
   callSign: string;
   status: UnitStatus;
   taskName: string | undefined;
@@ -23,9 +24,6 @@ export interface UnitCard {
 // The limits of an incident that has no template yet.
 const DEFAULT_WARN_MINUTES = 10;
 const DEFAULT_ALARM_MINUTES = 20;
-
-/** CAD reports these late and repeatedly, so they do not end a task. The app has the same rule. */
-const STATUSES_THAT_KEEP_TASK: UnitStatus[] = ['enroute', 'onScene', 'assigned'];
 
 export function selectRecords<Type extends RecordType>(
   { records }: SharedDashboard,
@@ -59,10 +57,18 @@ export function listOpenMissingAlerts(dashboard: SharedDashboard): ViewerRecord<
   return selectRecords(dashboard, 'missingAlert').filter(({ resolvedAt }) => !resolvedAt);
 }
 
-export function countPeople(dashboard: SharedDashboard, unitOnSceneId: string | null): number {
-  return selectRecords(dashboard, 'crewMembership').filter(
-    (person) => !person.checkedOutAt && (person.unitOnSceneId ?? null) === unitOnSceneId,
-  ).length;
+function listPeople(dashboard: SharedDashboard): ViewerRecord<'crewMembership'>[] {
+  return selectRecords(dashboard, 'crewMembership').filter(({ checkedOutAt }) => !checkedOutAt);
+}
+
+/** Includes a person who joined a released unit unseen by the device that released it. */
+export function countPeopleWithoutUnit(dashboard: SharedDashboard, cards: UnitCard[]): number {
+  const units = selectRecords(dashboard, 'unitOnScene');
+  return listPeople(dashboard).filter(({ id, unitOnSceneId }) => {
+    if (cards.some((card) => card.id === unitOnSceneId)) return false;
+    const releasedUnit = units.find((unit) => unit.id === unitOnSceneId);
+    return !releasedUnit || releasedUnit.releasedCrewIds?.includes(id) === false;
+  }).length;
 }
 
 function getEmergency(dashboard: SharedDashboard, unitId: string): UnitCard['emergency'] {
@@ -72,12 +78,13 @@ function getEmergency(dashboard: SharedDashboard, unitId: string): UnitCard['eme
   return listOpenMissingAlerts(dashboard).some(isForUnit) ? 'Missing' : undefined;
 }
 
-function getDisplayStatus({
-  status = 'enroute',
-  arrivedAt,
-}: ViewerRecord<'unitOnScene'>): UnitStatus {
+function getUnassignedStatus(
+  { status = 'onScene', arrivedAt }: ViewerRecord<'unitOnScene'>,
+  emergency: UnitCard['emergency'],
+): UnitStatus {
   if (status === 'assigned') return 'available';
-  return status === 'enroute' && arrivedAt ? 'onScene' : status;
+  if (status === 'enroute' && arrivedAt) return 'onScene';
+  return status === 'released' && emergency ? 'onScene' : status;
 }
 
 function getTimerLevel(
@@ -93,21 +100,23 @@ function getTimerLevel(
   return elapsedMs >= minutesToMilliseconds(unitTimerWarnMin) ? 'warning' : 'normal';
 }
 
+/** As in the app, a unit holds its task until `assignmentId` is cleared, whatever CAD reports. */
 function buildUnitCard(dashboard: SharedDashboard, unit: ViewerRecord<'unitOnScene'>): UnitCard {
-  const keepsTask = STATUSES_THAT_KEEP_TASK.includes(unit.status ?? 'enroute');
-  const assignment = keepsTask ? findRecord(dashboard, 'assignment', unit.assignmentId) : undefined;
+  const assignment = findRecord(dashboard, 'assignment', unit.assignmentId);
   const task = findRecord(dashboard, 'task', assignment?.taskId);
-  const status = task ? 'assigned' : getDisplayStatus(unit);
+  const emergency = getEmergency(dashboard, unit.id);
+  const status = task ? 'assigned' : getUnassignedStatus(unit, emergency);
   const timerStartedAt =
     status === 'enroute' ? undefined : (unit.timerStartedAt ?? unit.arrivedAt ?? undefined);
   return {
+    id: unit.id,
     callSign: unit.callSign ?? '',
     status,
     taskName: task?.name,
     isInHazardZone: task?.riskLevel === 'high',
     isRit: task?.isRit === true,
-    emergency: getEmergency(dashboard, unit.id),
-    headCount: countPeople(dashboard, unit.id),
+    emergency,
+    headCount: listPeople(dashboard).filter((person) => person.unitOnSceneId === unit.id).length,
     timerStartedAt,
     timerLevel: getTimerLevel(dashboard, status, timerStartedAt),
     divisionId: findRecord(dashboard, 'division', unit.divisionId)?.id,
@@ -119,5 +128,5 @@ export function listUnitCards(dashboard: SharedDashboard): UnitCard[] {
   if (getIncident(dashboard).status === 'closed') return [];
   return selectRecords(dashboard, 'unitOnScene')
     .map((unit) => buildUnitCard(dashboard, unit))
-    .filter((card) => card.status !== 'released' || card.emergency);
+    .filter((card) => card.status !== 'released');
 }

@@ -34,7 +34,7 @@ async function refreshReport() {
       document.title = page.title;
       loadedAt = Date.now();
       updateClocks();
-      if (response.status === 404) return;
+      if (!response.ok) return;
     }
   } catch {
     // updateClocks shows the stale notice while requests fail.

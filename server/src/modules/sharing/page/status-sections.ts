@@ -1,11 +1,12 @@
 import type { SharedDashboard } from '../schemas.js';
 import {
-  countPeople,
+  countPeopleWithoutUnit,
   getIncident,
   listOpenMaydays,
   listOpenMissingAlerts,
   selectRecords,
   type UnitCard,
+  type ViewerRecord,
 } from './board.js';
 import { formatTime, renderRunningClock } from './clocks.js';
 import { type Html, html } from './html.js';
@@ -67,7 +68,7 @@ export function renderTotals(dashboard: SharedDashboard, units: UnitCard[]): Htm
     Command: icName ?? 'Not yet taken',
     Strategy: strategy ? STRATEGY_LABELS[strategy] : 'Not declared',
     'In hazard zone': sumHeadCounts(units.filter((unit) => unit.isInHazardZone)),
-    'On scene': sumHeadCounts(unitsOnScene) + countPeople(dashboard, null),
+    'On scene': sumHeadCounts(unitsOnScene) + countPeopleWithoutUnit(dashboard, units),
     RIT: ritCallSigns.join(', ') || 'None',
   };
   return html`<ul class="totals">
@@ -100,13 +101,21 @@ export function renderBenchmarks(dashboard: SharedDashboard): Html | null {
   );
 }
 
+function getCrewId(crew: ViewerRecord<'parResult' | 'missingAlert'>): string | null | undefined {
+  return crew.unitOnSceneId ?? crew.crewMembershipId;
+}
+
 export function renderLatestPar(dashboard: SharedDashboard): Html | null {
   const check = selectRecords(dashboard, 'parCheck').at(-1);
   if (!check?.startedAt) return null;
   const results = selectRecords(dashboard, 'parResult').filter(
     ({ parCheckId }) => parCheckId === check.id,
   );
-  const accountedCount = results.filter(({ state }) => state === 'accounted').length;
+  // Only Found or Marked in error closes a Missing; a later Accounted does not.
+  const missingCrewIds = listOpenMissingAlerts(dashboard).map(getCrewId);
+  const accountedCount = results.filter(
+    (result) => result.state === 'accounted' && !missingCrewIds.includes(getCrewId(result)),
+  ).length;
   return renderList('Latest PAR', [
     ['Started', formatTime(dashboard, check.startedAt)],
     ['Crews accounted for', `${accountedCount} of ${results.length}`],
