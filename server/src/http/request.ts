@@ -9,7 +9,8 @@ const MAX_JSON_BYTES = 1024 * 1024;
 const MAX_UPLOAD_FIELD_COUNT = 20;
 const MAX_UPLOAD_FIELD_BYTES = 16 * 1024;
 
-const jsonParser = express.json({ limit: MAX_JSON_BYTES });
+// Any Content-Type is read as JSON, because some dispatch systems cannot set the header.
+const jsonParser = express.json({ limit: MAX_JSON_BYTES, type: () => true });
 
 async function runParser(
   parser: RequestHandler,

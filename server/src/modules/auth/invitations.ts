@@ -1,6 +1,6 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
 
-import type { Transaction } from '../../db/database.js';
+import type { QueryExecutor, Transaction } from '../../db/database.js';
 import { invitations } from '../../db/schema/auth.js';
 import { createCode, hashCode } from '../../lib/one-time-code.js';
 
@@ -29,15 +29,28 @@ export async function createInvitation(
   return { code, expiresAt: values.expiresAt };
 }
 
-/** Deletes the invitation and returns its member's id, or null if `code` is not valid at `now`. */
+function matchValidCode(code: string, now: Date): SQL | undefined {
+  return and(eq(invitations.codeHash, hashCode(code)), gt(invitations.expiresAt, now));
+}
+
+export async function findInvitedMemberId(
+  executor: QueryExecutor,
+  code: string,
+  now: Date,
+): Promise<string | null> {
+  const [invitation] = await executor.select().from(invitations).where(matchValidCode(code, now));
+  return invitation?.memberId ?? null;
+}
+
+/** Deletes the invitation. Returns false if `code` is no longer valid. */
 export async function consumeInvitation(
   transaction: Transaction,
   code: string,
   now: Date,
-): Promise<string | null> {
-  const [invitation] = await transaction
+): Promise<boolean> {
+  const deletedRows = await transaction
     .delete(invitations)
-    .where(and(eq(invitations.codeHash, hashCode(code)), gt(invitations.expiresAt, now)))
+    .where(matchValidCode(code, now))
     .returning();
-  return invitation?.memberId ?? null;
+  return deletedRows.length > 0;
 }

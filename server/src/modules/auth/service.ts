@@ -8,7 +8,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { toDepartment } from '../departments/schemas.js';
 import { toMember } from '../members/schemas.js';
 import { notifyResourceChanged } from '../sync/notifications.js';
-import { consumeInvitation } from './invitations.js';
+import { consumeInvitation, findInvitedMemberId } from './invitations.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import type {
   AcceptInvitationRequest,
@@ -55,20 +55,25 @@ export async function verifyCredentials(
 }
 
 /** Sets the invited member's password. A code also serves as a reset, so it ends every session. */
-export function redeemInvitation(
+export async function redeemInvitation(
   { database, clock }: Dependencies,
   { code, password }: AcceptInvitationRequest,
 ): Promise<Account | null> {
-  return runTransaction(database, async (transaction) => {
-    const memberId = await consumeInvitation(transaction, code, clock.now());
-    if (memberId === null) return null;
-    const account = await findActiveAccount(transaction, eq(members.id, memberId));
-    if (!account) return null;
+  const now = clock.now();
+  const memberId = await findInvitedMemberId(database, code, now);
+  const account =
+    memberId === null ? null : await findActiveAccount(database, eq(members.id, memberId));
+  if (!account) return null;
+  const passwordHash = await hashPassword(password);
 
-    const passwordHash = await hashPassword(password);
-    await transaction.update(members).set({ passwordHash }).where(eq(members.id, memberId));
-    await revokeSessions(transaction, account.member, clock.now());
+  return runTransaction(database, async (transaction) => {
     await notifyResourceChanged(transaction, account.department.id, 'settings');
+    if (!(await consumeInvitation(transaction, code, now))) return null;
+    await transaction
+      .update(members)
+      .set({ passwordHash })
+      .where(eq(members.id, account.member.id));
+    await revokeSessions(transaction, account.member, now);
     return { ...account, member: { ...account.member, passwordHash } };
   });
 }

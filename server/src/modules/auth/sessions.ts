@@ -102,6 +102,8 @@ export async function revokeSessions(
   now: Date,
   { onlySessionId, exceptSessionId }: SessionFilter = {},
 ): Promise<number> {
+  // Ends the open long polls, so that a revoked device receives no later entry.
+  await notifyResourceChanged(transaction, member.departmentId, 'sessions');
   const revokedRows = await transaction
     .update(sessions)
     .set({ revokedAt: now })
@@ -114,10 +116,6 @@ export async function revokeSessions(
       ),
     )
     .returning({ id: sessions.id });
-  // Ends the open long polls, so that a revoked device receives no later entry.
-  if (revokedRows.length > 0) {
-    await notifyResourceChanged(transaction, member.departmentId, 'sessions');
-  }
   return revokedRows.length;
 }
 

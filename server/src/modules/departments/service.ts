@@ -83,12 +83,12 @@ export async function setSubscription(
   subscriptionActive: boolean,
 ): Promise<void> {
   await runTransaction(database, async (transaction) => {
+    await notifyResourceChanged(transaction, departmentId, 'settings');
     const updatedRows = await transaction
       .update(departments)
       .set({ subscriptionActive })
       .where(eq(departments.id, departmentId))
       .returning({ id: departments.id });
     if (updatedRows.length === 0) throw httpErrors.notFound('Department', departmentId);
-    await notifyResourceChanged(transaction, departmentId, 'settings');
   });
 }

@@ -64,6 +64,7 @@ export async function refreshIncidentRow(
   const isClosed = merged.status === 'closed';
   const columns = {
     ...merged,
+    closedAt: isClosed ? (merged.closedAt ?? incident.closedAt ?? new Date(newEntry.at)) : null,
     closedSequence: isClosed ? (incident.closedSequence ?? newEntry.sequence) : null,
   };
   await transaction.update(incidents).set(columns).where(eq(incidents.id, incident.id));

@@ -4,17 +4,20 @@ import { hasRole } from '../auth/roles.js';
 import { listDeviceMembers, type Session } from '../auth/sessions.js';
 import {
   type Author,
+  authorizeCommanderChange,
   authorizeEntry,
   authorizeFirstEntry,
+  changesCommander,
   checkLateness,
   requiresOwnership,
 } from './authorization.js';
 import type { Change } from './changes.js';
 import { logErrors } from './errors.js';
 import type { AcceptedEntry, LogWriter } from './log-writer.js';
-import { findEntries, listRecordEntries } from './queries.js';
+import { findEntries, listIncidentRecordEntries, listRecordEntries } from './queries.js';
 import type { UploadedLogEntry } from './schemas.js';
 import { hasValidSignature } from './signature.js';
+import { buildIncidentSummary } from './summary.js';
 
 /** Returns the entry as it is to be stored, or throws the `ApiError` that rejects it. */
 export type EntryAcceptor = (entry: UploadedLogEntry) => Promise<AcceptedEntry>;
@@ -39,6 +42,25 @@ async function assertOwnership(
     if (!creatingEntry || creatingEntry.memberId === author.id) return;
   }
   throw httpErrors.forbidden(`Only its author deletes ${recordType} ${recordId}`);
+}
+
+/**
+ * Returns the incident with the IC that it had at `time`. A change of IC made offline is judged by
+ * that, so the log keeps it; it cannot displace a later change, because the last write wins.
+ */
+async function loadIncidentAt(
+  writer: LogWriter,
+  incident: IncidentRow,
+  time: string,
+): Promise<IncidentRow> {
+  await writer.flush();
+  const entries = await listIncidentRecordEntries(writer.transaction, incident);
+  const earlierEntries = entries.filter(({ at }) => Date.parse(at) <= Date.parse(time));
+  const { icMemberId = null, icName = null } = buildIncidentSummary(
+    incident.id,
+    earlierEntries,
+  ).incident;
+  return { ...incident, icMemberId, icName };
 }
 
 export function createEntryAcceptor(
@@ -85,6 +107,9 @@ export function createEntryAcceptor(
       return acceptedEntry;
     }
     authorizeEntry(entry, incident, author);
+    for (const change of entry.changes.filter(changesCommander)) {
+      authorizeCommanderChange(change, await loadIncidentAt(writer, incident, entry.at), author);
+    }
     for (const change of entry.changes.filter(requiresOwnership)) {
       await assertOwnership(writer, incident, change, author);
     }

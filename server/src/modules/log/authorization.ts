@@ -86,22 +86,34 @@ function authorizeIncidentFields(
   }
   if (fields.status ?? fields.closedAt) assertCanCommand(incident, author, 'close the incident');
 
-  const changesCommand = fields.icMemberId !== undefined || fields.icName !== undefined;
-  const hasCommander = incident.icMemberId !== null || incident.icName !== null;
-  const takesVacantCommand = !hasCommander && fields.icMemberId === author.id;
-  if (changesCommand && !takesVacantCommand) assertCanCommand(incident, author, 'change the IC');
-
   if (fields.deletedAt !== undefined) authorizeIncidentDeletion(incident, author);
 }
 
-/** Checks everything but ownership, which needs a query: see `requiresOwnership`. */
+export function changesCommander(change: Change): boolean {
+  return (
+    change.recordType === 'incident' && ('icMemberId' in change.fields || 'icName' in change.fields)
+  );
+}
+
+/** Anyone may take a vacant command. Any other change of IC needs the IC or an officer. */
+export function authorizeCommanderChange(
+  change: Change,
+  incident: IncidentRow,
+  author: Author,
+): void {
+  const isVacant = incident.icMemberId === null && incident.icName === null;
+  const takesCommand = change.recordType === 'incident' && change.fields.icMemberId === author.id;
+  if (!isVacant || !takesCommand) assertCanCommand(incident, author, 'change the IC');
+}
+
+/** Checks the rules that need no query. See also `requiresOwnership` and `changesCommander`. */
 export function authorizeEntry(entry: LogEntry, incident: IncidentRow, author: Author): void {
   for (const fields of listIncidentFields(entry)) authorizeIncidentFields(fields, incident, author);
 }
 
 export function isDeletion(change: Change): boolean {
   const isDeletable = change.recordType === 'incident' || requiresOwnership(change);
-  return isDeletable && Boolean(change.fields.deletedAt) && Object.keys(change.fields).length === 1;
+  return isDeletable && Boolean(change.fields.deletedAt);
 }
 
 /**
@@ -111,6 +123,8 @@ export function isDeletion(change: Change): boolean {
 export function checkLateness(entry: LogEntry, { id, closedSequence }: IncidentRow): boolean {
   if (closedSequence === null) return false;
   if (entry.baseSequence !== undefined && entry.baseSequence < closedSequence) return true;
-  if (entry.changes.length > 0 && entry.changes.every(isDeletion)) return false;
+  const onlyDeletes = (change: Change): boolean =>
+    isDeletion(change) && Object.keys(change.fields).length === 1;
+  if (entry.changes.length > 0 && entry.changes.every(onlyDeletes)) return false;
   throw logErrors.incidentClosed(id);
 }

@@ -10,7 +10,8 @@ export const NOTIFY_DEPARTMENT: SQL = sql`pg_notify(${CHANGE_CHANNEL}, ${syncSta
 
 /**
  * Tells the department's devices, through `/sync`, to fetch `resource` again. It locks the
- * department's sync state until commit, so call it last in a long transaction.
+ * department's log until commit. Call it first, which avoids a deadlock with settings writes, except
+ * in a long transaction, such as an import, that would hold up the log.
  */
 export async function notifyResourceChanged(
   transaction: Transaction,

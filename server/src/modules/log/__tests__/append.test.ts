@@ -122,6 +122,12 @@ describe('validation', () => {
       overrides: { changes: [{ recordType: 'victim', recordId: victimId, fields: { x: 1 } }] },
     },
     { title: 'the year 0', overrides: { at: '0000-01-01T00:00:00Z' } },
+    {
+      title: 'the year 0 in a field',
+      overrides: {
+        changes: [updateRecord('victim', victimId, { foundAt: '0000-01-01T00:00:00Z' })],
+      },
+    },
     { title: 'no id', overrides: { id: undefined } },
   ])('an entry with $title is rejected, and its neighbors are stored', async ({ overrides }) => {
     const { admin, incidentId } = await createTestIncident(server);

@@ -91,6 +91,43 @@ describe('closing and command', () => {
     ]);
   });
 
+  test("a member's offline claim to a vacant command is logged, and a later IC stands", async () => {
+    const { admin, signIn } = await createTestDepartment(server);
+    const incidentId = await startIncident(admin, { icMemberId: null, icName: null });
+    const member = await signIn('member');
+    const buildClaim = (user: TestUser, at: string) => ({
+      at,
+      changes: [buildIncidentChange(incidentId, { icMemberId: user.member.id })],
+    });
+    server.clock.set('2026-03-14T15:00:00Z');
+    await appendEntry(admin, incidentId, buildClaim(admin, '2026-03-14T14:10:00Z'));
+
+    await appendEntry(member, incidentId, buildClaim(member, '2026-03-14T14:05:00Z'));
+
+    expect((await admin.api.get(`/incidents/${incidentId}`)).body.icMemberId).toBe(admin.member.id);
+  });
+
+  test('a former IC cannot close with a backdated entry', async () => {
+    const { admin, signIn } = await createTestDepartment(server);
+    const member = await signIn('member');
+    const incidentId = await startIncident(member);
+    server.clock.set('2026-03-14T15:00:00Z');
+    await appendEntry(admin, incidentId, {
+      at: '2026-03-14T14:10:00Z',
+      changes: [buildIncidentChange(incidentId, { icMemberId: admin.member.id })],
+    });
+
+    expect(await tryIncidentFields(member, incidentId, CLOSE)).toBe('forbidden');
+  });
+
+  test("a close with no closedAt takes its entry's time", async () => {
+    const { admin, incidentId } = await createTestIncident(server);
+
+    await tryIncidentFields(admin, incidentId, { status: 'closed' });
+
+    expect((await admin.api.get(`/incidents/${incidentId}`)).body.closedAt).toBe(TEST_START_TIME);
+  });
+
   test('a late entry cannot reopen an incident', async () => {
     const { admin, incidentId } = await createTestIncident(server);
     await closeIncident(admin, incidentId);
@@ -224,6 +261,16 @@ describe('deleting an incident', () => {
     expect((await member.api.get(`/incidents/${incidentId}/log`).expect(404)).body.code).toBe(
       'incidentDeleted',
     );
+  });
+
+  test('a deletion that also edits a field is still audited', async () => {
+    const { admin, incidentId } = await createTestIncident(server);
+
+    await tryIncidentFields(admin, incidentId, { ...DELETE, lat: 1 });
+
+    expect((await admin.api.get('/audit-events')).body.events).toMatchObject([
+      { text: 'Deleted the incident Structure fire at 418 Alder Street' },
+    ]);
   });
 
   test('nobody else deletes an active one', async () => {

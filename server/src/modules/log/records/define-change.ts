@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-export const timestampSchema = z.iso.datetime({ offset: true });
+import { timeSchema } from '../../../lib/schemas.js';
+
+export const timestampSchema = timeSchema;
 export const nameSchema = z.string().max(200);
 export const detailSchema = z.string().max(1000);
 export const positionSchema = z.int().min(0).max(100_000);
