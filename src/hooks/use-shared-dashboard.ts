@@ -17,7 +17,9 @@ export function useSharedDashboard(token: string): UseQueryResult<SharedDashboar
       try {
         return (await getSharedDashboard({ client: apiClient, path: { token }, signal })).data;
       } catch (error) {
-        if (getApiError(error)?.code === 'linkNotFound') return null;
+        // The server throttles only links that no longer work, so a 429 means the same as a 404.
+        const code = getApiError(error)?.code;
+        if (code === 'linkNotFound' || code === 'tooManyAttempts') return null;
         throw error;
       }
     },
