@@ -36,10 +36,16 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // A worker keeps part of each suite's module graph, so restart it before it slows down.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createProject('ios', ['**/__tests__/**/*.test.{ts,tsx}']),
-    // Only screens and adapters can differ by platform.
-    createProject('android', ['**/__tests__/**/*.test.tsx', '**/src/adapters/**/*.test.ts']),
+    // What can differ by platform: the adapters, the UI kit, the drag, and whether each route renders.
+    createProject('android', [
+      '**/src/adapters/**/*.test.{ts,tsx}',
+      '**/src/components/{ui,shell}/**/*.test.tsx',
+      '**/task-drag.test.tsx',
+    ]),
   ],
 };
