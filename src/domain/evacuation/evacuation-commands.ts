@@ -15,7 +15,7 @@ import { memoizeByState } from '@/domain/units/memoize-by-state';
 import { buildStatusChanges } from '@/domain/units/set-unit-status';
 import { getUnitSummary } from '@/domain/units/unit-summary';
 
-import { getOpenEvacuation } from './open-evacuation';
+import { getOpenEvacuation, listOpenEvacuations } from './open-evacuation';
 
 export type Strategy = NonNullable<IncidentRecord<'incident'>['strategy']>;
 
@@ -121,6 +121,8 @@ export const cancelEvacuation: Command<void> = (state, _input, { at }) => {
   return {
     kind: 'evacuationUpdated',
     text: `Evacuation canceled. Still inside: ${insideNames.join(', ')}`,
-    changes: [updateRecord('evacuation', evacuation.id, { cancelledAt: at })],
+    changes: listOpenEvacuations(state).map(({ id }) =>
+      updateRecord('evacuation', id, { cancelledAt: at }),
+    ),
   };
 };

@@ -1,5 +1,6 @@
-import { getRecord, listRecords } from '@/domain/log/records';
-import type { IncidentState } from '@/domain/log/types';
+import { listRecords } from '@/domain/log/records';
+import type { IncidentRecord, IncidentState } from '@/domain/log/types';
+import { isHighRisk, listUnitAssignments } from '@/domain/tasks/assignments';
 import { memoizeByState } from '@/domain/units/memoize-by-state';
 import type { UnitSummary } from '@/domain/units/types';
 import { getUnitSummary, listUnitsOnScene } from '@/domain/units/unit-summary';
@@ -21,18 +22,40 @@ export interface OpenEvacuation {
   outCount: number;
 }
 
-function getAssignmentTime(state: IncidentState, unitOnSceneId: string): number {
-  const assignmentId = getRecord(state, 'unitOnScene', unitOnSceneId)?.assignmentId ?? null;
-  return Date.parse(getRecord(state, 'assignment', assignmentId)?.assignedAt ?? '');
+type Evacuation = IncidentRecord<'evacuation'>;
+type EvacuationCrew = IncidentRecord<'evacuationCrew'>;
+
+/** Returns when the unit entered the hazard zone. Changing tasks inside it is not an exit. */
+function getEntryTime(state: IncidentState, unitOnSceneId: string): number {
+  let enteredAt: string | undefined;
+  for (const assignment of [...listUnitAssignments(state, unitOnSceneId)].reverse()) {
+    const isContinuous = enteredAt === undefined || assignment.endedAt === enteredAt;
+    if (!isContinuous || !isHighRisk(state, assignment)) break;
+    enteredAt = assignment.assignedAt;
+  }
+  return Date.parse(enteredAt ?? '');
 }
 
-function findOpenEvacuation(state: IncidentState): OpenEvacuation | undefined {
-  const evacuation = listRecords(state, 'evacuation').at(-1);
-  if (!evacuation || evacuation.cancelledAt !== null) return undefined;
+/** Two offline devices can each order an evacuation. An exit after the order counts for both. */
+function listCrewRecords(state: IncidentState, { id, orderedAt }: Evacuation): EvacuationCrew[] {
+  const records = listRecords(state, 'evacuationCrew');
+  const findExit = (unitId: string): EvacuationCrew | undefined =>
+    records.find(
+      ({ unitOnSceneId, outAt }) =>
+        unitOnSceneId === unitId && outAt !== null && Date.parse(outAt) > Date.parse(orderedAt),
+    );
+  return records
+    .filter(({ evacuationId }) => evacuationId === id)
+    .map((record) => (record.outAt ? record : (findExit(record.unitOnSceneId) ?? record)));
+}
 
-  const records = listRecords(state, 'evacuationCrew').filter(
-    ({ evacuationId }) => evacuationId === evacuation.id,
-  );
+function buildOpenEvacuation(
+  state: IncidentState,
+  evacuation: Evacuation,
+): OpenEvacuation | undefined {
+  if (evacuation.cancelledAt !== null) return undefined;
+
+  const records = listCrewRecords(state, evacuation);
   const hazardZoneUnits = listUnitsOnScene(state).filter((unit) => unit.isInHazardZone);
 
   // A crew that another device sent in before the last one came out keeps the evacuation open.
@@ -41,7 +64,7 @@ function findOpenEvacuation(state: IncidentState): OpenEvacuation | undefined {
   const lastActivityTime = Math.max(Date.parse(evacuation.orderedAt), ...outTimes);
   const isOpen =
     records.some(({ outAt }) => outAt === null) ||
-    hazardZoneUnits.some(({ id }) => getAssignmentTime(state, id) <= lastActivityTime);
+    hazardZoneUnits.some(({ id }) => getEntryTime(state, id) <= lastActivityTime);
   if (!isOpen) return undefined;
 
   const unitIds = new Set([
@@ -64,11 +87,14 @@ function findOpenEvacuation(state: IncidentState): OpenEvacuation | undefined {
   return { id: evacuation.id, orderedAt: evacuation.orderedAt, rows, outCount };
 }
 
-const getCachedEvacuation = memoizeByState((state) => ({
-  evacuation: state.incident.status === 'active' ? findOpenEvacuation(state) : undefined,
-}));
+/** Lists the evacuations that still have a crew inside, oldest first. */
+export const listOpenEvacuations = memoizeByState((state): readonly OpenEvacuation[] =>
+  state.incident.status === 'active'
+    ? listRecords(state, 'evacuation').flatMap((record) => buildOpenEvacuation(state, record) ?? [])
+    : [],
+);
 
-/** Returns the latest evacuation for as long as one of its crews is inside. */
+/** Returns the latest evacuation that still has a crew inside. */
 export function getOpenEvacuation(state: IncidentState): OpenEvacuation | undefined {
-  return getCachedEvacuation(state).evacuation;
+  return listOpenEvacuations(state).at(-1);
 }

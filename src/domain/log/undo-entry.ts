@@ -1,4 +1,5 @@
 import type { Change } from '@/api/generated/types.gen';
+import { getUnitEmergency } from '@/domain/safety/unit-emergency';
 
 import { updateRecord } from './changes';
 import type { BaseRecord, Command, IncidentEntry, IncidentState, RecordType } from './types';
@@ -34,9 +35,14 @@ export const undoEntry: Command<{ entryId: string }> = (state, { entryId }, { at
   if (entry.changes.some((change) => hasChangedSince(state, change, entryId))) return null;
 
   const changes = entry.changes.flatMap((change) => reverseChange(state, change, entryId, at));
-  if (changes.length === 0) return null;
+  if (changes.length === 0 || changes.some((change) => deletesCrewInEmergency(state, change)))
+    return null;
   return { kind: 'undo', text: `Undone: ${entry.text}`, changes, undoesEntryId: entryId };
 };
+
+function deletesCrewInEmergency(state: IncidentState, { recordId, fields }: Change): boolean {
+  return Boolean(fields.deletedAt) && getUnitEmergency(state, recordId) !== null;
+}
 
 function getChangedRecord(state: IncidentState, change: Change): BaseRecord | undefined {
   return state.records[change.recordType].get(change.recordId);

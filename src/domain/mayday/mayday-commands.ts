@@ -53,6 +53,20 @@ function buildCrewSnapshot(crew: Crew): RecordFields<'mayday'> {
   };
 }
 
+function pickCrewSnapshot(mayday: Mayday): RecordFields<'mayday'> {
+  const { unitOnSceneId, crewMembershipId, crewName, crewMemberNames } = mayday;
+  const { lastLocation, taskName, timerStartedAt } = mayday;
+  return {
+    unitOnSceneId,
+    crewMembershipId,
+    crewName,
+    crewMemberNames,
+    lastLocation,
+    taskName,
+    timerStartedAt,
+  };
+}
+
 /** Logs a Mayday and supersedes the open PAR. It needs no detail: `input` may be empty. */
 export const declareMayday: Command<{ crewId?: string; who?: readonly string[] }> = (
   state,
@@ -90,18 +104,27 @@ export const setMaydayCrew: Command<{ maydayId: string; crewId: string }> = (sta
   const crew = findCrew(state, input.crewId);
   if (!mayday || !crew || getCrewId(mayday) === crew.id) return null;
 
-  const isCorrection = getCrewId(mayday) !== null;
+  const replacedCrewId = getCrewId(mayday);
+  if (replacedCrewId === null) {
+    // The first crew named keeps the Mayday. Another device's different crew gets its own.
+    const change = updateRecord('mayday', mayday.id, buildCrewSnapshot(crew));
+    return {
+      kind: 'maydayUpdated',
+      text: `Mayday is from ${describeCrew(crew)}`,
+      changes: [mayday.fieldWrites.crewName ? change : { ...change, isInitial: true }],
+    };
+  }
   return {
     kind: 'maydayUpdated',
-    text: isCorrection
-      ? `${describeMayday(mayday)} corrected to ${describeCrew(crew)}`
-      : `Mayday is from ${describeCrew(crew)}`,
+    text: `${describeMayday(mayday)} corrected to ${describeCrew(crew)}`,
     changes: [
       updateRecord('mayday', mayday.id, {
         ...buildCrewSnapshot(crew),
-        ...(isCorrection && {
-          who: mayday.who.filter((name) => !mayday.crewMemberNames.includes(name)),
-        }),
+        replacedCrewId,
+        who: mayday.who.filter((name) => !mayday.crewMemberNames.includes(name)),
+        // A resolution that this device has not seen was for the replaced crew.
+        resolvedAt: null,
+        outcome: null,
       }),
     ],
   };
@@ -142,6 +165,7 @@ export const updateMayday: Command<{ maydayId: string } & MaydayDetails> = (
   };
 };
 
+/** Restates the crew, so the outcome never applies to one that another device has named. */
 export const resolveMayday: Command<{ maydayId: string; outcome: MaydayOutcome }> = (
   state,
   { maydayId, outcome },
@@ -153,6 +177,8 @@ export const resolveMayday: Command<{ maydayId: string; outcome: MaydayOutcome }
   return {
     kind: 'maydayResolved',
     text: `${describeMayday(mayday)} resolved after ${duration}: ${OUTCOME_LOG_TEXT[outcome]}`,
-    changes: [updateRecord('mayday', maydayId, { resolvedAt: at, outcome })],
+    changes: [
+      updateRecord('mayday', maydayId, { ...pickCrewSnapshot(mayday), resolvedAt: at, outcome }),
+    ],
   };
 };

@@ -44,30 +44,40 @@ function buildRow(state: IncidentState, crew: Crew, result: ParResult | undefine
   };
 }
 
+function hasUncountedMember({ state, crew, accountedCount }: ParRow): boolean {
+  return state === 'accounted' && crew.headCount > accountedCount;
+}
+
 function buildCurrentPar(state: IncidentState, check: ParCheck): CurrentPar {
   const results = listParResults(state, check.id);
   const resultCrewIds = results.map(getCrewId);
   const getCallIndex = ({ id }: Crew): number =>
     resultCrewIds.includes(id) ? resultCrewIds.indexOf(id) : results.length;
 
-  const allRows = [...listCrews(state)]
+  const recordedRows = [...listCrews(state)]
     .sort((first, second) => getCallIndex(first) - getCallIndex(second))
     .map((crew) => buildRow(state, crew, results[getCallIndex(crew)]))
     .sort(compareCrewGroups);
-  const pendingRows = allRows.filter((row) => row.state === 'pending');
 
-  // Completion is derived, so it holds after any merge or undo. A crew that arrives during a PAR
-  // joins it; one that arrives after its last answer does not reopen it.
+  // Completion is derived, so it holds after any merge or undo. Whoever arrives or joins a crew
+  // during a PAR is called in it; after its last answer they do not reopen it.
   const answerTimes = results.flatMap(({ at }) => (at === null ? [] : [Date.parse(at)]));
   const lastActivityTime = Math.max(Date.parse(check.startedAt), ...answerTimes);
-  const isOpen = pendingRows.some(
-    ({ crew }) => resultCrewIds.includes(crew.id) || crew.presentSince <= lastActivityTime,
+  const isOpen = recordedRows.some((row) =>
+    row.state === 'pending'
+      ? resultCrewIds.includes(row.crew.id) || row.crew.presentSince <= lastActivityTime
+      : hasUncountedMember(row) && row.crew.lastJoinTime <= lastActivityTime,
   );
+  const rows = isOpen
+    ? recordedRows.map((row): ParRow =>
+        hasUncountedMember(row) ? { ...row, state: 'pending' } : row,
+      )
+    : recordedRows.filter((row) => row.state !== 'pending');
 
   return {
     check,
-    rows: isOpen ? allRows : allRows.filter((row) => row.state !== 'pending'),
-    pendingRows: isOpen ? pendingRows : [],
+    rows,
+    pendingRows: rows.filter((row) => row.state === 'pending'),
     isOpen,
     firstAnswerTime: answerTimes.length > 0 ? Math.min(...answerTimes) : null,
   };

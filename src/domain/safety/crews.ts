@@ -26,6 +26,8 @@ export interface Crew {
   arrivedAt: string | null;
   /** When the log recorded the crew as present, in epoch milliseconds. */
   presentSince: number;
+  /** When its latest member joined, in epoch milliseconds. */
+  lastJoinTime: number;
 }
 
 export interface CrewFields {
@@ -37,6 +39,10 @@ export interface CrewFields {
 function getLatestWriteTime(record: BaseRecord | undefined, fields: readonly string[]): number {
   const writeTimes = fields.map((field) => Date.parse(record?.fieldWrites[field]?.at ?? '') || 0);
   return Math.max(...writeTimes);
+}
+
+function getJoinTime(person: Person): number {
+  return getLatestWriteTime(person, ['unitOnSceneId', 'checkedOutAt']);
 }
 
 function listMemberNames(people: readonly Person[]): Pick<Crew, 'memberNames' | 'lastNames'> {
@@ -70,6 +76,7 @@ function buildUnitCrew(state: IncidentState, unit: UnitSummary): Crew {
     timerStartedAt: unit.timerStartedAt,
     arrivedAt: record?.arrivedAt ?? null,
     presentSince: getLatestWriteTime(record, ['callSign', 'arrivedAt', 'releasedAt']),
+    lastJoinTime: Math.max(0, ...unit.crew.map(getJoinTime)),
   };
 }
 
@@ -87,6 +94,7 @@ function buildPersonCrew(person: Person): Crew {
     timerStartedAt: null,
     arrivedAt: null,
     presentSince: getLatestWriteTime(person, ['name', 'unitOnSceneId', 'checkedOutAt']),
+    lastJoinTime: getJoinTime(person),
   };
 }
 

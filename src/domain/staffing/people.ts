@@ -1,5 +1,6 @@
 import { getRecord, listRecords } from '@/domain/log/records';
 import type { IncidentState } from '@/domain/log/types';
+import { getUnitEmergency } from '@/domain/safety/unit-emergency';
 import { memoizeByState } from '@/domain/units/memoize-by-state';
 import type { Person } from '@/domain/units/types';
 import { getUnitStatus } from '@/domain/units/unit-status';
@@ -11,13 +12,16 @@ const NO_PEOPLE: readonly Person[] = [];
 
 /** Every person has exactly one location, whatever order the entries were merged in. */
 export function getPersonLocation(state: IncidentState, person: Person): PersonLocation {
+  // A person with their own Mayday or Missing answers for themselves, whatever another device did.
+  const isActive = state.incident.status === 'active';
+  if (isActive && getUnitEmergency(state, person.id)) return { kind: 'noUnit' };
   if (person.checkedOutAt !== null) return { kind: 'departed' };
   const unit = getRecord(state, 'unitOnScene', person.unitOnSceneId);
-  if (!unit) return { kind: state.incident.status === 'closed' ? 'departed' : 'noUnit' };
+  if (!unit) return { kind: isActive ? 'noUnit' : 'departed' };
   if (getUnitStatus(state, unit) !== 'released') return { kind: 'unit', unitOnSceneId: unit.id };
   // A person whom another device moved onto the unit, unseen by the release, is still on scene.
   const hasLeftWithUnit = unit.releasedCrewIds?.includes(person.id) ?? true;
-  return { kind: hasLeftWithUnit || state.incident.status === 'closed' ? 'departed' : 'noUnit' };
+  return { kind: hasLeftWithUnit || !isActive ? 'departed' : 'noUnit' };
 }
 
 const groupPeopleByUnit = memoizeByState((state) => {

@@ -39,7 +39,8 @@ export const checkInPerson: Command<{ person: PersonInput; unitOnSceneId: string
   return {
     kind: 'personCheckedIn',
     text: `${describePeople([person])} checked in${unit ? ` to ${unit.callSign}` : ''}`,
-    changes: [buildCheckIn(state, personId, person, unitOnSceneId)],
+    // Someone saw this person, so the check-in overrides a default crew that listed them elsewhere.
+    changes: [{ ...buildCheckIn(state, personId, person, unitOnSceneId), isInitial: false }],
   };
 };
 

@@ -1,7 +1,7 @@
 import type { Change } from '@/api/generated/types.gen';
 import { updateRecord } from '@/domain/log/changes';
-import { getRecord } from '@/domain/log/records';
 import type { Command, IncidentState, RecordFields } from '@/domain/log/types';
+import { listUnitAssignments } from '@/domain/tasks/assignments';
 
 import type { UnitStatus, UnitSummary } from './types';
 import { isOnScene } from './unit-status';
@@ -23,10 +23,11 @@ export function describeStatus(callSign: string, status: SettableStatus, headCou
   return `${callSign} ${STATUS_LOG_TEXT[status]}${headCount > 0 ? ` with ${headCount}` : ''}`;
 }
 
+/** Ends every open assignment of the unit. It has several after two devices each assigned it. */
 export function buildAssignmentEnd(state: IncidentState, unitId: string, at: string): Change[] {
-  const assignmentId = getRecord(state, 'unitOnScene', unitId)?.assignmentId ?? null;
-  const assignment = getRecord(state, 'assignment', assignmentId);
-  return assignment ? [updateRecord('assignment', assignment.id, { endedAt: at })] : [];
+  return listUnitAssignments(state, unitId)
+    .filter(({ endedAt }) => endedAt === null)
+    .map(({ id }) => updateRecord('assignment', id, { endedAt: at }));
 }
 
 /** The fields that put an en route or released unit on scene. */

@@ -5,13 +5,15 @@ import { getUnitEmergency } from '@/domain/safety/unit-emergency';
 import type { Task, UnitOnScene, UnitStatus } from './types';
 
 /**
- * A unit holds a task until `assignmentId` is cleared. Dispatch writes only `status`, so its report
+ * A unit holds a task until its assignment ends. Dispatch writes only `status`, so its report
  * never takes a working crew off the board.
  */
 export function getUnitTask(state: IncidentState, unit: UnitOnScene): Task | null {
   if (state.incident.status === 'closed') return null;
   const assignment = getRecord(state, 'assignment', unit.assignmentId);
-  return getRecord(state, 'task', assignment?.taskId ?? null) ?? null;
+  if (assignment?.endedAt !== null) return null;
+  // The task may be deleted: another device can undo its addition after it was assigned.
+  return state.records.task.get(assignment.taskId) ?? null;
 }
 
 /** Reconciles the stored status with the fields that other devices and CAD wrote beside it. */
@@ -21,8 +23,8 @@ export function getUnitStatus(state: IncidentState, unit: UnitOnScene): UnitStat
   if (getUnitTask(state, unit)) return 'assigned';
   if (unit.status === 'assigned') return 'available';
   if (unit.status === 'enroute' && unit.arrivedAt !== null) return 'onScene';
-  // A release written without knowledge of a Mayday or a Missing must not hide that crew.
-  if (unit.status === 'released' && getUnitEmergency(state, unit.id)) return 'onScene';
+  // A status written without knowledge of a Mayday or a Missing must not hide that crew.
+  if (!isOnScene(unit) && getUnitEmergency(state, unit.id)) return 'onScene';
   return unit.status;
 }
 

@@ -72,14 +72,20 @@ export function createAlertScheduler({
   let deliveredIds = new Set<string>();
   let currentIds = new Set<string>();
   let isLooping = false;
+  let hasLoopFailed = false;
 
   enqueue(() => notifications.createChannels(channelNames));
 
   function setLooping(shouldLoop: boolean): void {
-    if (shouldLoop === isLooping) return;
+    if (shouldLoop === isLooping && !hasLoopFailed) return;
     isLooping = shouldLoop;
-    if (shouldLoop) sound.loop('emergency').catch(reportPlaybackError);
-    else sound.stop();
+    hasLoopFailed = false;
+    if (!shouldLoop) return sound.stop();
+    sound.loop('emergency').catch((error: unknown) => {
+      // A phone call can hold the audio session, so the next update tries again.
+      hasLoopFailed = true;
+      reportPlaybackError(error);
+    });
   }
 
   function deliverAlerts(alerts: readonly Alert[], conditions: AlertConditions): void {
@@ -115,10 +121,10 @@ export function createAlertScheduler({
     update(allAlerts, conditions) {
       const { now, isForeground, silencedAlertIds } = conditions;
       const alerts = allAlerts.filter(({ id }) => !silencedAlertIds.includes(id));
-      // An emergency has already happened, even if the clock that stamped it runs ahead. A
+      // A mandatory alert has already happened, even if the clock that stamped it runs ahead. A
       // delivered alert stays due when a clock correction moves `now` back.
-      const isDue = ({ id, at, level }: Alert): boolean =>
-        at <= now || level === 'emergency' || deliveredIds.has(id);
+      const isDue = ({ id, at, isMandatory }: Alert): boolean =>
+        at <= now || isMandatory || deliveredIds.has(id);
       currentIds = new Set(alerts.map(({ id }) => id));
       const dueAlerts = alerts.filter(isDue);
       const dueIds = new Set(dueAlerts.map(({ id }) => id));

@@ -4,8 +4,8 @@ import type { DepartmentServices } from '../create-department-services';
 import type { InvolvedIncident } from './incident-involvement';
 
 /**
- * Writes the timer, PAR and checklist entries that are due at `now`. A device that is running the
- * incident always writes them. Any other does only while in sync, because its log may be stale.
+ * Writes the repair, timer, PAR and checklist entries that are due at `now`. A device that is
+ * running the incident always writes them. Any other does only while in sync: its log may be stale.
  */
 export function writeDueEntries(
   { sync, writeAccess, writer }: DepartmentServices,

@@ -101,6 +101,37 @@ describe('an evacuation', () => {
   });
 });
 
+describe('a crew that was sent in during an evacuation', () => {
+  it('keeps it open when it moves to another task in the hazard zone', () => {
+    const sentIn = withTask(evacuating, 'Engine 4', 'Backup line');
+    const state = withTask(
+      withCrewsOut(sentIn, ['Engine 1', 'Ladder 1']),
+      'Engine 4',
+      'Primary search',
+    );
+    expect(listInsideNames(state)).toEqual(['Engine 4']);
+  });
+});
+
+describe('evacuations that two offline devices ordered', () => {
+  const otherDevice = runCommand(fire, orderEvacuation, undefined, { at: getTimestamp(11) });
+
+  it('leave one open when the other device canceled its own', () => {
+    const canceled = runCommand(otherDevice, cancelEvacuation, undefined);
+    expect(listInsideNames(mergeStates(evacuating, canceled))).toEqual(['Engine 1', 'Ladder 1']);
+  });
+
+  it('end together when each crew is marked out once', () => {
+    const state = withCrewsOut(mergeStates(evacuating, otherDevice), ['Engine 1', 'Ladder 1']);
+    expect(getOpenEvacuation(state)).toBeUndefined();
+  });
+
+  it('are canceled together', () => {
+    const state = runCommand(mergeStates(evacuating, otherDevice), cancelEvacuation, undefined);
+    expect(getOpenEvacuation(state)).toBeUndefined();
+  });
+});
+
 describe('the strategy', () => {
   it('evacuates and starts a PAR in one entry when it turns defensive', () => {
     expect(getLastText(runCommand(fire, setStrategy, { strategy: 'defensive' }))).toBe(

@@ -29,6 +29,7 @@ export const SAFETY_DEFAULTS: RecordDefaults<
   mayday: {
     ...CREW_DEFAULTS,
     declaredAt: EPOCH,
+    replacedCrewId: null,
     crewMemberNames: [],
     lastLocation: '',
     taskName: '',

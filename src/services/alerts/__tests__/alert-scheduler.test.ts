@@ -192,6 +192,13 @@ describe('a notification that the system already holds', () => {
   });
 });
 
+describe('a Missing alert', () => {
+  it('sounds at once when its timestamp is ahead of this clock', async () => {
+    await update([buildAlert({ id: 'missing', isMandatory: true, at: NOW + 30_000 })]);
+    expect(sound.playedTones).toEqual(['alarm']);
+  });
+});
+
 describe('an emergency', () => {
   it('repeats its tone even with sounds off', async () => {
     await update([MAYDAY], { isSoundEnabled: false });
@@ -200,6 +207,14 @@ describe('an emergency', () => {
 
   it('sounds at once when its timestamp is ahead of this clock', async () => {
     await update([{ ...MAYDAY, at: NOW + 30_000 }]);
+    expect(sound.loopingTone).toBe('emergency');
+  });
+
+  it('starts its tone on the next update if playback failed', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    jest.spyOn(sound, 'loop').mockRejectedValueOnce(new Error('Audio session is busy'));
+    await update([MAYDAY]);
+    await update([MAYDAY]);
     expect(sound.loopingTone).toBe('emergency');
   });
 

@@ -41,6 +41,7 @@ export const safetyChanges = [
   defineChange('mayday', {
     ...crewFields,
     declaredAt: timestampSchema,
+    replacedCrewId: z.uuid().nullable().describe('The crew that the latest correction replaced.'),
     crewMemberNames: namesSchema,
     lastLocation: nameSchema,
     taskName: nameSchema,

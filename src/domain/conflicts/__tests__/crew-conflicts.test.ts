@@ -1,0 +1,154 @@
+import { buildEntry, getTimestamp, mergeStates, runCommand } from '@dev/testing/builders/incident';
+import { withDueEntries, withMayday, withMissing, withPar } from '@dev/testing/builders/safety';
+import {
+  buildIncidentWithTasks,
+  buildUnit,
+  getPerson,
+  getUnit,
+  withTask,
+  withUnit,
+} from '@dev/testing/builders/units';
+
+import { updateRecord } from '@/domain/log/changes';
+import { applyLogEntry } from '@/domain/log/reduce-log-entries';
+import type { IncidentState } from '@/domain/log/types';
+import { undoEntry } from '@/domain/log/undo-entry';
+import { getCurrentPar } from '@/domain/par/current-par';
+import { listCrews } from '@/domain/safety/crews';
+import { checkInPerson, checkOutPerson, movePerson } from '@/domain/staffing/staffing-commands';
+import { getSceneCounts } from '@/domain/units/scene-counts';
+import { setUnitStatus } from '@/domain/units/set-unit-status';
+
+const CREW = ['Ana Ortiz', 'Sam Bell', 'Joe Kim'];
+const empty = buildIncidentWithTasks();
+const added = withUnit(empty, 'Engine 1', { crew: CREW, at: getTimestamp(1) });
+const unitOnSceneId = getUnit(added, 'Engine 1').id;
+
+function withUndo(state: IncidentState, source: IncidentState, minute: number): IncidentState {
+  const input = { entryId: source.entries.at(-1)?.id ?? '' };
+  return runCommand(state, undoEntry, input, { at: getTimestamp(minute) });
+}
+
+function withCheckOut(state: IncidentState, name: string, minute: number): IncidentState {
+  const input = { personId: getPerson(state, name).id };
+  return runCommand(state, checkOutPerson, input, { at: getTimestamp(minute) });
+}
+
+function syncDevices(first: IncidentState, second: IncidentState): IncidentState {
+  return withDueEntries(mergeStates(first, second), 9);
+}
+
+describe('undoing the addition of a unit', () => {
+  it.each([2, 4])('keeps its crew when an offline device assigns it at minute %i', (minute) => {
+    const assigned = withTask(added, 'Engine 1', 'Fire attack', getTimestamp(minute));
+
+    const state = syncDevices(assigned, withUndo(added, added, 3));
+
+    expect(getSceneCounts(state).hazardZoneCount).toBe(3);
+  });
+
+  it('keeps the unit and its crew when an offline device declares its Mayday', () => {
+    const state = syncDevices(
+      withMayday(added, 'Engine 1', getTimestamp(2)),
+      withUndo(added, added, 3),
+    );
+
+    expect(getUnit(state, 'Engine 1')).toMatchObject({ emergency: 'mayday', headCount: 3 });
+  });
+
+  it('is refused once the unit has a Mayday', () => {
+    const state = withMayday(added, 'Engine 1');
+
+    expect(withUndo(state, added, 3)).toBe(state);
+  });
+
+  it('leaves the first crew out when the unit is added again with another', () => {
+    const state = withUnit(withUndo(added, added, 2), 'Engine 1', { crew: ['Eva Reyes'] });
+
+    expect(getUnit(withDueEntries(state, 9), 'Engine 1').headCount).toBe(1);
+  });
+});
+
+describe('a crew with a Mayday', () => {
+  const declared = withMayday(added, 'Engine 1', getTimestamp(3));
+
+  it('keeps a member whom an offline device checks out afterwards', () => {
+    const state = syncDevices(declared, withCheckOut(added, 'Joe Kim', 4));
+
+    expect(getUnit(state, 'Engine 1').headCount).toBe(3);
+  });
+
+  it('does not regain a member who had left before it', () => {
+    const state = withMayday(withCheckOut(added, 'Joe Kim', 2), 'Engine 1', getTimestamp(3));
+
+    expect(getUnit(withDueEntries(state, 9), 'Engine 1').headCount).toBe(2);
+  });
+
+  it('stays in the PAR when an offline device sets it en route', () => {
+    const input = { unitOnSceneId, status: 'enroute' } as const;
+    const otherDevice = runCommand(added, setUnitStatus, input, { at: getTimestamp(4) });
+
+    expect(getCurrentPar(syncDevices(declared, otherDevice))?.rows).toHaveLength(1);
+  });
+});
+
+describe('a missing person with no unit', () => {
+  const person = { name: 'Lee Shaw', rank: 'Firefighter' };
+  const checkedIn = runCommand(added, checkInPerson, { person, unitOnSceneId: null });
+  const personId = getPerson(checkedIn, 'Lee Shaw').id;
+  const missing = withMissing(withPar(checkedIn), 'FF Shaw', getTimestamp(3));
+
+  it.each([
+    ['checks them out', withCheckOut(checkedIn, 'Lee Shaw', 2)],
+    ['moves them onto a unit', runCommand(checkedIn, movePerson, { personId, unitOnSceneId })],
+    ['undoes their check-in', withUndo(checkedIn, checkedIn, 4)],
+  ])('stays Missing in the PAR when an offline device %s', (_action, otherDevice) => {
+    expect(getCurrentPar(syncDevices(missing, otherDevice))?.rows).toMatchObject([
+      { crew: { name: 'Engine 1', headCount: 3 } },
+      { crew: { name: 'FF Shaw' }, state: 'missing' },
+    ]);
+  });
+});
+
+describe('a person whom CAD takes off an en route unit', () => {
+  const enroute = withUnit(empty, 'Engine 1', { crew: CREW, status: 'enroute' });
+  const at = getTimestamp(3);
+  const changes = [
+    updateRecord('crewMembership', getPerson(enroute, 'Joe Kim').id, { checkedOutAt: at }),
+  ];
+  const server = applyLogEntry(
+    enroute,
+    buildEntry({ at, memberId: null, kind: 'cadUpdate', changes }),
+  );
+
+  it('stays on the crew if an offline device had already sent it in', () => {
+    const state = syncDevices(
+      server,
+      withTask(enroute, 'Engine 1', 'Fire attack', getTimestamp(2)),
+    );
+
+    expect(getSceneCounts(state).hazardZoneCount).toBe(3);
+  });
+
+  it('stays off the crew if it arrives afterwards', () => {
+    const state = syncDevices(
+      server,
+      withTask(enroute, 'Engine 1', 'Fire attack', getTimestamp(4)),
+    );
+
+    expect(getSceneCounts(state).hazardZoneCount).toBe(2);
+  });
+});
+
+it('counts a member on the crew that checked them in, not the one that had listed them', () => {
+  const [person = { name: null }] = buildUnit('Engine 2', ['Lee Shaw']).crew;
+  const listed = withUnit(added, 'Engine 2', { crew: ['Lee Shaw'], status: 'enroute' });
+  const input = { person, unitOnSceneId };
+
+  const state = syncDevices(
+    listed,
+    runCommand(added, checkInPerson, input, { at: getTimestamp(2) }),
+  );
+
+  expect(listCrews(state)).toMatchObject([{ name: 'Engine 1', headCount: 4 }]);
+});
