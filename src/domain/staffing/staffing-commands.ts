@@ -39,8 +39,14 @@ export const checkInPerson: Command<{ person: PersonInput; unitOnSceneId: string
   return {
     kind: 'personCheckedIn',
     text: `${describePeople([person])} checked in${unit ? ` to ${unit.callSign}` : ''}`,
-    // Someone saw this person, so the check-in overrides a default crew that listed them elsewhere.
-    changes: [{ ...buildCheckIn(state, personId, person, unitOnSceneId), isInitial: false }],
+    changes: [
+      buildCheckIn(state, personId, person, unitOnSceneId),
+      // Someone saw this person, which overrides a default crew that another device or CAD wrote.
+      updateRecord('crewMembership', personId, {
+        checkedOutAt: null,
+        ...(unit && { unitOnSceneId }),
+      }),
+    ],
   };
 };
 

@@ -1,7 +1,8 @@
-import { getTimestamp, runCommand } from '@dev/testing/builders/incident';
+import { applyDraft, getTimestamp, runCommand } from '@dev/testing/builders/incident';
 import { buildHouseFire, withDueEntries, withPar } from '@dev/testing/builders/safety';
 import fc from 'fast-check';
 
+import { listRepairEntries } from '@/domain/conflicts/repairs';
 import { markCrewOut, orderEvacuation, setStrategy } from '@/domain/evacuation/evacuation-commands';
 import { applyLogEntry, reduceLogEntries } from '@/domain/log/reduce-log-entries';
 import type { Command, IncidentEntry, IncidentState } from '@/domain/log/types';
@@ -197,6 +198,16 @@ describe("any merge order of two devices' entries", () => {
     });
   });
 
+  it('needs no further repair once its repair entries are written', () => {
+    assertForAnyMerge((merged) => {
+      const repaired = listRepairEntries(merged).reduce(
+        (state, draft) => applyDraft(state, draft),
+        merged,
+      );
+      expect(listRepairEntries(repaired)).toEqual([]);
+    });
+  });
+
   it('shows every missing crew as Missing in the current PAR', () => {
     assertForAnyMerge((merged) => {
       const missingRows =
@@ -208,4 +219,14 @@ describe("any merge order of two devices' entries", () => {
       );
     });
   });
+});
+
+it('needs no repair when one device wrote every entry', () => {
+  const stepsArbitrary = fc.array(stepArbitrary, { minLength: 10, maxLength: 50, size: 'max' });
+  fc.assert(
+    fc.property(stepsArbitrary, (steps) => {
+      expect(listRepairEntries(steps.reduce(runAction, SHARED_STATE))).toEqual([]);
+    }),
+    PROPERTY_OPTIONS,
+  );
 });
