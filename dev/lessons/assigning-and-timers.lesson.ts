@@ -12,14 +12,14 @@ test('Assigning and timers', async ({ demo, openDevice }) => {
   const recorder = new Recorder(page);
   await recorder.captureThumbnail();
 
-  await recorder.caption('To give an order, drag a task onto a unit.', () =>
+  await recorder.showCaption('To give an order, drag a task onto a unit.', () =>
     recorder.drag(getTaskChip(page, 'Roof ventilation'), getUnitCard(page, 'Ladder 2')),
   );
-  await recorder.caption(
+  await recorder.showCaption(
     'A red border means a high-risk task. That crew is in the hazard zone.',
     () => recorder.highlight(getUnitCard(page, 'Ladder 2')),
   );
-  await recorder.caption(
+  await recorder.showCaption(
     'With gloves on, tap the task and then the unit. Undo takes it back.',
     async () => {
       await recorder.tap(getTaskChip(page, 'Secondary search'));
@@ -27,22 +27,22 @@ test('Assigning and timers', async ({ demo, openDevice }) => {
       await recorder.tap(getButton(page, 'Undo'));
     },
   );
-  await recorder.caption(
+  await recorder.showCaption(
     'Each unit has a timer. It turns amber at the warning time, here 10 minutes.',
     () => recorder.highlight(getUnitCard(page, 'Engine 2')),
   );
-  await recorder.caption(
+  await recorder.showCaption(
     'At the alarm time, here 20 minutes, it turns red and sounds. Relieve that crew.',
     () => recorder.highlight(getUnitCard(page, 'Engine 1')),
   );
-  await recorder.caption(
+  await recorder.showCaption(
     'Give a task that is already held, and Bugle asks whether to add a unit or relieve one.',
     async () => {
       await recorder.drag(getTaskChip(page, 'Fire attack'), getUnitCard(page, 'Engine 71'));
       await recorder.tap(getDialogButton(page, 'Relieve Engine 1'));
     },
   );
-  await recorder.caption(
+  await recorder.showCaption(
     'The timer follows the air, not the task. After a cylinder change, tap the unit, then Fresh air.',
     async () => {
       await recorder.tap(getUnitCard(page, 'Engine 1'));

@@ -52,13 +52,13 @@ export class Recorder {
     return this.frames.reduce((total, frame) => total + frame.durationSec, 0);
   }
 
-  /** Shows `text` while `act` runs, and for long enough to read it. */
-  async caption(text: string, act: () => Promise<void>): Promise<void> {
+  /** Shows `text` while `action` runs, and for long enough to read it. */
+  async showCaption(text: string, action: () => Promise<void>): Promise<void> {
     const startSec = this.durationSec;
-    await this.hold(LEAD_IN_SEC);
-    await act();
+    await this.captureFrames(LEAD_IN_SEC);
+    await action();
     const readingSec = LEAD_IN_SEC + text.split(' ').length / WORDS_PER_SECOND;
-    await this.hold(Math.max(RESULT_SEC, startSec + readingSec - this.durationSec));
+    await this.captureFrames(Math.max(RESULT_SEC, startSec + readingSec - this.durationSec));
     await clearOverlay(this.page);
     this.cues.push({ text, startSec, endSec: this.durationSec });
   }
@@ -71,7 +71,7 @@ export class Recorder {
   async tap(target: Locator): Promise<void> {
     await expect(target).toBeEnabled();
     await drawFinger(this.page, await getCenter(target));
-    await this.capture(TAP_SEC);
+    await this.captureFrame(TAP_SEC);
     await clearOverlay(this.page);
     await target.tap();
     await this.showResult();
@@ -79,7 +79,7 @@ export class Recorder {
 
   async longPress(point: Point, result: Locator): Promise<void> {
     await drawFinger(this.page, point);
-    await this.capture(2 * TAP_SEC);
+    await this.captureFrame(2 * TAP_SEC);
     await clearOverlay(this.page);
     const touch = await startTouch(this.page, point);
     await expect(result).toBeVisible();
@@ -91,7 +91,7 @@ export class Recorder {
     await this.tap(field);
     for (let index = 0; index < text.length; index += TYPING_CHUNK_LENGTH) {
       await field.fill(text.slice(0, index + TYPING_CHUNK_LENGTH));
-      await this.capture(TYPING_CHUNK_SEC);
+      await this.captureFrame(TYPING_CHUNK_SEC);
     }
     await this.showResult();
   }
@@ -100,7 +100,7 @@ export class Recorder {
     const start = await getCenter(source);
     const end = await getCenter(target);
     await drawFinger(this.page, start);
-    await this.capture(TAP_SEC);
+    await this.captureFrame(TAP_SEC);
     const touch = await startTouch(this.page, start);
     for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
       const fraction = step / DRAG_STEP_COUNT;
@@ -110,7 +110,7 @@ export class Recorder {
       };
       await touch.moveTo(point);
       await drawFinger(this.page, point);
-      await this.capture(step === DRAG_STEP_COUNT ? TAP_SEC : DRAG_STEP_SEC);
+      await this.captureFrame(step === DRAG_STEP_COUNT ? TAP_SEC : DRAG_STEP_SEC);
     }
     await touch.release();
     await clearOverlay(this.page);
@@ -124,18 +124,18 @@ export class Recorder {
   private async showResult(): Promise<void> {
     await delay(RENDER_DELAY_MS);
     await expect(this.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-    await this.capture(TAP_SEC);
+    await this.captureFrame(TAP_SEC);
   }
 
   /** Takes a frame each second, so that the app's clocks keep running. */
-  private async hold(durationSec: number): Promise<void> {
+  private async captureFrames(durationSec: number): Promise<void> {
     const frameCount = Math.round(durationSec);
     for (let index = 0; index < frameCount; index += 1) {
-      await Promise.all([this.capture(durationSec / frameCount), delay(1000)]);
+      await Promise.all([this.captureFrame(durationSec / frameCount), delay(1000)]);
     }
   }
 
-  private async capture(durationSec: number): Promise<void> {
+  private async captureFrame(durationSec: number): Promise<void> {
     this.frames.push({ image: await this.page.screenshot(), durationSec });
   }
 }

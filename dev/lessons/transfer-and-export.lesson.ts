@@ -17,11 +17,11 @@ test('Transfer and export', async ({ demo, openDevice }) => {
   await openAlderFire(deputyPage);
   const recorder = new Recorder(page);
 
-  await recorder.caption('To hand over, open the menu and tap Transfer command.', async () => {
+  await recorder.showCaption('To hand over, open the menu and tap Transfer command.', async () => {
     await recorder.tap(getButton(page, 'Incident menu'));
     await recorder.tap(getDialogButton(page, 'Transfer command'));
   });
-  await recorder.caption(
+  await recorder.showCaption(
     'Pick a signed-in member. You can also record a transfer made by radio.',
     () => recorder.tap(getDialogButton(page, /Alex Barnes/)),
   );
@@ -29,31 +29,34 @@ test('Transfer and export', async ({ demo, openDevice }) => {
   recorder.page = deputyPage;
   await expect(getButton(deputyPage, 'Accept command')).toBeVisible();
   await recorder.captureThumbnail();
-  await recorder.caption(
+  await recorder.showCaption(
     'On their device they get a short briefing, and two minutes to answer.',
     () => recorder.highlight(getButton(deputyPage, 'Accept command')),
   );
-  await recorder.caption(
+  await recorder.showCaption(
     'Once they accept, command changes on every device and both steps are logged.',
     async () => {
       await recorder.tap(getButton(deputyPage, 'Accept command'));
       await recorder.tap(getTab(deputyPage, 'Log'));
     },
   );
-  await recorder.caption('When the job is done, close the incident from the menu.', async () => {
-    await recorder.tap(getButton(deputyPage, 'Incident menu'));
-    await recorder.tap(getDialogButton(deputyPage, 'Close incident'));
-  });
-  await recorder.caption(
+  await recorder.showCaption(
+    'When the job is done, close the incident from the menu.',
+    async () => {
+      await recorder.tap(getButton(deputyPage, 'Incident menu'));
+      await recorder.tap(getDialogButton(deputyPage, 'Close incident'));
+    },
+  );
+  await recorder.showCaption(
     'Bugle first lists anything still open. Check it before you close: every unit is released.',
     () => recorder.highlight(deputyPage.getByRole('dialog').getByRole('status').first()),
   );
-  await recorder.caption('You can export at any time, before or after closing.', async () => {
+  await recorder.showCaption('You can export at any time, before or after closing.', async () => {
     await recorder.tap(getDialogButton(deputyPage, 'Cancel'));
     await recorder.tap(getButton(deputyPage, 'Incident menu'));
     await recorder.tap(getDialogButton(deputyPage, 'Export'));
   });
-  await recorder.caption(
+  await recorder.showCaption(
     'Choose the PDF report, an ICS 214 or a spreadsheet, then send or save it.',
     () => recorder.highlight(getDialogButton(deputyPage, /Incident report/)),
   );

@@ -13,28 +13,28 @@ test('Working offline', async ({ demo, openDevice }) => {
   await expect(syncedStatus).toBeVisible();
   const recorder = new Recorder(page);
 
-  await recorder.caption('Synced means that the server has everything from this device.', () =>
+  await recorder.showCaption('Synced means that the server has everything from this device.', () =>
     recorder.highlight(syncedStatus),
   );
-  await recorder.caption(
+  await recorder.showCaption(
     'When the signal drops, a banner tells you. Nothing else changes.',
     async () => {
       await page.context().setOffline(true);
       await recorder.highlight(offlineBanner);
     },
   );
-  await recorder.caption(
+  await recorder.showCaption(
     'Keep commanding. Assignments, timers and PAR all work on this device.',
     async () => {
       await recorder.tap(getTaskChip(page, 'Roof ventilation'));
       await recorder.tap(getUnitCard(page, 'Ladder 2'));
     },
   );
-  await recorder.caption('So do victims. One tap on a triage color adds one.', async () => {
+  await recorder.showCaption('So do victims. One tap on a triage color adds one.', async () => {
     await recorder.tap(getTab(page, 'Victims'));
     await recorder.tap(getButton(page, 'Add delayed victim'));
   });
-  await recorder.caption(
+  await recorder.showCaption(
     'Each entry is stored at once with its time, and survives a restart.',
     async () => {
       await recorder.tap(getTab(page, 'Log'));
@@ -44,11 +44,11 @@ test('Working offline', async ({ demo, openDevice }) => {
     },
   );
   await recorder.captureThumbnail();
-  await recorder.caption(
+  await recorder.showCaption(
     'The banner counts what is waiting. Other devices can’t see it yet, so use the radio.',
     () => recorder.highlight(offlineBanner),
   );
-  await recorder.caption(
+  await recorder.showCaption(
     'When the signal returns, everything uploads on its own, in order.',
     async () => {
       await page.context().setOffline(false);

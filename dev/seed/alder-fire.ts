@@ -19,7 +19,7 @@ interface Arrival {
   callSign: string;
   minute: number;
   status?: ArrivalStatus;
-  work?: { task: string; division: string; minute: number };
+  assignment?: { task: string; division: string; minute: number };
 }
 
 const ADDRESS = '418 Alder Street';
@@ -31,33 +31,37 @@ const ARRIVALS: Arrival[] = [
   {
     callSign: 'Engine 1',
     minute: 4,
-    work: { task: 'Fire attack', division: 'Floor 1', minute: 5.5 },
+    assignment: { task: 'Fire attack', division: 'Floor 1', minute: 5.5 },
   },
   {
     callSign: 'Engine 2',
     minute: 9,
-    work: { task: 'Backup line', division: 'Floor 1', minute: 14.1 },
+    assignment: { task: 'Backup line', division: 'Floor 1', minute: 14.1 },
   },
   {
     callSign: 'Ladder 1',
     minute: 11,
-    work: { task: 'Primary search', division: 'Floor 2', minute: 17.4 },
+    assignment: { task: 'Primary search', division: 'Floor 2', minute: 17.4 },
   },
-  { callSign: 'Engine 4', minute: 13, work: { task: 'RIT', division: 'Side A', minute: 20.1 } },
+  {
+    callSign: 'Engine 4',
+    minute: 13,
+    assignment: { task: 'RIT', division: 'Side A', minute: 20.1 },
+  },
   {
     callSign: 'Engine 3',
     minute: 15,
-    work: { task: 'Water supply', division: 'Side A', minute: 17.9 },
+    assignment: { task: 'Water supply', division: 'Side A', minute: 17.9 },
   },
   {
     callSign: 'Rescue 1',
     minute: 19,
-    work: { task: 'Extension check', division: 'Floor 2', minute: 22.9 },
+    assignment: { task: 'Extension check', division: 'Floor 2', minute: 22.9 },
   },
   {
     callSign: 'Medic 1',
     minute: 20.5,
-    work: { task: 'Patient care', division: 'Medical group', minute: 21.5 },
+    assignment: { task: 'Patient care', division: 'Medical group', minute: 21.5 },
   },
   { callSign: 'Ladder 2', minute: 23.2 },
   { callSign: 'Engine 5', minute: 24.6, status: 'enroute' },
@@ -65,7 +69,7 @@ const ARRIVALS: Arrival[] = [
 
 function addArrival(
   incident: IncidentWriter,
-  { callSign, minute, status = 'onScene', work }: Arrival,
+  { callSign, minute, status = 'onScene', assignment }: Arrival,
 ): void {
   const addableUnits = listAddableUnits(incident.getState(), incident.settings, Date.now());
   incident.run(
@@ -73,11 +77,11 @@ function addArrival(
     { units: addableUnits.filter((unit) => unit.callSign === callSign), status },
     minute,
   );
-  if (!work) return;
+  if (!assignment) return;
 
   const { id: unitOnSceneId, crew } = getUnit(incident.getState(), callSign);
-  const division = findDivision(incident.getState(), work.division);
-  if (!division) throw new Error(`DIVISION_NAMES lacks "${work.division}"`);
+  const division = findDivision(incident.getState(), assignment.division);
+  if (!division) throw new Error(`DIVISION_NAMES lacks "${assignment.division}"`);
   const divisionId = division.id;
   const [officer] = crew;
 
@@ -86,14 +90,14 @@ function addArrival(
     incident.run(
       setSupervisor,
       { divisionId, supervisor: { memberId: officer.memberId, name } },
-      work.minute - 0.2,
+      assignment.minute - 0.2,
     );
   }
-  incident.run(moveUnitToDivision, { unitOnSceneId, divisionId }, work.minute - 0.1);
+  incident.run(moveUnitToDivision, { unitOnSceneId, divisionId }, assignment.minute - 0.1);
   incident.run(
     assignTask,
-    { unitOnSceneId, taskId: getTask(incident.getState(), work.task).id },
-    work.minute,
+    { unitOnSceneId, taskId: getTask(incident.getState(), assignment.task).id },
+    assignment.minute,
   );
 }
 
