@@ -27,11 +27,11 @@ export async function changePassword(
     throw new ApiError(400, 'wrongPassword', 'currentPassword is incorrect');
 
   await runTransaction(dependencies.database, async (transaction) => {
-    await transaction.delete(invitations).where(eq(invitations.memberId, member.id));
-    await transaction.update(members).set({ passwordHash }).where(eq(members.id, member.id));
     await revokeSessions(transaction, member, dependencies.clock.now(), {
       exceptSessionId: sessionId,
     });
+    await transaction.delete(invitations).where(eq(invitations.memberId, member.id));
+    await transaction.update(members).set({ passwordHash }).where(eq(members.id, member.id));
   });
 }
 
