@@ -1,0 +1,62 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Locator, Page } from '@playwright/test';
+
+import { getTaskChip, getUnitCard } from '../support/board';
+import { expect } from '../support/fixtures';
+import { getSheet } from '../support/settings';
+
+export function tapButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
+  return scope.getByRole('button', { name, exact: true }).tap();
+}
+
+/** Selects a dashboard tab. A phone lists the less used tabs under More. */
+export async function selectTab(page: Page, name: string): Promise<void> {
+  await expect(page.getByRole('dialog')).toBeHidden();
+  const tab = page.getByRole('tab', { name, exact: true });
+  if (await tab.isVisible()) return tab.tap();
+  await page.getByRole('tab', { name: 'More' }).tap();
+  await tapButton(getSheet(page), new RegExp(`^${name}`));
+}
+
+export async function chooseMenuItem(page: Page, name: string): Promise<void> {
+  await tapButton(page, 'Incident menu');
+  await tapButton(getSheet(page), name);
+}
+
+export async function openIncident(page: Page, address: string): Promise<void> {
+  await tapButton(page, new RegExp(`^${address}`));
+}
+
+export async function assignTask(page: Page, taskName: string, callSign: string): Promise<void> {
+  await getTaskChip(page, taskName).tap();
+  await getUnitCard(page, callSign).tap();
+  await expect(getUnitCard(page, callSign)).toContainText(taskName);
+}
+
+export async function closeIncident(page: Page, confirmLabel = 'Close incident'): Promise<void> {
+  await chooseMenuItem(page, 'Close incident');
+  await tapButton(page.getByRole('dialog', { name: 'Close this incident?' }), confirmLabel);
+  await expect(page.getByText('Read-only')).toBeVisible();
+}
+
+/** Exports the open, closed incident and returns the CSV file's text. */
+export async function exportCsv(page: Page): Promise<string> {
+  await tapButton(page, 'Export');
+  await expect(getSheet(page).getByText('CSV file')).toBeVisible();
+  await expect(
+    getSheet(page).getByText('A file made now leaves out what is still on this device.'),
+  ).toBeHidden();
+  const download = page.waitForEvent('download');
+  await tapButton(page, /^CSV file/);
+  return readFile(await (await download).path(), 'utf8');
+}
+
+/** Asserts that `csv` contains each of `expectedTexts`, in that order. */
+export function expectTextsInOrder(csv: string, expectedTexts: string[]): void {
+  let remainder = csv;
+  for (const text of expectedTexts) {
+    expect(remainder).toContain(text);
+    remainder = remainder.slice(remainder.indexOf(text) + text.length);
+  }
+}
