@@ -36,7 +36,7 @@ export function TriageTile({ triage }: TriageTileProps): ReactElement {
       accessibilityHint={isReadOnly ? undefined : total}
       disabled={isReadOnly}
       onPress={() => runCommand(addVictim, { triage })}
-      className={`flex-1 rounded-card border ${isTablet ? 'px-4 py-3' : 'px-1.5 py-2.5'} ${tileClassName}`}
+      className={`flex-1 rounded-card border ${isTablet ? 'px-4 py-3' : 'px-1.5 py-1.5'} ${tileClassName}`}
     >
       <View className="flex-row items-center justify-between">
         <Text variant="title" tone={tone} isTabular>

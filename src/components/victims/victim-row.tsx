@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { getRecord } from '@/domain/log/records';
 import { updateVictim } from '@/domain/victims/victim-commands';
 import { getNextStatus, type Victim } from '@/domain/victims/victims';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useLayout } from '@/hooks/use-layout';
@@ -28,6 +29,7 @@ export function VictimRow({ victim, onOpen }: VictimRowProps): ReactElement {
   const { isTablet } = useLayout();
   const { timezone } = useSession().department;
   const runCommand = useRunCommand();
+  const runUnlessDoubleTap = useDoubleTapGuard();
   const isReadOnly = useIsReadOnly();
   const callSign = useIncidentState(
     (state) => getRecord(state, 'unitOnScene', victim.unitOnSceneId)?.callSign,
@@ -86,7 +88,11 @@ export function VictimRow({ victim, onOpen }: VictimRowProps): ReactElement {
             status: t(`victims.status.${nextStatus}`).toLowerCase(),
           })}
           className={isTablet ? 'mr-2.5 min-w-44' : 'mr-2 w-[104px] px-1'}
-          onPress={() => runCommand(updateVictim, { victimId: victim.id, status: nextStatus })}
+          onPress={() =>
+            runUnlessDoubleTap(() =>
+              runCommand(updateVictim, { victimId: victim.id, status: nextStatus }),
+            )
+          }
         />
       )}
     </Card>

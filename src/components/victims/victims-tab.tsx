@@ -3,7 +3,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/empty-state';
 import { Button } from '@/components/ui/button';
@@ -17,9 +17,15 @@ import { TriageTile } from './triage-tile';
 import { VictimRow } from './victim-row';
 import { VictimSheet } from './victim-sheet';
 
+// Below this height the summary follows the list, which leaves room for one more victim.
+const SHORT_WINDOW_HEIGHT = 700;
+// Lets the last row scroll clear of the Undo toast.
+const LIST_BOTTOM_PADDING = 72;
+
 export function VictimsTab(): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const isReadOnly = useIsReadOnly();
   const victims = useIncidentState(listVictims);
   const [isAdding, setIsAdding] = useState(false);
@@ -27,26 +33,29 @@ export function VictimsTab(): ReactElement {
   const openVictim = victims.find(({ id }) => id === openVictimId);
   const transportedCount = victims.filter(({ status }) => status === 'transported').length;
 
-  const header = (
-    <View className="gap-3 pb-3">
-      <View className="min-h-13 flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text role="heading" variant="heading">
-            {t('victims.title')}
-          </Text>
-          <Text variant="detail" tone="muted">
-            {t('victims.summary', { count: victims.length, transportedCount })}
-          </Text>
-        </View>
-        {!isReadOnly && (
-          <Button
-            variant="outline"
-            icon={Plus}
-            label={t('victims.add')}
-            onPress={() => setIsAdding(true)}
-          />
-        )}
+  const summary = (
+    <View className="min-h-13 flex-row items-center gap-3">
+      <View className="flex-1">
+        <Text role="heading" variant="heading">
+          {t('victims.title')}
+        </Text>
+        <Text variant="detail" tone="muted">
+          {t('victims.summary', { count: victims.length, transportedCount })}
+        </Text>
       </View>
+      {!isReadOnly && (
+        <Button
+          variant="outline"
+          icon={Plus}
+          label={t('victims.add')}
+          onPress={() => setIsAdding(true)}
+        />
+      )}
+    </View>
+  );
+  const header = (
+    <View className={isShortWindow ? 'pb-2' : 'gap-3 pb-3'}>
+      {!isShortWindow && summary}
       <View className={isTablet ? 'flex-row gap-3' : 'flex-row gap-2'}>
         {TRIAGE_LEVELS.map((triage) => (
           <TriageTile key={triage} triage={triage} />
@@ -60,8 +69,9 @@ export function VictimsTab(): ReactElement {
       <FlashList
         data={victims}
         keyExtractor={({ id }) => id}
-        contentContainerStyle={{ padding: isTablet ? 16 : 12 }}
+        contentContainerStyle={{ padding: isTablet ? 16 : 12, paddingBottom: LIST_BOTTOM_PADDING }}
         ListHeaderComponent={header}
+        ListFooterComponent={isShortWindow ? summary : null}
         ListEmptyComponent={
           <EmptyState
             icon={HeartPulse}

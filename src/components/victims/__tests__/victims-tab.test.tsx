@@ -45,6 +45,25 @@ describe('Victims tab', () => {
     expect(app.server.database.entries.at(-1)?.text).toBe('Victim V1 removed');
   });
 
+  it('advances one status on a double tap', async () => {
+    const app = await renderVictims();
+
+    await pressControl('Mark V1 removed');
+    await pressControl('Mark V1 treated');
+
+    expect(app.server.database.entries.at(-1)?.text).toBe('Victim V1 removed');
+  });
+
+  it('advances again on a tap one second later', async () => {
+    const app = await renderVictims();
+    await pressControl('Mark V1 removed');
+    await advanceApp(1000);
+
+    await pressControl('Mark V1 treated');
+
+    expect(app.server.database.entries.at(-1)?.text).toBe('Victim V1 treated');
+  });
+
   it('saves the location, unit and destination', async () => {
     await renderVictims();
     await pressControl(/^V1/);
