@@ -6,6 +6,8 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { CloseIncidentSheet } from '@/components/closing/close-incident-sheet';
 import type { MenuItem } from '@/components/dashboard/types';
 import { canDeleteIncident, hasCommandAuthority } from '@/domain/incidents/permissions';
+import { hasOpenEmergency } from '@/domain/safety/emergency-alerts';
+import { listOpenMissingAlerts } from '@/domain/safety/open-emergencies';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useSession } from '@/hooks/use-session';
@@ -24,9 +26,14 @@ function useCanClose(): boolean {
   return useIsWritable() && hasAuthority;
 }
 
+/** Deleting an active incident would end its open emergencies on every device. */
 function useCanDelete(): boolean {
   const { member } = useSession();
-  return useIncidentState(({ incident }) => canDeleteIncident(incident, member));
+  return useIncidentState((state) => {
+    const hasEmergency = hasOpenEmergency(state) || listOpenMissingAlerts(state).length > 0;
+    const isBlocked = state.incident.status === 'active' && hasEmergency;
+    return !isBlocked && canDeleteIncident(state.incident, member);
+  });
 }
 
 export const INCIDENT_DETAILS_ITEM: MenuItem = {

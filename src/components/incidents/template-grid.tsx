@@ -45,7 +45,7 @@ export function TemplateGrid({ onSelect }: TemplateGridProps): ReactElement {
           <Card
             aria-label={t('incidents.new.start', { type: template.incidentType })}
             onPress={() => onSelect(template)}
-            className="min-h-[72px] grow flex-row items-center gap-2.5 bg-surface-raised px-3 py-2"
+            className={`grow flex-row items-center gap-2.5 bg-surface-raised px-3 ${isTablet ? 'min-h-[72px] py-2' : 'min-h-14 py-1.5'}`}
           >
             <Icon as={CATEGORY_ICONS[template.category]} size={24} tone="danger" />
             <View className="flex-1">

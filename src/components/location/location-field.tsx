@@ -97,13 +97,13 @@ export function LocationField({ value, error, onChange }: LocationFieldProps): R
           action={{ label: t('common.remove'), onPress: () => input.setPin(null) }}
         />
       )}
-      <View className="flex-row flex-wrap gap-2.5">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
           icon={LocateFixed}
           label={t('map.location.useDevice')}
           isLoading={input.isLocating}
-          className="grow"
+          className="grow px-2"
           onPress={() => void input.locateDevice()}
         />
         {isMapAvailable && (
@@ -111,7 +111,7 @@ export function LocationField({ value, error, onChange }: LocationFieldProps): R
             variant="secondary"
             icon={MapPin}
             label={t(position ? 'map.location.movePin' : 'map.location.dropPin')}
-            className="grow"
+            className="grow px-2"
             onPress={() => setIsPickerOpen(true)}
           />
         )}

@@ -1,5 +1,6 @@
 import { FIREFIGHTER, OFFICER } from '@dev/testing/builders/department';
 import { getTimestamp, INCIDENT_ID, runCommand } from '@dev/testing/builders/incident';
+import { buildHouseFire, withMayday, withMissing, withPar } from '@dev/testing/builders/safety';
 import { buildTemplate } from '@dev/testing/builders/template';
 import { buildIncidentWithTasks } from '@dev/testing/builders/units';
 import { enterText, pressControl } from '@dev/testing/interactions';
@@ -104,6 +105,21 @@ describe('Delete incident', () => {
     await pressControl('Delete');
 
     expect(screen.getByText('No incidents. Start one or wait for CAD.')).toBeOnTheScreen();
+  });
+
+  it('is offered to the member who started an active incident', async () => {
+    await openMenu({ incidents: [buildHouseFire()] });
+
+    expect(screen.getByText('Delete incident')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a Mayday', withMayday(buildHouseFire(), 'Engine 1')],
+    ['a Missing alert', withMissing(withPar(buildHouseFire()), 'Engine 1')],
+  ])('is not offered during %s', async (_name, incident) => {
+    await openMenu({ incidents: [incident] });
+
+    expect(screen.queryByText('Delete incident')).not.toBeOnTheScreen();
   });
 
   it('is not offered to an officer for a closed incident', async () => {
