@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { z } from 'zod';
 
 import { deleteHydrant, updateHydrant } from '@/api/generated/sdk.gen';
-import type { Hydrant, HydrantPatch } from '@/api/generated/types.gen';
+import type { Hydrant } from '@/api/generated/types.gen';
 import { zHydrant } from '@/api/generated/zod.gen';
 import { formatHydrantLabel } from '@/components/map/hydrant-text';
 import { FormSheet } from '@/components/settings/form-sheet';
@@ -14,6 +14,7 @@ import { createFormResolver } from '@/components/settings/form-validation';
 import { Banner } from '@/components/ui/banner';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { NumberField, SwitchField, TextField } from '@/components/ui/form';
+import { pickChangedFields } from '@/domain/settings/changed-fields';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFeatureStores } from '@/hooks/use-feature-stores';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -22,14 +23,6 @@ import { useServices } from '@/hooks/use-services';
 const formSchema = zHydrant.omit({ id: true, flowColor: true });
 
 type HydrantForm = z.infer<typeof formSchema>;
-
-/** Sending only these keeps a stale form from undoing another admin's out-of-service mark. */
-function pickChangedFields(form: HydrantForm, initialForm: HydrantForm): HydrantPatch {
-  const changedFields = formSchema
-    .keyof()
-    .options.filter((field) => form[field] !== initialForm[field]);
-  return Object.fromEntries(changedFields.map((field) => [field, form[field]]));
-}
 
 interface HydrantSheetProps {
   hydrant: Hydrant;
@@ -56,7 +49,7 @@ export function HydrantSheet({ hydrant, onClose }: HydrantSheetProps): ReactElem
 
   const save = useMutation({
     mutationFn: (form: HydrantForm) =>
-      updateHydrant({ client, path, body: pickChangedFields(form, hydrant) }),
+      updateHydrant({ client, path, body: pickChangedFields(hydrant, form) }),
     onSuccess: ({ data: saved }) => {
       resource.update(({ hydrants }) => ({
         hydrants: hydrants.map((item) => (item.id === saved.id ? saved : item)),

@@ -21,6 +21,7 @@ import { useIsAdmin } from '@/hooks/use-is-admin';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useHydrants } from '@/hooks/use-map-data';
 import { formatPosition } from '@/lib/geo/position';
+import { joinDetails } from '@/lib/join-details';
 
 import { HydrantSheet } from './hydrant-sheet';
 
@@ -45,9 +46,7 @@ export function HydrantsSection(): ReactElement {
       <ListRow
         leading={<HydrantSymbol hydrant={hydrant} />}
         title={formatHydrant(t, hydrant)}
-        subtitle={[hydrant.address || formatPosition(hydrant), hydrant.comment]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={joinDetails(hydrant.address || formatPosition(hydrant), hydrant.comment)}
         tone={hydrant.isInService ? 'default' : 'danger'}
         onPress={isAdmin ? () => setEditedHydrant(hydrant) : undefined}
       />

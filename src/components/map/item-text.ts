@@ -1,5 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { joinDetails } from '@/lib/join-details';
+
 import { formatHydrant } from './hydrant-text';
 import type { SceneItem } from './scene-items';
 
@@ -28,7 +30,7 @@ export function getItemDetail(item: SceneItem): string {
     case 'incident':
       return item.incident.address ? item.incident.type : '';
     case 'unit':
-      return [item.unit.task?.name, item.unit.division?.name].filter(Boolean).join(' · ');
+      return joinDetails(item.unit.task?.name, item.unit.division?.name);
     case 'marker':
       return item.marker.note;
   }

@@ -10,6 +10,7 @@ import { listNearestHydrants } from '@/domain/map/hydrant-index';
 import { useHydrants } from '@/hooks/use-map-data';
 import { getCompassPoint, toRoundedFeet } from '@/lib/geo/distance';
 import type { Position } from '@/lib/geo/position';
+import { joinDetails } from '@/lib/join-details';
 
 import { formatHydrant } from './hydrant-text';
 import { HydrantSymbol } from './pins/hydrant-symbol';
@@ -34,7 +35,7 @@ export function NearestHydrantList({ scene, onSelect }: NearestHydrantListProps)
           hasDivider={index > 0}
           leading={<HydrantSymbol hydrant={hydrant} />}
           title={formatHydrant(t, hydrant)}
-          subtitle={[hydrant.comment, hydrant.address].filter(Boolean).join(' · ')}
+          subtitle={joinDetails(hydrant.comment, hydrant.address)}
           tone={hydrant.isInService ? 'default' : 'danger'}
           trailing={
             <View className="items-end">

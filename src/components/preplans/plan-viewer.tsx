@@ -14,6 +14,7 @@ import { useFeatureStores } from '@/hooks/use-feature-stores';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { useThemeColors } from '@/hooks/use-theme-colors';
+import { joinDetails } from '@/lib/join-details';
 
 interface PlanDocumentProps {
   plan: Preplan;
@@ -81,7 +82,7 @@ export function PlanViewer({ plan, onClose }: PlanViewerProps): ReactElement {
       size="full"
       isScrollable={false}
       title={plan.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       onClose={onClose}
     >
       {plan.hazardNote ? (

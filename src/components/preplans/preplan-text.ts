@@ -5,6 +5,7 @@ import Layers from 'lucide-react-native/icons/layers';
 
 import type { Preplan, PreplanKind } from '@/api/generated/types.gen';
 import type { IconComponent } from '@/components/ui/icon';
+import { joinDetails } from '@/lib/join-details';
 import { formatDate } from '@/lib/time';
 
 export const PREPLAN_KINDS: PreplanKind[] = ['plan', 'overlay', 'hydrants'];
@@ -23,12 +24,10 @@ export function formatPreplanSummary(t: TFunction, preplan: Preplan, timezone: s
     hydrants: 'hydrantCount',
   } as const;
   const type = overlayType && t(`preplans.overlayTypes.${overlayType}`);
-  return [
+  return joinDetails(
     address !== name && address,
     type !== name && type,
     t(`preplans.${countKeys[kind]}`, { count }),
     formatDate(uploadedAt, timezone),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

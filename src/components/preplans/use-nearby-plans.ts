@@ -6,6 +6,7 @@ import { useIncidentState } from '@/hooks/use-incident-state';
 import { usePreplans } from '@/hooks/use-map-data';
 import { useScenePosition } from '@/hooks/use-scene-position';
 import { toRoundedFeet } from '@/lib/geo/distance';
+import { joinDetails } from '@/lib/join-details';
 
 export function useNearbyPlans(): NearbyPlan[] {
   const preplans = usePreplans();
@@ -27,8 +28,6 @@ export function formatNearbyPlan(
       meters === null
         ? t('preplans.nearby.here', { name: plan.name })
         : t('preplans.nearby.away', { name: plan.name, feet: toRoundedFeet(meters) }),
-    detail: [plan.hazardNote, t('preplans.pageCount', { count: plan.itemCount })]
-      .filter(Boolean)
-      .join(' · '),
+    detail: joinDetails(plan.hazardNote, t('preplans.pageCount', { count: plan.itemCount })),
   };
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { PlanViewer } from '@/components/preplans/plan-viewer';
-import { Button } from '@/components/ui/button';
 import { canDeleteMarker, deleteMarker } from '@/domain/map/marker-commands';
 import { positionUnit } from '@/domain/map/position-commands';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
@@ -13,6 +12,7 @@ import { useSession } from '@/hooks/use-session';
 import type { Placement } from '../placement';
 import type { SceneItem } from '../scene-items';
 import { MarkerNoteSheet } from '../sheets/marker-note-sheet';
+import { PanelButton } from './panel-button';
 
 export interface ItemActionsProps {
   item: SceneItem;
@@ -35,7 +35,7 @@ export function ItemActions({ item, onMove, onMeasure }: ItemActionsProps): Reac
     onPress: () => unknown,
     variant: 'secondary' | 'destructive' | 'primary' = 'secondary',
   ): ReactElement {
-    return <Button label={label} variant={variant} className="grow" onPress={onPress} />;
+    return <PanelButton label={label} variant={variant} onPress={onPress} />;
   }
 
   function renderMoveButton(placement: Placement): ReactElement | false {

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 import type { Position } from '@/lib/geo/position';
+import { joinDetails } from '@/lib/join-details';
 
 import { formatOffset } from '../hydrant-text';
 import { formatItemTitle, getItemDetail } from '../item-text';
@@ -29,7 +30,7 @@ export function ItemPanel({ scene, onClose, ...actionProps }: ItemPanelProps): R
     scene &&
     item.type !== 'incident' &&
     t('map.fromIncident', { offset: formatOffset(t, scene, item.position) });
-  const detail = [getItemDetail(item), offset].filter(Boolean).join(' · ');
+  const detail = joinDetails(getItemDetail(item), offset);
   const closeButton = (
     <IconButton icon={X} tone="muted" label={t('common.close')} onPress={onClose} />
   );

@@ -36,7 +36,7 @@ export function MapPanel({
         <View className="shrink grow-[100] pl-1.5" style={{ flexBasis: minContentWidth }}>
           {children}
         </View>
-        {actions ? <View className="grow flex-row gap-2.5">{actions}</View> : null}
+        {actions ? <View className="grow flex-row justify-end gap-2.5">{actions}</View> : null}
       </View>
       {footer}
     </Card>

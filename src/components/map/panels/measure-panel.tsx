@@ -48,16 +48,9 @@ export function MeasurePanel({
       actions={
         <>
           {hasClearButton && (
-            <Button
-              label={t('map.measure.clear')}
-              variant="secondary"
-              className="grow"
-              onPress={onClear}
-            />
+            <Button label={t('map.measure.clear')} variant="secondary" onPress={onClear} />
           )}
-          {!isReadOnly && (
-            <Button label={t('map.measure.addToLog')} className="grow" onPress={addToLog} />
-          )}
+          {!isReadOnly && <Button label={t('map.measure.addToLog')} onPress={addToLog} />}
         </>
       }
       footer={<WaterSupplyNotes supply={measurement} />}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
 import type { Measurement } from '@/domain/map/measurement';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import type { Position } from '@/lib/geo/position';
@@ -14,6 +13,7 @@ import { InstructionPanel } from './instruction-panel';
 import { ItemPanel } from './item-panel';
 import { MeasurePanel } from './measure-panel';
 import { NearestHydrantCard } from './nearest-hydrant-card';
+import { PanelButton } from './panel-button';
 
 interface ModePanelProps {
   mode: MapMode;
@@ -57,7 +57,7 @@ export function ModePanel({
         title={t(mode.line ? 'map.measure.tapEnd' : 'map.measure.swipe')}
         description={t('map.measure.hint')}
       >
-        <Button label={t('common.done')} variant="secondary" className="grow" onPress={exitMode} />
+        <PanelButton label={t('common.done')} variant="secondary" onPress={exitMode} />
       </InstructionPanel>
     );
   }
@@ -67,15 +67,9 @@ export function ModePanel({
         title={t('map.place.title', { name: formatPlacement(t, mode.placement) })}
         description={t('map.place.hint')}
       >
-        <Button
-          label={t('common.cancel')}
-          variant="secondary"
-          className="grow"
-          onPress={exitMode}
-        />
-        <Button
+        <PanelButton label={t('common.cancel')} variant="secondary" onPress={exitMode} />
+        <PanelButton
           label={t('map.place.atCrosshair')}
-          className="grow"
           onPress={() => onPlace(controls.getViewport().center)}
         />
       </InstructionPanel>
@@ -105,9 +99,8 @@ export function ModePanel({
         description={t(isReadOnly ? 'map.noPin.readOnly' : 'map.noPin.description')}
       >
         {!isReadOnly && (
-          <Button
+          <PanelButton
             label={t('map.noPin.action')}
-            className="grow"
             onPress={() => onModeChange({ type: 'place', placement: { type: 'incident' } })}
           />
         )}
