@@ -7,16 +7,13 @@ import { fetchLogText } from './support/board';
 import { LAYOUTS } from './support/devices';
 import { expect, test } from './support/fixtures';
 import { getIncidentPin, getMapPoint, getPin, toggleMeasure, waitForMap } from './support/map';
+import { pressButton } from './support/settings';
 import { dragByTouch, startTouch } from './support/touch';
 
 const ADDRESS = '418 Alder Street';
 const ALDER_FIRE = { address: ADDRESS, ...DEMO_PLACES[ADDRESS] };
 
 test.beforeEach(({ admin }) => seedDistrict({ admin }));
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function measureToHydrant(page: Page): Promise<void> {
   await toggleMeasure(page);

@@ -1,18 +1,12 @@
-import type { Page } from '@playwright/test';
-
 import { closeIncident } from '@/domain/closing/close-incident';
 
 import { startSeededIncident } from '../../dev/seed/incident-writer';
-
 import { getTaskChip, getUnitCard, seedLargeFire, seedUnit } from '../support/board';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
+import { pressButton } from '../support/settings';
 import { startTouch } from '../support/touch';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 for (const layout of LAYOUTS) {
   test(`board on a ${layout}`, async ({ demo, openDevice }) => {

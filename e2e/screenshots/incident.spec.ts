@@ -41,6 +41,7 @@ for (const layout of LAYOUTS) {
     await page.getByText('Route 9 north, mile 42').click();
     await captureMenuSheet(page, 'Incident details', 'incident-details');
     await captureMenuSheet(page, 'Close incident', 'close-incident');
+    await captureMenuSheet(page, 'Add task', 'add-task');
 
     await page.getByRole('button', { name: 'Incident menu' }).click();
     await page.getByRole('dialog').getByRole('button', { name: 'Add task' }).click();

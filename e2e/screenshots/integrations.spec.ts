@@ -3,14 +3,15 @@ import type { Page } from '@playwright/test';
 import { saveResourceRequest } from '@/api/generated/sdk.gen';
 
 import { buildSampleDispatch, sendDispatch } from '../../dev/integrations/dispatch';
+import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+async function pressLastButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).last().click();
 }
 
-for (const layout of ['tablet', 'phone'] as const) {
+for (const layout of LAYOUTS) {
   test(`integrations, dispatch and EOC requests on a ${layout}`, async ({
     demo,
     server,
@@ -37,38 +38,38 @@ for (const layout of ['tablet', 'phone'] as const) {
     }
 
     const page = await openDevice({ session: admin, layout });
-    await pressButton(page, 'New incident');
-    await pressButton(page, 'Start Structure fire');
+    await pressLastButton(page, 'New incident');
+    await pressLastButton(page, 'Start Structure fire');
     await captureScreen(page, 'nearby-incident');
-    await pressButton(page, 'Open it');
+    await pressLastButton(page, 'Open it');
     await expect(page).toHaveURL(new RegExp(incidentId));
     await captureScreen(page, 'dispatch');
 
     await page.goto('/settings/integrations');
     await expect(page.getByText('Failing')).toBeVisible();
     await captureScreen(page, 'integrations');
-    await pressButton(page, 'Test CAD');
+    await pressLastButton(page, 'Test CAD');
     await page.getByLabel('Call type', { exact: true }).fill('F RES STRUC');
     await page.getByLabel('Call signs').fill('E01, BATT1, B1');
-    await pressButton(page, 'Run test');
+    await pressLastButton(page, 'Run test');
     await expect(page.getByText('Mutual aid')).toBeAttached();
     await captureScreen(page, 'cad-test');
-    await pressButton(page, 'Close');
+    await pressLastButton(page, 'Close');
     await page.getByText('New call types appear here').scrollIntoViewIfNeeded();
     await captureScreen(page, 'call-types');
-    await pressButton(page, 'Replace key');
-    await pressButton(page, 'Generate a key');
+    await pressLastButton(page, 'Replace key');
+    await pressLastButton(page, 'Generate a key');
     await captureScreen(page, 'link-eoc');
 
     await page.goto(`/incidents/${alderFire.id}`);
-    await pressButton(page, 'Incident menu');
-    await pressButton(page, 'EOC requests');
+    await pressLastButton(page, 'Incident menu');
+    await pressLastButton(page, 'EOC requests');
     await expect(page.getByText('Filled', { exact: true })).toBeVisible();
     await page.context().setOffline(true);
-    await pressButton(page, 'New request');
+    await pressLastButton(page, 'New request');
     await page.getByRole('radio', { name: 'Ambulance' }).click();
     await captureScreen(page, 'eoc-form');
-    await pressButton(page, 'Send');
+    await pressLastButton(page, 'Send');
     await captureScreen(page, 'eoc-requests');
   });
 }

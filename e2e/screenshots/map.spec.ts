@@ -1,11 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { buildBuildingPlan } from '../../dev/seed/district/building-plan';
 import { seedDistrict } from '../../dev/seed/map';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { getIncidentPin, getPin, pickFile, toggleMeasure, waitForMap } from '../support/map';
 import { captureScreen } from '../support/screenshots';
+import { pressButton } from '../support/settings';
 import { dragByTouch } from '../support/touch';
 
 const CSV_WITH_BAD_ROWS = [
@@ -18,10 +17,6 @@ const CSV_WITH_BAD_ROWS = [
   'N-42,-100.61,41.23,900,42 Summit Street',
   'N-43,41.24,-100.61,12000,43 Summit Street',
 ].join('\n');
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 // The map is rendered in software, and each screen is captured four times.
 test.describe.configure({ timeout: 600_000 });

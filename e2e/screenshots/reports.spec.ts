@@ -2,10 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { listIncidents, startSharing } from '@/api/generated/sdk.gen';
 
+import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-
-const LAYOUTS = ['tablet', 'phone'] as const;
 
 async function seekReplay(page: Page, ratio: number): Promise<void> {
   const timeline = page.getByRole('slider', { name: 'Timeline' });

@@ -41,6 +41,8 @@ for (const layout of LAYOUTS) {
   test(`settings on a ${layout}`, async ({ demo, openDevice }) => {
     test.setTimeout(600_000);
     const page = await openDevice({ session: demo.admin, layout, path: '/settings' });
+    await page.getByRole('navigation', { name: 'Settings' }).waitFor();
+    await captureScreen(page, 'settings');
 
     for (const [section, sheets] of Object.entries(SHEETS_BY_SECTION)) {
       await openSection(page, section);

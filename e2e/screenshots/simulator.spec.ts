@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getTaskChip, getUnitCard } from '../support/board';
+import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -15,7 +16,7 @@ async function assignTask(page: Page, taskName: string, callSign: string): Promi
   await getUnitCard(page, callSign).click();
 }
 
-for (const layout of ['tablet', 'phone'] as const) {
+for (const layout of LAYOUTS) {
   test(`simulator on a ${layout}`, async ({ admin, openDevice }) => {
     const page = await openDevice({ session: admin, layout, path: '/simulator' });
     await page.getByRole('button', { name: /Your first incident/ }).click();
