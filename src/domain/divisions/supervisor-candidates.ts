@@ -18,12 +18,12 @@ export function listSupervisorCandidates(
   divisionId: string,
 ): SupervisorCandidate[] {
   const inDivision: SupervisorCandidate[] = [];
-  const elsewhere: SupervisorCandidate[] = [];
+  const outsideDivision: SupervisorCandidate[] = [];
   for (const person of listPeople(state)) {
     const { id, memberId, name, rank } = person;
     if (name === null) continue;
     const unit = getPersonUnit(state, person);
-    const candidates = unit?.division?.id === divisionId ? inDivision : elsewhere;
+    const candidates = unit?.division?.id === divisionId ? inDivision : outsideDivision;
     candidates.push({ key: id, memberId, name, rank, callSign: unit?.callSign ?? null });
   }
 
@@ -31,5 +31,5 @@ export function listSupervisorCandidates(
   const absent = members
     .filter((member) => member.isActive && !presentMemberIds.has(member.id))
     .map(({ id, name, rank }) => ({ key: id, memberId: id, name, rank, callSign: null }));
-  return [...inDivision, ...elsewhere, ...absent];
+  return [...inDivision, ...outsideDivision, ...absent];
 }

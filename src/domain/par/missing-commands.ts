@@ -18,10 +18,10 @@ export const markMissing: Command<{ crewId: string }> = (state, { crewId }, { at
   if (!par || !row || row.state === 'missing') return null;
 
   const { crew } = row;
-  const whereabouts = [crew.division?.name, crew.taskName].filter(Boolean).join(', ');
+  const lastLocation = [crew.division?.name, crew.taskName].filter(Boolean).join(', ');
   return {
     kind: 'parMissing',
-    text: `${crew.name} marked missing${whereabouts ? ` (${whereabouts})` : ''}`,
+    text: `${crew.name} marked missing${lastLocation ? ` (${lastLocation})` : ''}`,
     changes: [
       buildResultChange(state, par.check.id, crew, {
         state: 'missing',

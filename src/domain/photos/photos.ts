@@ -25,11 +25,11 @@ export function listPhotos(state: IncidentState): Photo[] {
 export const addPhoto: Command<AddPhotoInput> = (state, { photoId, takenAt, position }, { at }) => {
   const now = Date.parse(at);
   const time = Math.min(takenAt ?? now, now);
-  const stamp = now - time <= POSITION_MAX_AGE_MS ? position : null;
+  const photoPosition = now - time <= POSITION_MAX_AGE_MS ? position : null;
   const fields = {
     takenAt: new Date(time).toISOString(),
-    lat: stamp?.lat ?? null,
-    lon: stamp?.lon ?? null,
+    lat: photoPosition?.lat ?? null,
+    lon: photoPosition?.lon ?? null,
   };
   return {
     id: photoId,

@@ -1,11 +1,11 @@
-import { getTimestamp, mergeStates, runCommand } from '@dev/testing/builders/incident';
+import { syncDevices, withUndo } from '@dev/testing/builders/conflicts';
+import { getTimestamp, runCommand } from '@dev/testing/builders/incident';
 import { withDueEntries } from '@dev/testing/builders/safety';
 import { buildIncidentWithTasks, getUnit, withTask, withUnit } from '@dev/testing/builders/units';
 
 import { addTask } from '@/domain/incidents/edit-incident';
 import { listRecords } from '@/domain/log/records';
 import type { IncidentState } from '@/domain/log/types';
-import { undoEntry } from '@/domain/log/undo-entry';
 import { type SettableStatus, setUnitStatus } from '@/domain/units/set-unit-status';
 
 const enroute = withUnit(buildIncidentWithTasks(), 'Engine 1', {
@@ -17,15 +17,6 @@ const attacking = withTask(enroute, 'Engine 1', 'Fire attack', getTimestamp(3));
 function withStatus(state: IncidentState, status: SettableStatus, minute: number): IncidentState {
   const input = { unitOnSceneId: getUnit(state, 'Engine 1').id, status };
   return runCommand(state, setUnitStatus, input, { at: getTimestamp(minute) });
-}
-
-function withUndo(state: IncidentState, minute: number): IncidentState {
-  const input = { entryId: state.entries.at(-1)?.id ?? '' };
-  return runCommand(state, undoEntry, input, { at: getTimestamp(minute) });
-}
-
-function syncDevices(first: IncidentState, second: IncidentState): IncidentState {
-  return withDueEntries(mergeStates(first, second), 9);
 }
 
 describe('a crew that one device sent into the hazard zone', () => {

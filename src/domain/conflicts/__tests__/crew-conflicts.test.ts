@@ -1,4 +1,5 @@
-import { buildEntry, getTimestamp, mergeStates, runCommand } from '@dev/testing/builders/incident';
+import { syncDevices, withUndo } from '@dev/testing/builders/conflicts';
+import { buildEntry, getTimestamp, runCommand } from '@dev/testing/builders/incident';
 import { withDueEntries, withMayday, withMissing, withPar } from '@dev/testing/builders/safety';
 import {
   buildIncidentWithTasks,
@@ -12,7 +13,6 @@ import {
 import { updateRecord } from '@/domain/log/changes';
 import { applyLogEntry } from '@/domain/log/reduce-log-entries';
 import type { IncidentState } from '@/domain/log/types';
-import { undoEntry } from '@/domain/log/undo-entry';
 import { getCurrentPar } from '@/domain/par/current-par';
 import { listCrews } from '@/domain/safety/crews';
 import { checkInPerson, checkOutPerson, movePerson } from '@/domain/staffing/staffing-commands';
@@ -24,34 +24,22 @@ const empty = buildIncidentWithTasks();
 const added = withUnit(empty, 'Engine 1', { crew: CREW, at: getTimestamp(1) });
 const unitOnSceneId = getUnit(added, 'Engine 1').id;
 
-function withUndo(state: IncidentState, source: IncidentState, minute: number): IncidentState {
-  const input = { entryId: source.entries.at(-1)?.id ?? '' };
-  return runCommand(state, undoEntry, input, { at: getTimestamp(minute) });
-}
-
 function withCheckOut(state: IncidentState, name: string, minute: number): IncidentState {
   const input = { personId: getPerson(state, name).id };
   return runCommand(state, checkOutPerson, input, { at: getTimestamp(minute) });
-}
-
-function syncDevices(first: IncidentState, second: IncidentState): IncidentState {
-  return withDueEntries(mergeStates(first, second), 9);
 }
 
 describe('undoing the addition of a unit', () => {
   it.each([2, 4])('keeps its crew when an offline device assigns it at minute %i', (minute) => {
     const assigned = withTask(added, 'Engine 1', 'Fire attack', getTimestamp(minute));
 
-    const state = syncDevices(assigned, withUndo(added, added, 3));
+    const state = syncDevices(assigned, withUndo(added, 3));
 
     expect(getSceneCounts(state).hazardZoneCount).toBe(3);
   });
 
   it('keeps the unit and its crew when an offline device declares its Mayday', () => {
-    const state = syncDevices(
-      withMayday(added, 'Engine 1', getTimestamp(2)),
-      withUndo(added, added, 3),
-    );
+    const state = syncDevices(withMayday(added, 'Engine 1', getTimestamp(2)), withUndo(added, 3));
 
     expect(getUnit(state, 'Engine 1')).toMatchObject({ emergency: 'mayday', headCount: 3 });
   });
@@ -59,11 +47,11 @@ describe('undoing the addition of a unit', () => {
   it('is refused once the unit has a Mayday', () => {
     const state = withMayday(added, 'Engine 1');
 
-    expect(withUndo(state, added, 3)).toBe(state);
+    expect(withUndo(state, 3, added)).toBe(state);
   });
 
   it('leaves the first crew out when the unit is added again with another', () => {
-    const state = withUnit(withUndo(added, added, 2), 'Engine 1', { crew: ['Eva Reyes'] });
+    const state = withUnit(withUndo(added, 2), 'Engine 1', { crew: ['Eva Reyes'] });
 
     expect(getUnit(withDueEntries(state, 9), 'Engine 1').headCount).toBe(1);
   });
@@ -101,7 +89,7 @@ describe('a missing person with no unit', () => {
   it.each([
     ['checks them out', withCheckOut(checkedIn, 'Lee Shaw', 2)],
     ['moves them onto a unit', runCommand(checkedIn, movePerson, { personId, unitOnSceneId })],
-    ['undoes their check-in', withUndo(checkedIn, checkedIn, 4)],
+    ['undoes their check-in', withUndo(checkedIn, 4)],
   ])('stays Missing in the PAR when an offline device %s', (_action, otherDevice) => {
     expect(getCurrentPar(syncDevices(missing, otherDevice))?.rows).toMatchObject([
       { crew: { name: 'Engine 1', headCount: 3 } },

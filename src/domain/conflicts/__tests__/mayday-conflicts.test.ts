@@ -1,3 +1,4 @@
+import { syncDevices } from '@dev/testing/builders/conflicts';
 import { getTimestamp, mergeStates, runCommand } from '@dev/testing/builders/incident';
 import {
   buildHouseFire,
@@ -29,10 +30,6 @@ function withCrew(state: IncidentState, name: string, minute: number): IncidentS
 function withResolution(state: IncidentState, minute: number): IncidentState {
   const input = { maydayId: getMaydayId(state), outcome: 'rescued' } as const;
   return runCommand(state, resolveMayday, input, { at: getTimestamp(minute) });
-}
-
-function syncDevices(first: IncidentState, second: IncidentState): IncidentState {
-  return withDueEntries(mergeStates(first, second), 8);
 }
 
 function listOpenCrewNames(state: IncidentState): string[] {

@@ -50,6 +50,7 @@ describe('reduceLogEntries', () => {
   });
 
   it('keeps an entry whose record type is unknown', () => {
+    // A record type from a newer app version, which the Change union cannot express.
     const change = { recordType: 'drone', recordId: UNIT_ID, fields: {} } as unknown as Change;
 
     const state = reduceLogEntries(INCIDENT_ID, [

@@ -17,11 +17,11 @@ it('orders by ground distance, where a degree of longitude is shorter than one o
 });
 
 it('passes over an out-of-service hydrant and reports it', () => {
-  const broken = { ...NEAR, isInService: false };
+  const outOfService = { ...NEAR, isInService: false };
 
-  expect(findWaterSupply([broken, FAR], SCENE)).toMatchObject({
+  expect(findWaterSupply([outOfService, FAR], SCENE)).toMatchObject({
     nearest: { hydrant: FAR },
-    outOfService: { hydrant: broken },
+    outOfService: { hydrant: outOfService },
   });
 });
 

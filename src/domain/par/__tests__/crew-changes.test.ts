@@ -22,14 +22,16 @@ function listPendingNames(state: IncidentState): string[] | undefined {
 }
 
 describe('an accounted crew that gains a person', () => {
-  const grown = withMoveToEngine(withAccounted(started, ['Engine 1']));
+  const withAddedPerson = withMoveToEngine(withAccounted(started, ['Engine 1']));
 
   it('is called again while the PAR is open', () => {
-    expect(listPendingNames(withAccounted(grown, ['Ladder 1', 'Engine 4']))).toEqual(['Engine 1']);
+    expect(listPendingNames(withAccounted(withAddedPerson, ['Ladder 1', 'Engine 4']))).toEqual([
+      'Engine 1',
+    ]);
   });
 
   it('completes the PAR with its new count', () => {
-    expect(getCurrentPar(withAccounted(grown, ALL_CREWS))?.isOpen).toBe(false);
+    expect(getCurrentPar(withAccounted(withAddedPerson, ALL_CREWS))?.isOpen).toBe(false);
   });
 
   it('is called again if an offline device had added the person before the answer', () => {
