@@ -6,7 +6,7 @@ import { setStrategy } from '@/domain/evacuation/evacuation-commands';
 import { reduceLogEntries } from '@/domain/log/reduce-log-entries';
 import type { Command } from '@/domain/log/types';
 import { markAccounted } from '@/domain/par/answer-par';
-import { listParResults, getLatestParCheck } from '@/domain/par/par-results';
+import { getLatestParCheck, listParResults } from '@/domain/par/par-results';
 import { listIntervalParEntries } from '@/domain/par/par-schedule';
 import { getCrewId } from '@/domain/safety/open-emergencies';
 
