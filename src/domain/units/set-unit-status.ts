@@ -23,11 +23,13 @@ export function describeStatus(callSign: string, status: SettableStatus, headCou
   return `${callSign} ${STATUS_LOG_TEXT[status]}${headCount > 0 ? ` with ${headCount}` : ''}`;
 }
 
-/** Ends every open assignment of the unit. It has several after two devices each assigned it. */
+/** Also ends an assignment that another device's replaced unseen, at the time it was replaced. */
 export function buildAssignmentEnd(state: IncidentState, unitId: string, at: string): Change[] {
-  return listUnitAssignments(state, unitId)
-    .filter(({ endedAt }) => endedAt === null)
-    .map(({ id }) => updateRecord('assignment', id, { endedAt: at }));
+  return listUnitAssignments(state, unitId).flatMap(({ id, endedAt }, index, assignments) =>
+    endedAt === null
+      ? [updateRecord('assignment', id, { endedAt: assignments[index + 1]?.assignedAt ?? at })]
+      : [],
+  );
 }
 
 /** The fields that put an en route or released unit on scene. */

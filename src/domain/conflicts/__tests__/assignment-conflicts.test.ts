@@ -79,11 +79,11 @@ describe('a crew that one device sent into the hazard zone', () => {
   });
 });
 
-it('ends the assignments of both offline devices when their unit is released', () => {
+it('ends the earlier of two offline assignments at the time of the later one', () => {
   const synced = syncDevices(attacking, withTask(enroute, 'Engine 1', 'RIT', getTimestamp(4)));
 
   expect(listRecords(withStatus(synced, 'released', 9), 'assignment')).toMatchObject([
-    { endedAt: getTimestamp(9) },
+    { endedAt: getTimestamp(4) },
     { endedAt: getTimestamp(9) },
   ]);
 });
