@@ -4,7 +4,7 @@ export type Subscribe = (listener: () => void) => () => void;
 const abortListeners = new WeakMap<AbortSignal, Set<() => void>>();
 
 /** Calls `listener` when `signal` aborts. Returns a function that removes the listener. */
-export function onAbort(signal: AbortSignal, listener: () => void): () => void {
+export function addAbortListener(signal: AbortSignal, listener: () => void): () => void {
   const listeners = abortListeners.get(signal) ?? new Set();
   if (!abortListeners.has(signal)) {
     abortListeners.set(signal, listeners);
@@ -18,7 +18,10 @@ export function onAbort(signal: AbortSignal, listener: () => void): () => void {
 export function waitForEvent(sources: Subscribe[], signal: AbortSignal): Promise<void> {
   if (signal.aborted) return Promise.resolve();
   return new Promise((resolve) => {
-    const unsubscribers = [onAbort(signal, finish), ...sources.map((source) => source(finish))];
+    const unsubscribers = [
+      addAbortListener(signal, finish),
+      ...sources.map((source) => source(finish)),
+    ];
     function finish(): void {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
       resolve();
@@ -42,7 +45,7 @@ export async function runInterruptible<Result>(
 ): Promise<Result> {
   const controller = new AbortController();
   const abort = (): void => controller.abort();
-  const unsubscribers = [onAbort(signal, abort), source(abort)];
+  const unsubscribers = [addAbortListener(signal, abort), source(abort)];
   if (signal.aborted) abort();
   try {
     return await operation(controller.signal);

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { onAbort } from '@/lib/async';
+import { addAbortListener } from '@/lib/async';
 import type { ReadonlyStore } from '@/lib/readonly-store';
 import type { DepartmentServices } from '@/services/create-department-services';
 import type { SessionActions, SessionState } from '@/services/session/session-service';
@@ -37,7 +37,7 @@ export function createSessionStore(
   function startFeatureStores(departmentServices: DepartmentServices): FeatureStores {
     const controller = new AbortController();
     featureController = controller;
-    onAbort(departmentServices.signal, () => controller.abort());
+    addAbortListener(departmentServices.signal, () => controller.abort());
     return createFeatureStores({ ...context, departmentServices, signal: controller.signal });
   }
 

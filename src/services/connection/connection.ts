@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { AppStateAdapter } from '@/adapters/app-state/types';
 import type { NetworkAdapter } from '@/adapters/network/types';
-import { onAbort, type Subscribe } from '@/lib/async';
+import { addAbortListener, type Subscribe } from '@/lib/async';
 import { createEmitter } from '@/lib/emitter';
 import type { ReadonlyStore } from '@/lib/readonly-store';
 
@@ -47,8 +47,8 @@ export function createConnection(
   const unsubscribeAppState = appState.subscribe((isForeground) => {
     if (isForeground) reconnect();
   });
-  onAbort(signal, unsubscribeNetwork);
-  onAbort(signal, unsubscribeAppState);
+  addAbortListener(signal, unsubscribeNetwork);
+  addAbortListener(signal, unsubscribeAppState);
 
   return {
     store,

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { onAbort } from '@/lib/async';
+import { addAbortListener } from '@/lib/async';
 import type { ReadonlyStore } from '@/lib/readonly-store';
 
 import type { Connection } from '../connection/connection';
@@ -31,7 +31,7 @@ export function createWriteAccess(
   }
 
   unlockIfOnline();
-  onAbort(signal, connection.store.subscribe(unlockIfOnline));
+  addAbortListener(signal, connection.store.subscribe(unlockIfOnline));
 
   return {
     store,

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ApiClient } from '@/api/client';
 import { getApiError, getPermanentError } from '@/api/errors';
-import { onAbort, waitForEvent } from '@/lib/async';
+import { addAbortListener, waitForEvent } from '@/lib/async';
 import { createEmitter } from '@/lib/emitter';
 import type { ReadonlyStore } from '@/lib/readonly-store';
 
@@ -103,7 +103,7 @@ export function openCachedResource<Data>(
   const unsubscribe = sync.store.subscribe((state, previousState) => {
     if (state.resourceVersions[name] !== previousState.resourceVersions[name]) refresh();
   });
-  onAbort(signal, unsubscribe);
+  addAbortListener(signal, unsubscribe);
   void runRetryLoop(revalidate, connection, signal);
 
   return {

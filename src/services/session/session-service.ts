@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { AppStateAdapter } from '@/adapters/app-state/types';
 import type { ApiClient } from '@/api/client';
 import { acceptInvitation, getSession, signIn, signOut } from '@/api/generated/sdk.gen';
-import { onAbort, type Subscribe, waitForEvent } from '@/lib/async';
+import { addAbortListener, type Subscribe, waitForEvent } from '@/lib/async';
 import type { ReadonlyStore } from '@/lib/readonly-store';
 
 import type { Connection } from '../connection/connection';
@@ -124,8 +124,8 @@ export function createSessionService(
   const unsubscribe = appState.subscribe((isForeground) => {
     if (isForeground && store.getState().status === 'locked') void restore();
   });
-  onAbort(appSignal, unsubscribe);
-  onAbort(appSignal, () => current?.controller.abort());
+  addAbortListener(appSignal, unsubscribe);
+  addAbortListener(appSignal, () => current?.controller.abort());
 
   return {
     store,

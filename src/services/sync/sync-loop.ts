@@ -5,7 +5,7 @@ import type { ApiClient } from '@/api/client';
 import { getApiError } from '@/api/errors';
 import { getSyncChanges, getSyncSnapshot } from '@/api/generated/sdk.gen';
 import type { SyncResponse } from '@/api/generated/types.gen';
-import { onAbort, runInterruptible, type Subscribe } from '@/lib/async';
+import { addAbortListener, runInterruptible, type Subscribe } from '@/lib/async';
 import type { ReadonlyStore } from '@/lib/readonly-store';
 
 import type { Connection } from '../connection/connection';
@@ -116,7 +116,7 @@ export function startSyncLoop(dependencies: SyncLoopDependencies, signal: AbortS
   }
 
   const markOutOfSync = (): void => store.setState({ isInSync: false });
-  onAbort(signal, connection.onSocketsInvalidated(markOutOfSync));
+  addAbortListener(signal, connection.onSocketsInvalidated(markOutOfSync));
   void runRetryLoop(runStep, connection, signal);
   return { store };
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { NotificationPermission } from '@/adapters/notifications/types';
-import { onAbort } from '@/lib/async';
+import { addAbortListener } from '@/lib/async';
 import { createVersionedStorage } from '@/services/storage/versioned-storage';
 
 import type { FeatureStoreContext } from '../feature-store-context';
@@ -50,7 +50,7 @@ export function createAlertPreferencesStore({
   setPermission(hasRequested ? notifications.getPermission() : notifications.requestPermission());
   storage.tryWrite(REQUESTED_KEY, true);
 
-  onAbort(
+  addAbortListener(
     signal,
     appState.subscribe((isForeground) => {
       if (isForeground) setPermission(notifications.getPermission());

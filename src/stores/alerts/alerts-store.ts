@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { onAbort } from '@/lib/async';
+import { addAbortListener } from '@/lib/async';
 import { createAlertScheduler } from '@/services/alerts/alert-scheduler';
 import { listIncidentAlerts } from '@/services/alerts/incident-alerts';
 import { createIncidentInvolvement } from '@/services/alerts/incident-involvement';
@@ -118,7 +118,7 @@ export function createAlertStores(context: FeatureStoreContext): AlertStores {
       updateScheduler();
     }),
   ];
-  onAbort(signal, () => {
+  addAbortListener(signal, () => {
     unsubscribers.forEach((unsubscribe) => unsubscribe());
     scheduler.cancelAll();
   });

@@ -2,7 +2,7 @@ import { listIncidents } from '@/api/generated/sdk.gen';
 import type { IncidentList } from '@/api/generated/types.gen';
 import { zIncidentList } from '@/api/generated/zod.gen';
 import type { IncidentState } from '@/domain/log/types';
-import { onAbort } from '@/lib/async';
+import { addAbortListener } from '@/lib/async';
 import type { CachedResource } from '@/services/resources/cached-resource';
 
 import type { FeatureStoreContext } from '../feature-store-context';
@@ -32,6 +32,6 @@ export function createClosedIncidentsResource({
     );
     if (hasChanged) resource.refresh();
   });
-  onAbort(signal, unsubscribe);
+  addAbortListener(signal, unsubscribe);
   return resource;
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PickedPhoto } from '@/adapters/photo-picker/types';
 import { undoEntry } from '@/domain/log/undo-entry';
-import { onAbort } from '@/lib/async';
+import { addAbortListener } from '@/lib/async';
 import { StorageWriteError } from '@/services/storage/versioned-storage';
 
 import type { FeatureStoreContext } from '../feature-store-context';
@@ -100,7 +100,7 @@ export function createPhotoCaptureStore(context: FeatureStoreContext): StoreApi<
   }));
 
   void refreshCameraPermission();
-  onAbort(context.signal, appState.subscribe(refreshCameraPermission));
+  addAbortListener(context.signal, appState.subscribe(refreshCameraPermission));
   const interruptedIncidentId = storage.read(PICKING_KEY, z.string());
   if (interruptedIncidentId)
     void runPicker(interruptedIncidentId, photoPicker.recoverInterruptedPick);

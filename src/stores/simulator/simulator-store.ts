@@ -6,7 +6,7 @@ import type { ScenarioList } from '@/api/generated/types.gen';
 import { zScenarioList } from '@/api/generated/zod.gen';
 import type { IncidentState } from '@/domain/log/types';
 import { buildDebrief } from '@/domain/simulator/debrief';
-import { onAbort } from '@/lib/async';
+import { addAbortListener } from '@/lib/async';
 import type { ReadonlyStore } from '@/lib/readonly-store';
 import type { CachedResource } from '@/services/resources/cached-resource';
 import { createVersionedStorage } from '@/services/storage/versioned-storage';
@@ -74,7 +74,7 @@ export function createSimulatorStore({
       if (isSimulation && status === 'closed' && createdByMemberId === memberId) recordRun(state);
     }
   });
-  onAbort(signal, unsubscribe);
+  addAbortListener(signal, unsubscribe);
 
   return { scenarios, finishedRuns };
 }
