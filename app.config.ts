@@ -19,6 +19,10 @@ const config: ExpoConfig = {
     // iPadOS ignores an orientation lock in an app that allows Split View.
     requireFullScreen: true,
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: {
+      // The share sheet's Save Image action runs in the app's process and needs this text.
+      NSPhotoLibraryAddUsageDescription: 'Bugle saves the scene photos you choose to your library.',
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -29,14 +33,22 @@ const config: ExpoConfig = {
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.SCHEDULE_EXACT_ALARM',
     ],
+    // Libraries declare these for features that the app does not use.
     blockedPermissions: [
+      'android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS',
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   plugins: [
     'expo-router',
     './plugins/with-alert-assets',
+    './plugins/with-android-manifest',
     'expo-font',
     'expo-asset',
     'expo-image',
@@ -57,7 +69,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Bugle uses your location to place new incidents on the map and to stamp photos.',
+          'Bugle uses your location to place incidents, center the map and stamp photos.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
