@@ -7,10 +7,22 @@ import type { PagerAdapter, PagerProps } from './types';
 function Pager({ pageIndex, isSwipeEnabled, onPageChange, children }: PagerProps): ReactElement {
   const pagerRef = useRef<PagerView>(null);
   const [initialPage] = useState(pageIndex);
+  const reportedIndexRef = useRef(pageIndex);
+  // The native view also reports each jump, some time later. Taking a stale report for a swipe
+  // would make two quickly chosen pages alternate without end.
+  const pendingIndexRef = useRef<number | null>(null);
 
   useEffect(() => {
+    if (pageIndex === (pendingIndexRef.current ?? reportedIndexRef.current)) return;
+    pendingIndexRef.current = pageIndex;
     pagerRef.current?.setPageWithoutAnimation(pageIndex);
   }, [pageIndex]);
+
+  function handlePageSelected(position: number): void {
+    reportedIndexRef.current = position;
+    if (position === pendingIndexRef.current) pendingIndexRef.current = null;
+    else if (pendingIndexRef.current === null && position !== pageIndex) onPageChange(position);
+  }
 
   return (
     <PagerView
@@ -18,8 +30,9 @@ function Pager({ pageIndex, isSwipeEnabled, onPageChange, children }: PagerProps
       style={styles.pager}
       initialPage={initialPage}
       scrollEnabled={isSwipeEnabled}
-      onPageSelected={({ nativeEvent }) => {
-        if (nativeEvent.position !== pageIndex) onPageChange(nativeEvent.position);
+      onPageSelected={({ nativeEvent }) => handlePageSelected(nativeEvent.position)}
+      onPageScrollStateChanged={({ nativeEvent }) => {
+        if (nativeEvent.pageScrollState === 'dragging') pendingIndexRef.current = null;
       }}
     >
       {children.map((page) => (

@@ -11,7 +11,7 @@ const setPage = jest.fn();
 function buildPager(props: Partial<PagerProps> = {}): ReactElement {
   return (
     <nativePager.Pager pageIndex={0} isSwipeEnabled onPageChange={jest.fn()} {...props}>
-      {['first', 'second'].map((key) => (
+      {['first', 'second', 'third'].map((key) => (
         <View key={key} />
       ))}
     </nativePager.Pager>
@@ -48,4 +48,29 @@ it('reports a swipe to another page, but not the selection of the current one', 
   selectPage(1);
 
   expect(onPageChange.mock.calls).toEqual([[1]]);
+});
+
+it('does not take the late report of an earlier jump for a swipe', () => {
+  const onPageChange = jest.fn();
+  render(buildPager({ onPageChange }));
+  screen.rerender(buildPager({ pageIndex: 1, onPageChange }));
+  screen.rerender(buildPager({ pageIndex: 2, onPageChange }));
+
+  selectPage(1);
+  selectPage(2);
+
+  expect(onPageChange).not.toHaveBeenCalled();
+});
+
+it('reports a swipe that follows a jump which the native view never reported', () => {
+  const onPageChange = jest.fn();
+  render(buildPager({ onPageChange }));
+  screen.rerender(buildPager({ pageIndex: 1, onPageChange }));
+
+  fireEvent(screen.UNSAFE_getByType(PagerView), 'pageScrollStateChanged', {
+    nativeEvent: { pageScrollState: 'dragging' },
+  });
+  selectPage(2);
+
+  expect(onPageChange.mock.calls).toEqual([[2]]);
 });
