@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
 import { AppProviders } from '@/components/shell/app-providers';
+import { STACK_OPTIONS } from '@/components/shell/stack-options';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen';
 
@@ -13,7 +14,7 @@ void SplashScreen.preventAutoHideAsync();
 export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
-      <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+      <Stack screenOptions={{ ...STACK_OPTIONS, animation: 'fade' }} />
     </AppProviders>
   );
 }

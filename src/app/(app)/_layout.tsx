@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { LockedScreen } from '@/components/auth/locked-screen';
 import { APP_OVERLAYS } from '@/components/shell/registry';
+import { STACK_OPTIONS } from '@/components/shell/stack-options';
 import { SignedInProvider } from '@/hooks/signed-in-provider';
 import { useSessionStore } from '@/hooks/use-session-store';
 
@@ -13,7 +14,7 @@ export default function SignedInLayout(): ReactElement {
   const isLocked = useSessionStore((state) => state.status === 'locked');
   return (
     <SignedInProvider fallback={isLocked ? <LockedScreen /> : <Redirect href="/sign-in" />}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={STACK_OPTIONS} />
       {APP_OVERLAYS.map((Overlay, index) => (
         <Overlay key={index} />
       ))}
