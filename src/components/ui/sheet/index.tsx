@@ -1,13 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 
 import { SheetFrame, type SheetSize } from './sheet-frame';
+import { SheetScrollView } from './sheet-scroll-view';
 import { SheetWindow } from './sheet-window';
 
 interface DiscardPromptProps {
@@ -88,14 +89,7 @@ function OpenSheet({
           <IconButton icon={X} tone="muted" label={t('common.close')} onPress={requestClose} />
         </View>
         {isScrollable ? (
-          <ScrollView
-            className={bodyClassName}
-            contentContainerClassName="gap-4 px-5 pb-5"
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView className={bodyClassName}>{children}</SheetScrollView>
         ) : (
           <View className={bodyClassName}>{children}</View>
         )}

@@ -27,6 +27,8 @@ interface SheetFrameProps {
 export function SheetFrame({ size, onRequestClose, children }: SheetFrameProps): ReactElement {
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
+  // The keyboard covers the home bar, so this padding may lie under it.
+  const bottomInset = isTablet && size !== 'full' ? 0 : insets.bottom;
   const offset = useSharedValue(isTablet ? 12 : 80);
   const entranceStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -36,10 +38,14 @@ export function SheetFrame({ size, onRequestClose, children }: SheetFrameProps):
 
   if (size === 'full') {
     return (
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={styles.fill}
+      >
         <View
           className="flex-1 bg-surface"
-          style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+          style={{ paddingTop: insets.top, paddingBottom: bottomInset }}
           onAccessibilityEscape={onRequestClose}
         >
           {children}
@@ -55,7 +61,11 @@ export function SheetFrame({ size, onRequestClose, children }: SheetFrameProps):
   };
   return (
     <View className="flex-1 bg-scrim/60">
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={styles.fill}
+      >
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -73,7 +83,7 @@ export function SheetFrame({ size, onRequestClose, children }: SheetFrameProps):
                   ? 'shrink overflow-hidden rounded-[20px] border border-outline bg-surface'
                   : 'shrink overflow-hidden rounded-t-[20px] bg-surface'
               }
-              style={{ paddingBottom: isTablet ? 0 : insets.bottom }}
+              style={{ paddingBottom: bottomInset }}
               onAccessibilityEscape={onRequestClose}
             >
               {children}

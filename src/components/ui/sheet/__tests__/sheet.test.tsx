@@ -2,7 +2,7 @@ import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceApp, renderApp } from '@dev/testing/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal } from 'react-native';
+import { DeviceEventEmitter, Modal, ScrollView, TextInput } from 'react-native';
 
 import { AppProviders } from '@/components/shell/app-providers';
 import { Button } from '@/components/ui/button';
@@ -46,6 +46,19 @@ describe('Sheet', () => {
     await pressAndroidBack();
 
     expect(screen.queryByText('Outer')).not.toBeOnTheScreen();
+  });
+
+  it('scrolls to the focused input when the keyboard has shrunk the sheet', async () => {
+    await renderSheet();
+    const scrollView = screen.UNSAFE_getByType(ScrollView);
+    const input = screen.UNSAFE_getByType(TextInput).instance;
+    input.measureLayout = jest.fn((_content, onMeasured) => onMeasured(0, 400, 300, 52));
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(input);
+    fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 200 } } });
+
+    await advanceApp(0, () => DeviceEventEmitter.emit('keyboardDidShow', {}));
+
+    expect(scrollView.instance.scrollTo).toHaveBeenCalledWith({ y: 280 });
   });
 
   it('keeps typed text when the user declines to discard it', async () => {
