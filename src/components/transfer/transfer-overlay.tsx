@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useModalQueue } from '@/components/ui/sheet/sheet-provider';
 import { listRecords } from '@/domain/log/records';
 import type { IncidentState } from '@/domain/log/types';
 import { getPendingTransfer, type Transfer } from '@/domain/transfer/transfers';
@@ -41,6 +42,8 @@ function useOutcomeToasts(): void {
   );
 }
 
+type OfferStatus = 'waiting' | 'open' | 'dismissed';
+
 interface OfferProps {
   state: IncidentState;
   transfer: Transfer;
@@ -53,7 +56,12 @@ function Offer({ state, transfer }: OfferProps): ReactElement | null {
     showAlert: alerts.showAlert,
     dismissAlert: alerts.dismissAlert,
   }));
-  const [isDismissed, setIsDismissed] = useState(false);
+  const showToast = useToastStore((store) => store.showToast);
+  // The offer waits for an open sheet, which may hold a Mayday. On iOS, removing a sheet from
+  // under the system's share sheet would also leave its modal on screen, blocking every touch.
+  const isSheetOpen = useModalQueue(({ presentedId }) => presentedId !== null);
+  const [status, setStatus] = useState<OfferStatus>(isSheetOpen ? 'waiting' : 'open');
+  if (status === 'waiting' && !isSheetOpen) setStatus('open');
   const { id } = transfer;
   const { incidentId, incident } = state;
   const body = incident.address || incident.type;
@@ -63,9 +71,15 @@ function Offer({ state, transfer }: OfferProps): ReactElement | null {
     return () => dismissAlert(id);
   }, [body, dismissAlert, id, incidentId, showAlert, t]);
 
-  if (isDismissed) return null;
+  useEffect(() => {
+    if (status !== 'waiting') return;
+    const action = { label: t('transfer.offer.review'), onPress: () => setStatus('open') };
+    showToast({ message: t('transfer.offer.cardTitle'), action });
+  }, [showToast, status, t]);
+
+  if (status !== 'open') return null;
   return (
-    <TransferOfferSheet state={state} transfer={transfer} onClose={() => setIsDismissed(true)} />
+    <TransferOfferSheet state={state} transfer={transfer} onClose={() => setStatus('dismissed')} />
   );
 }
 

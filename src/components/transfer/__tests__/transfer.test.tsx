@@ -28,17 +28,18 @@ function withTransfer(state: IncidentState, fields: RecordFields<'transfer'>): I
   });
 }
 
+const PENDING_OFFER: RecordFields<'transfer'> = {
+  fromMemberId: ADMIN.id,
+  fromName: 'BC Morgan',
+  toMemberId: OFFICER.id,
+  toName: 'Capt Shaw',
+  requestedAt: getTimestamp(1),
+  expiresAt: getTimestamp(3),
+  status: 'pending',
+};
 const OFFERED = withTransfer(
   withUnit(buildIncidentWithTasks(), 'Engine 1', { task: 'Fire attack', division: 'Floor 1' }),
-  {
-    fromMemberId: ADMIN.id,
-    fromName: 'BC Morgan',
-    toMemberId: OFFICER.id,
-    toName: 'Capt Shaw',
-    requestedAt: getTimestamp(1),
-    expiresAt: getTimestamp(3),
-    status: 'pending',
-  },
+  PENDING_OFFER,
 );
 
 async function pressInOrder(...names: (string | RegExp)[]): Promise<void> {
@@ -126,6 +127,29 @@ describe('the receiver', () => {
 
     expect(screen.getByText(OFFER_TITLE)).toBeOnTheScreen();
     expect(screen.getByText('Floor 1: Engine 1')).toBeOnTheScreen();
+  });
+
+  describe('with another sheet open', () => {
+    async function receiveOfferInMenu(): Promise<void> {
+      const state = buildIncident();
+      const { server } = await renderApp({ route: DASHBOARD, member: OFFICER, incidents: [state] });
+      await pressInOrder('Incident menu');
+      await advanceApp(200, () => server.addIncident(withTransfer(state, PENDING_OFFER)));
+    }
+
+    it('keeps that sheet', async () => {
+      await receiveOfferInMenu();
+
+      expect(screen.getByText('Incident menu')).toBeOnTheScreen();
+    });
+
+    it.each(['Close', 'Review'])('sees the offer after pressing %s', async (name) => {
+      await receiveOfferInMenu();
+
+      await pressInOrder(name);
+
+      expect(screen.getByText(OFFER_TITLE)).toBeOnTheScreen();
+    });
   });
 
   it('becomes the IC and lands on the dashboard after accepting', async () => {
