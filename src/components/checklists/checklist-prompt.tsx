@@ -17,12 +17,14 @@ import { getCurrentPar } from '@/domain/par/current-par';
 import { hasOpenEmergency } from '@/domain/safety/emergency-alerts';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
+import { useLayout } from '@/hooks/use-layout';
 import { useRunCommand } from '@/hooks/use-run-command';
 
 import { ChecklistItemList } from './checklist-item-list';
 
 function PromptedChecklist(): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const { activeTabId } = useDashboard();
   const runCommand = useRunCommand();
   const prompted = useIncidentState(listPromptedChecklists);
@@ -31,7 +33,9 @@ function PromptedChecklist(): ReactElement {
   const opened = useIncidentState((state) =>
     listChecklists(state).find(({ id }) => id === openedId),
   );
-  const newest = isParOpen || activeTabId === 'checklists' ? undefined : prompted[0];
+  // A phone's other tabs have no height to spare, and its More button has the badge.
+  const isShownOnTab = isTablet ? activeTabId !== 'checklists' : activeTabId === 'tasks';
+  const newest = isParOpen || !isShownOnTab ? undefined : prompted[0];
   const closeSheet = (): void => setOpenedId(null);
 
   return (

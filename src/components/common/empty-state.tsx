@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon, type IconComponent } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useLayout } from '@/hooks/use-layout';
 
 interface EmptyStateProps {
   icon?: IconComponent;
@@ -24,8 +25,11 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  const { isTablet } = useLayout();
   return (
-    <View className="grow items-center justify-center gap-5 px-6 py-10">
+    <View
+      className={`grow items-center justify-center px-6 ${isTablet ? 'gap-5 py-10' : 'gap-3 py-4'}`}
+    >
       <View
         className={`h-[72px] w-[72px] items-center justify-center rounded-[22px] ${isError ? 'bg-danger-soft' : 'bg-accent-soft'}`}
       >

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconComponent } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useLayout } from '@/hooks/use-layout';
 
 const cardStyle = tva({
   base: 'my-1.5 flex-row items-center gap-2 rounded-card border py-1.5 pl-3.5 pr-1.5',
@@ -32,11 +33,12 @@ export function PromptCard({
   description,
   children,
 }: PromptCardProps): ReactElement {
+  const { isTablet } = useLayout();
   return (
     <View role="status" aria-live="polite" aria-label={title} className={cardStyle({ tone })}>
-      <Icon as={icon} size={22} tone={tone} />
+      {isTablet && <Icon as={icon} size={22} tone={tone} />}
       <View className="min-h-13 flex-1 justify-center pl-1">
-        <Text variant="subheading" numberOfLines={1}>
+        <Text variant="subheading" numberOfLines={isTablet ? 1 : 2}>
           {title}
         </Text>
         <Text variant="detail" tone="muted" numberOfLines={1}>

@@ -32,7 +32,7 @@ export function PhotosHeader({ photoCount }: PhotosHeaderProps): ReactElement {
   return (
     <View className="gap-3 p-1.5">
       <View className={isTablet ? 'min-h-13 flex-row items-center justify-between gap-3' : 'gap-3'}>
-        <View>
+        <View className="shrink">
           <Text role="heading" variant="heading">
             {t('photos.title')}
           </Text>

@@ -37,7 +37,7 @@ function ScriptStatus({ nextEventDueAt }: ScriptStatusProps): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   return (
-    <Text variant="caption" tone="muted" isTabular numberOfLines={1}>
+    <Text variant="caption" tone="muted" isTabular numberOfLines={1} className="shrink">
       {nextEventDueAt === null
         ? t('simulator.banner.complete')
         : t('simulator.banner.nextIn', { time: formatElapsed(nextEventDueAt - now) })}

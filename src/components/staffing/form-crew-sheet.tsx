@@ -19,10 +19,16 @@ import { getPersonLabel } from './person-text';
 interface FormCrewSheetProps {
   /** The people to choose from: one unit's crew, or those with no unit. */
   people: readonly Person[];
+  /** Called once the crew is formed. Defaults to `onClose`. */
+  onDone?: () => void;
   onClose: () => void;
 }
 
-export function FormCrewSheet({ people, onClose }: FormCrewSheetProps): ReactElement {
+export function FormCrewSheet({
+  people,
+  onClose,
+  onDone = onClose,
+}: FormCrewSheetProps): ReactElement {
   const { t } = useTranslation();
   const runCommand = useRunCommand();
   const state = useIncidentState((value) => value);
@@ -34,7 +40,7 @@ export function FormCrewSheet({ people, onClose }: FormCrewSheetProps): ReactEle
     resolver: zodResolver(schema),
     defaultValues: { callSign: suggestCrewCallSign(state), personIds: [] },
   });
-  const submit = handleSubmit((values) => runCommand(formCrew, values) && onClose());
+  const submit = handleSubmit((values) => runCommand(formCrew, values) && onDone());
 
   return (
     <Sheet

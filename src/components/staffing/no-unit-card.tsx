@@ -35,6 +35,11 @@ export function NoUnitCard({ size }: NoUnitCardProps): ReactElement {
   const tone = hasEmergency ? 'on-danger' : undefined;
   const countText = t('board.people', { count: people.length });
 
+  function closeSheets(): void {
+    setIsFormingCrew(false);
+    setIsOpen(false);
+  }
+
   return (
     <>
       <Pressable
@@ -74,7 +79,13 @@ export function NoUnitCard({ size }: NoUnitCardProps): ReactElement {
         }
       >
         <PeopleList people={people} isEditable={!isReadOnly} />
-        {isFormingCrew && <FormCrewSheet people={people} onClose={() => setIsFormingCrew(false)} />}
+        {isFormingCrew && (
+          <FormCrewSheet
+            people={people}
+            onDone={closeSheets}
+            onClose={() => setIsFormingCrew(false)}
+          />
+        )}
       </Sheet>
     </>
   );

@@ -22,7 +22,7 @@ interface ReviewCardProps {
 
 export function ReviewCard({ item, onRetry, onShare, onDiscard }: ReviewCardProps): ReactElement {
   const { t } = useTranslation();
-  const buttonClassName = useLayout().isTablet ? 'min-w-32' : 'grow';
+  const buttonClassName = useLayout().isTablet ? 'min-w-32' : 'grow px-2';
   const hiddenLineCount = item.lines.length - VISIBLE_LINE_COUNT;
   return (
     <Card className="mb-3 gap-3">

@@ -24,6 +24,16 @@ describe('checklists', () => {
     ]);
   });
 
+  it('are offered only on the Tasks tab of a phone', async () => {
+    await renderApp({ route, layout: 'phone', incidents: [incident], now: getTimestamp(11) });
+    await advanceApp(1000);
+    expect(screen.getByRole('button', { name: 'Open 10-minute check' })).toBeOnTheScreen();
+
+    await pressControl('PAR', 'tab');
+
+    expect(screen.queryByRole('button', { name: 'Open 10-minute check' })).not.toBeOnTheScreen();
+  });
+
   it('stay open from the prompt while items are checked', async () => {
     await renderApp({ route, incidents: [incident], now: getTimestamp(11) });
     await advanceApp(1000);

@@ -97,6 +97,21 @@ describe('a member in their own vehicle', () => {
 
     expect(getUnitCard('Crew 1')).toHaveAccessibleName('Crew 1, Available, 1 person');
   });
+
+  it('returns to the board after forming a crew that leaves someone out', async () => {
+    await renderDashboard(incident);
+    await checkInShaw();
+    await pressControl('Add unit or person');
+    await pressControl('Check in');
+    await pressControl(/Sam Bell/);
+
+    await pressControl('No unit, 2 people');
+    await pressControl('New crew');
+    await pressControl('Capt Shaw', 'checkbox');
+    await pressControl('Form crew');
+
+    expect(screen.queryByRole('button', { name: 'New crew' })).not.toBeOnTheScreen();
+  });
 });
 
 describe('a mutual-aid unit', () => {
