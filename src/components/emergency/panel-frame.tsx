@@ -81,7 +81,10 @@ export function PanelFrame({
           onPress={onClose}
         />
       </View>
-      <ScrollView contentContainerClassName="gap-2.5 px-4 pb-2">{children}</ScrollView>
+      {/* Touches in a sheet bubble through this view, which would spend one on the keyboard. */}
+      <ScrollView contentContainerClassName="gap-2.5 px-4 pb-2" keyboardShouldPersistTaps="handled">
+        {children}
+      </ScrollView>
       <View className="border-t border-outline px-4 py-2">{footer}</View>
     </View>
   );

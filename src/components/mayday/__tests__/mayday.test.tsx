@@ -5,9 +5,11 @@ import {
   withDueEntries,
   withMayday,
 } from '@dev/testing/builders/safety';
+import { withTask } from '@dev/testing/builders/units';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceApp, renderApp } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { closeIncident } from '@/domain/closing/close-incident';
 
@@ -108,6 +110,20 @@ describe('an open Mayday', () => {
     expect(screen.getByText('Mayday: Engine 1')).toBeOnTheScreen();
   });
 
+  it('lets a tap in its details sheet through while the keyboard is open', async () => {
+    await renderApp({ route, incidents: [mayday] });
+    await pressControl(/^Who, what/);
+
+    const enclosingViews = screen
+      .UNSAFE_getAllByType(ScrollView)
+      .filter((view) => view.findAllByProps({ role: 'group' }).length > 0);
+
+    expect(enclosingViews.map(({ props }) => props.keyboardShouldPersistTaps)).toEqual([
+      'handled',
+      'handled',
+    ]);
+  });
+
   it('ends with an outcome, which the PAR tab keeps', async () => {
     const { adapters } = await renderApp({ route: `${route}?tab=par`, incidents: [mayday] });
 
@@ -117,5 +133,16 @@ describe('an open Mayday', () => {
 
     expect(adapters.sound.loopingTone).toBeNull();
     expect(screen.getByText('False alarm')).toBeOnTheScreen();
+  });
+});
+
+describe('a closed incident', () => {
+  it('names a crew that was sent inside by a device that the closing one had not seen', async () => {
+    const assigned = withTask(fire, 'Engine 4', 'Fire attack', getTimestamp(1));
+    const closed = runCommand(fire, closeIncident, undefined, { at: getTimestamp(2) });
+
+    await renderApp({ route, incidents: [mergeStates(assigned, closed)], now: getTimestamp(3) });
+
+    expect(screen.getByText('In the hazard zone: Engine 4')).toBeOnTheScreen();
   });
 });
