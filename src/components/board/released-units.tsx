@@ -8,10 +8,10 @@ import { Text } from '@/components/ui/text';
 import { listRecords } from '@/domain/log/records';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useLayout } from '@/hooks/use-layout';
+import { joinDetails } from '@/lib/join-details';
 import { formatDuration, formatTime } from '@/lib/time';
 
 import { GroupHeading } from './group-heading';
-import { joinDetails } from './unit-text';
 
 /** The board of a finished incident: each unit and its time on scene. */
 export function ReleasedUnits(): ReactElement {
@@ -39,12 +39,12 @@ export function ReleasedUnits(): ReactElement {
                   : t(arrivedAt ? 'board.status.released' : 'board.neverArrived')}
               </Text>
               <Text variant="detail" tone="muted" numberOfLines={1}>
-                {joinDetails([
+                {joinDetails(
                   arrivedAt &&
                     releasedAt &&
                     formatDuration(Date.parse(releasedAt) - Date.parse(arrivedAt)),
                   agency,
-                ])}
+                )}
               </Text>
             </Card>
           </View>

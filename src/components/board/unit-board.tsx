@@ -10,12 +10,13 @@ import { listPeopleWithoutUnit } from '@/domain/staffing/people';
 import type { UnitGroup } from '@/domain/units/types';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useLayout } from '@/hooks/use-layout';
+import { joinDetails } from '@/lib/join-details';
 
 import { AddTile } from './add-tile';
 import { computeBoardLayout, getSpanWidth } from './board-layout';
 import { GroupHeading } from './group-heading';
 import { UnitCard } from './unit-card';
-import { describeGroupCounts, joinDetails } from './unit-text';
+import { describeGroupCounts } from './unit-text';
 
 interface UnitBoardProps {
   onUnitPress: (unitOnSceneId: string) => void;
@@ -64,7 +65,7 @@ export function UnitBoard({ onUnitPress, onAddPress, footer }: UnitBoardProps): 
                 group.division?.name ??
                 t(groups.length > 1 ? 'board.group.unassigned' : 'board.group.units')
               }
-              details={joinDetails([group.division?.supervisorName, describeGroupCounts(group, t)])}
+              details={joinDetails(group.division?.supervisorName, describeGroupCounts(group, t))}
               hasRule={isTablet && cardSize !== 'regular'}
               excessiveUnitCount={exceedsSpanOfControl(group) ? group.units.length : undefined}
             />

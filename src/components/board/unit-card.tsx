@@ -8,12 +8,13 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { abbreviateCallSign } from '@/domain/units/call-sign';
 import type { UnitSummary } from '@/domain/units/types';
+import { joinDetails } from '@/lib/join-details';
 
 import type { CardSize } from './board-layout';
 import { CrewLine } from './crew-line';
 import { TimerBar } from './timer-bar';
 import { CARD_MAX_FONT_SCALE, unitCardStyle } from './unit-card-style';
-import { describeActivity, describeUnit, joinDetails, listLastNames } from './unit-text';
+import { describeActivity, describeUnit, listLastNames } from './unit-text';
 import { UnitTimerText } from './unit-timer-text';
 import { useUnitTimer } from './use-unit-timer';
 
@@ -124,7 +125,7 @@ export const UnitCard = memo(function UnitCard({
       {isRegular && (
         <CrewLine
           headCount={headCount}
-          details={joinDetails([unit.agency, listLastNames(unit.crew)])}
+          details={joinDetails(unit.agency, listLastNames(unit.crew))}
           tone={tone}
         />
       )}

@@ -15,10 +15,11 @@ import type { UnitSummary } from '@/domain/units/types';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useRunCommand } from '@/hooks/use-run-command';
+import { joinDetails } from '@/lib/join-details';
 
 import { TimerBar } from './timer-bar';
 import { unitCardStyle } from './unit-card-style';
-import { describeActivity, joinDetails } from './unit-text';
+import { describeActivity } from './unit-text';
 import { UnitTimerText } from './unit-timer-text';
 import { useUnitTimer } from './use-unit-timer';
 
@@ -43,13 +44,13 @@ export function UnitOverview({ unit, onDone }: UnitOverviewProps): ReactElement 
     onDone();
   }
 
-  const details = joinDetails([
+  const details = joinDetails(
     hasEmergency && unit.task?.name,
     isInHazardZone && t('board.sheet.inHazardZone'),
     unit.workCycleCount > 0 &&
       t(unit.task ? 'board.cycle' : 'board.sheet.cyclesWorked', { count: unit.workCycleCount }),
     timer?.kind === 'rest' && level !== 'ready' && t('board.sheet.readyIn', { minutes: rehabMin }),
-  ]);
+  );
 
   return (
     <View className="gap-2.5">

@@ -12,11 +12,11 @@ import { getUnitSummary } from '@/domain/units/unit-summary';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useRunCommand } from '@/hooks/use-run-command';
+import { joinDetails } from '@/lib/join-details';
 
 import { StatusChoice } from './status-choice';
 import { TaskPickerSheet } from './task-picker-sheet';
 import { UnitOverview } from './unit-overview';
-import { joinDetails } from './unit-text';
 
 interface UnitSheetProps {
   unitOnSceneId: string;
@@ -43,7 +43,7 @@ export function UnitSheet({ unitOnSceneId, onClose }: UnitSheetProps): ReactElem
   return (
     <Sheet
       title={unit.callSign}
-      subtitle={joinDetails([unit.division?.name, unit.agency])}
+      subtitle={joinDetails(unit.division?.name, unit.agency)}
       onClose={onClose}
       footer={
         isEditable && (

@@ -2,18 +2,15 @@ import type { TFunction } from 'i18next';
 
 import type { TimerLevel } from '@/domain/timers/unit-timer';
 import type { Person, UnitGroup, UnitSummary } from '@/domain/units/types';
+import { joinDetails } from '@/lib/join-details';
 import { getLastName } from '@/lib/member-name';
-
-export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 /** What the unit is doing: its emergency, else its task, else its status. */
 export function describeActivity(unit: UnitSummary, level: TimerLevel, t: TFunction): string {
   if (unit.emergency) return t(`board.emergency.${unit.emergency}`);
   if (unit.task) return unit.task.name;
   if (level === 'ready') return t('board.restComplete');
-  return joinDetails([t(`board.status.${unit.status}`), unit.isExternal && t('board.mutualAid')]);
+  return joinDetails(t(`board.status.${unit.status}`), unit.isExternal && t('board.mutualAid'));
 }
 
 export function listLastNames(people: readonly Pick<Person, 'name'>[]): string {
@@ -37,9 +34,9 @@ export function describeUnit(unit: UnitSummary, level: TimerLevel, t: TFunction)
 
 export function describeGroupCounts(group: UnitGroup, t: TFunction): string {
   const { division, onSceneCount, enrouteCount } = group;
-  return joinDetails([
+  return joinDetails(
     onSceneCount > 0 &&
       t(division ? 'board.people' : 'board.group.onScene', { count: onSceneCount }),
     enrouteCount > 0 && t('board.group.enroute', { count: enrouteCount }),
-  ]);
+  );
 }

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { joinDetails } from '@/components/emergency/join-details';
+import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import type { ChecklistSummary } from '@/domain/checklists/checklists';
-import { useDashboard } from '@/components/dashboard/dashboard-context';
+import { joinDetails } from '@/lib/join-details';
 import { formatTime } from '@/lib/time';
 
 import { ChecklistItemList } from './checklist-item-list';

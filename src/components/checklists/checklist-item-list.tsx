@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { Checkbox } from '@/components/ui/checkbox';
 import { Text } from '@/components/ui/text';
 import { type ChecklistItem, setChecklistItemChecked } from '@/domain/checklists/checklist-items';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useRunCommand } from '@/hooks/use-run-command';
-import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { formatTimeWithSeconds } from '@/lib/time';
 
 interface ChecklistItemListProps {

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useLayout } from '@/hooks/use-layout';
 import { useNow } from '@/hooks/use-now';
+import { joinDetails } from '@/lib/join-details';
 import { formatElapsed, formatTime } from '@/lib/time';
 
 import { useDashboard } from './dashboard-context';
@@ -70,7 +71,7 @@ function IncidentTitle({ onBack }: IncidentTitleProps): ReactElement {
           {address || type}
         </Text>
         <Text variant="detail" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(...details)}
         </Text>
       </View>
     </View>

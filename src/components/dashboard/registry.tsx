@@ -35,22 +35,22 @@ import { VictimsTab } from '@/components/victims/victims-tab';
 import { listVictims } from '@/domain/victims/victims';
 
 import type { DashboardMode, DashboardRegistry } from './types';
-import { ShareToggle } from '@/components/sharing/share-toggle';
-import { SimulationBanner } from '@/components/simulator/simulation-banner';
 import { AfterActionBar } from '@/components/export/after-action-bar';
 import { EXPORT_ITEM } from '@/components/export/menu-item';
+import { ShareToggle } from '@/components/sharing/share-toggle';
 import { END_SIMULATION_ITEM } from '@/components/simulator/menu-item';
+import { SimulationBanner } from '@/components/simulator/simulation-banner';
 import MapIcon from 'lucide-react-native/icons/map';
 import { MapTab } from '@/components/map/map-tab';
 import { IncidentTileCache } from '@/components/offline-map/incident-tile-cache';
 import { NearbyPlanPrompt } from '@/components/preplans/nearby-plan-prompt';
 import Camera from 'lucide-react-native/icons/camera';
-import { PhotosTab } from '@/components/photos/photos-tab';
-import { TRANSFER_COMMAND_ITEM } from '@/components/transfer/transfer-sheet';
-import { TransferPrompt } from '@/components/transfer/transfer-prompt';
-import { EOC_REQUESTS_ITEM } from '@/components/eoc/menu-item';
 import { TemplatePrompt } from '@/components/dispatch/template-prompt';
+import { EOC_REQUESTS_ITEM } from '@/components/eoc/menu-item';
 import { RequestsPrompt } from '@/components/eoc/requests-prompt';
+import { PhotosTab } from '@/components/photos/photos-tab';
+import { TransferPrompt } from '@/components/transfer/transfer-prompt';
+import { TRANSFER_COMMAND_ITEM } from '@/components/transfer/transfer-sheet';
 
 const ALL_MODES: DashboardMode[] = ['live', 'replay', 'shared'];
 const MEMBER_MODES: DashboardMode[] = ['live', 'replay'];

@@ -3,7 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '@/components/board/unit-text';
 import { matchesName, MAX_NAME_LENGTH } from '@/components/staffing/person-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -21,6 +20,7 @@ import type { Division } from '@/domain/units/types';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useRunCommand } from '@/hooks/use-run-command';
 import { useSettings } from '@/hooks/use-settings';
+import { joinDetails } from '@/lib/join-details';
 import { formatMemberName } from '@/lib/member-name';
 
 import { DivisionNameSheet } from './division-name-sheet';
@@ -97,7 +97,7 @@ export function DivisionSheet({ division, onClose }: DivisionSheetProps): ReactE
           <ListRow
             key={candidate.key}
             title={candidate.name}
-            subtitle={joinDetails([candidate.rank, candidate.callSign])}
+            subtitle={joinDetails(candidate.rank, candidate.callSign)}
             trailing={null}
             isSelected={
               candidate.memberId !== null && candidate.memberId === division.supervisorMemberId

@@ -13,9 +13,9 @@ import { getUnitEmergency } from '@/domain/safety/unit-emergency';
 import { getUnitSummary } from '@/domain/units/unit-summary';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useLayout } from '@/hooks/use-layout';
+import { joinDetails } from '@/lib/join-details';
 
 import { EmergencySegment } from './emergency-segment';
-import { joinDetails } from './join-details';
 
 /** A crew with a Mayday appears once, as the Mayday. */
 function listMissingWithoutMayday(state: IncidentState): MissingCrew[] {

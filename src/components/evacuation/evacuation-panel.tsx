@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { joinDetails } from '@/components/emergency/join-details';
+import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { PanelFrame } from '@/components/emergency/panel-frame';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -13,7 +13,7 @@ import { cancelEvacuation, markCrewOut } from '@/domain/evacuation/evacuation-co
 import type { EvacuationRow, OpenEvacuation } from '@/domain/evacuation/open-evacuation';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useRunCommand } from '@/hooks/use-run-command';
-import { useDashboard } from '@/components/dashboard/dashboard-context';
+import { joinDetails } from '@/lib/join-details';
 import { formatTimeWithSeconds } from '@/lib/time';
 
 interface CrewRowProps {

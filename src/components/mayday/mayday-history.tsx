@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { joinDetails } from '@/components/emergency/join-details';
+import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -10,7 +10,7 @@ import { SectionLabel } from '@/components/ui/section-label';
 import type { IncidentState } from '@/domain/log/types';
 import type { Mayday } from '@/domain/safety/open-emergencies';
 import { useIncidentState } from '@/hooks/use-incident-state';
-import { useDashboard } from '@/components/dashboard/dashboard-context';
+import { joinDetails } from '@/lib/join-details';
 import { formatElapsed, formatTime } from '@/lib/time';
 
 function listPastMaydays({ incident, records }: IncidentState): Mayday[] {

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChecklistItemList } from '@/components/checklists/checklist-item-list';
-import { joinDetails } from '@/components/emergency/join-details';
 import { PanelFrame } from '@/components/emergency/panel-frame';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
@@ -13,6 +12,7 @@ import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useLayout } from '@/hooks/use-layout';
 import { useRunCommand } from '@/hooks/use-run-command';
+import { joinDetails } from '@/lib/join-details';
 
 import { MaydayCrewPicker } from './mayday-crew-picker';
 import { MaydayDetailsSheet } from './mayday-details-sheet';

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { joinDetails } from '@/components/emergency/join-details';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { listDivisionAnswers, markDivisionAccounted } from '@/domain/par/answer-par';
 import type { CurrentPar } from '@/domain/par/current-par';
 import { useRunCommand } from '@/hooks/use-run-command';
+import { joinDetails } from '@/lib/join-details';
 
 interface DivisionAnswerSheetProps {
   par: CurrentPar;

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { joinDetails } from '@/components/emergency/join-details';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -20,6 +19,7 @@ import { getUnitEmergency } from '@/domain/safety/unit-emergency';
 import { useEmergencyCommands } from '@/hooks/use-emergency-commands';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useRunCommand } from '@/hooks/use-run-command';
+import { joinDetails } from '@/lib/join-details';
 import { toggleItem } from '@/lib/toggle-item';
 
 interface MissingSheetProps {

@@ -5,14 +5,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { joinDetails } from '@/components/emergency/join-details';
+import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import type { ParRow } from '@/domain/par/current-par';
 import { useLayout } from '@/hooks/use-layout';
-import { useDashboard } from '@/components/dashboard/dashboard-context';
+import { joinDetails } from '@/lib/join-details';
 import { formatTimeWithSeconds } from '@/lib/time';
 
 const rowStyle = tva({

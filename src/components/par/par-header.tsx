@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ElapsedTime } from '@/components/common/elapsed-time';
+import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -12,7 +13,6 @@ import { startPar } from '@/domain/par/start-par';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useLayout } from '@/hooks/use-layout';
 import { useRunCommand } from '@/hooks/use-run-command';
-import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { formatTime } from '@/lib/time';
 
 import { DivisionAnswerSheet } from './division-answer-sheet';

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { joinDetails } from '@/components/emergency/join-details';
+import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -13,7 +13,7 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { listPastPars, type PastPar, type PastParResult } from '@/domain/par/par-history';
 import { useIncidentState } from '@/hooks/use-incident-state';
-import { useDashboard } from '@/components/dashboard/dashboard-context';
+import { joinDetails } from '@/lib/join-details';
 import { formatTime, formatTimeWithSeconds } from '@/lib/time';
 
 const STATE_TONES = { pending: 'muted', accounted: 'success', missing: 'danger' } as const;

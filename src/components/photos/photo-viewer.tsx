@@ -19,6 +19,7 @@ import { useRunCommand } from '@/hooks/use-run-command';
 import { useSession } from '@/hooks/use-session';
 import { useToastStore } from '@/hooks/use-toast-store';
 import { formatPosition, getPosition } from '@/lib/geo/position';
+import { joinDetails } from '@/lib/join-details';
 import { formatDate, formatTimeWithSeconds } from '@/lib/time';
 
 import { AbsentImage, UploadBadge } from './photo-status';
@@ -49,7 +50,7 @@ export function PhotoViewer({ photos, photo, onSelect }: PhotoViewerProps): Reac
   const time = formatTimeWithSeconds(photo.takenAt, timezone);
   const title = t('photos.photoAt', { time });
   const position = getPosition(photo);
-  const origin = [formatDate(photo.takenAt, timezone), authorName].filter(Boolean).join(' · ');
+  const origin = joinDetails(formatDate(photo.takenAt, timezone), authorName);
   const location = position ? formatPosition(position) : t('photos.noLocation');
   const canRetry = uploadState === 'refused' || (!uri && absence === 'unavailable');
 

@@ -9,6 +9,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useSession } from '@/hooks/use-session';
+import { joinDetails } from '@/lib/join-details';
 import { formatDateTime } from '@/lib/time';
 
 interface LinkRow {
@@ -49,7 +50,7 @@ export function LinkSection({ title, links, onOpen }: LinkSectionProps): ReactEl
               <ListRow
                 key={token}
                 title={address || type}
-                subtitle={details.filter(Boolean).join(' · ')}
+                subtitle={joinDetails(...details)}
                 leading={<IconTile icon={Share2} tone={isLive ? 'accent' : 'neutral'} />}
                 trailing={
                   closedAt === undefined ? undefined : (

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useSession } from '@/hooks/use-session';
 import { useSettings } from '@/hooks/use-settings';
+import { joinDetails } from '@/lib/join-details';
 
 import { SignOutButton } from './sign-out-button';
 import { ThemeControl } from './theme-control';
@@ -35,7 +36,7 @@ export function AccountButton(): ReactElement {
             {member.name}
           </Text>
           <Text variant="detail" tone="muted" numberOfLines={1}>
-            {[member.rank, platoonLabel].filter(Boolean).join(' · ') || member.email}
+            {joinDetails(member.rank, platoonLabel) || member.email}
           </Text>
         </View>
       </Pressable>
@@ -44,7 +45,7 @@ export function AccountButton(): ReactElement {
         onClose={() => setIsOpen(false)}
         size="sm"
         title={member.name}
-        subtitle={[member.rank, department.name].filter(Boolean).join(' · ')}
+        subtitle={joinDetails(member.rank, department.name)}
       >
         <Field label={t('shell.theme.label')}>
           <ThemeControl />

@@ -6,12 +6,12 @@ import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ComponentType } from 'react';
 
-import type { IconComponent } from '@/components/ui/icon';
 import { NotificationRouter } from '@/components/alerts/notification-router';
 import { OffscreenAlertBar } from '@/components/alerts/offscreen-alert-bar';
+import { DispatchOverlay } from '@/components/dispatch/dispatch-overlay';
 import { ReadyForOffline } from '@/components/offline-map/ready-for-offline';
 import { TransferOverlay } from '@/components/transfer/transfer-overlay';
-import { DispatchOverlay } from '@/components/dispatch/dispatch-overlay';
+import type { IconComponent } from '@/components/ui/icon';
 
 export interface Destination {
   /** The file or directory in src/app/(app)/(tabs)/. */

@@ -15,13 +15,13 @@ const RING_RADIUS = (RING_SIZE - RING_WIDTH) / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const GOOD_PERCENT = 70;
 
-const VERDICT_COLORS = {
+const RATING_COLORS = {
   perfect: 'success-solid',
   good: 'success-solid',
   poor: 'warning-solid',
 } as const;
 
-function getVerdict(percent: number): keyof typeof VERDICT_COLORS {
+function getRating(percent: number): keyof typeof RATING_COLORS {
   if (percent === 100) return 'perfect';
   return percent >= GOOD_PERCENT ? 'good' : 'poor';
 }
@@ -37,7 +37,7 @@ export function ScoreCard({
 }: ScoreCardProps): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const verdict = getVerdict(percent);
+  const rating = getRating(percent);
   const ring = {
     cx: RING_CENTER,
     cy: RING_CENTER,
@@ -54,7 +54,7 @@ export function ScoreCard({
           {percent > 0 && (
             <Circle
               {...ring}
-              stroke={colors[VERDICT_COLORS[verdict]]}
+              stroke={colors[RATING_COLORS[rating]]}
               strokeLinecap="round"
               strokeDasharray={[(RING_LENGTH * percent) / 100, RING_LENGTH]}
               transform={`rotate(-90 ${RING_CENTER} ${RING_CENTER})`}
@@ -70,7 +70,7 @@ export function ScoreCard({
           {t('simulator.debrief.score', { metCount, objectiveCount: results.length })}
         </Text>
         <Text tone="muted" className="text-center">
-          {t(`simulator.debrief.verdict.${verdict}`)}
+          {t(`simulator.debrief.rating.${rating}`)}
         </Text>
       </View>
       {children}

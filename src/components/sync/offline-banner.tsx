@@ -10,6 +10,7 @@ import { useDepartmentServices } from '@/hooks/use-department-services';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useQueueCounts } from '@/hooks/use-queue-counts';
 import { useStoreSelector } from '@/hooks/use-store-selector';
+import { joinDetails } from '@/lib/join-details';
 
 function ConnectionBanner(): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +32,7 @@ function ConnectionBanner(): ReactElement {
       tone="warning"
       icon={CloudOff}
       title={t(canWrite ? 'sync.banner.offline' : 'sync.banner.readOnly')}
-      description={details.filter(Boolean).join(' · ')}
+      description={joinDetails(...details)}
       action={
         canWrite ? undefined : { label: t('sync.banner.workOffline'), onPress: writeAccess.unlock }
       }

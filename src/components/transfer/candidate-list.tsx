@@ -18,6 +18,7 @@ import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useServices } from '@/hooks/use-services';
 import { useSession } from '@/hooks/use-session';
+import { joinDetails } from '@/lib/join-details';
 import { formatDateTime } from '@/lib/time';
 
 import { useRequestTransfer } from './use-transfer-actions';
@@ -53,7 +54,7 @@ export function CandidateList({ onRequested }: CandidateListProps): ReactElement
         : t('transfer.candidates.lastActive', {
             time: formatDateTime(lastActiveAt, timezone, now),
           });
-    return [rank, activity].filter(Boolean).join(' · ');
+    return joinDetails(rank, activity);
   }
 
   if (!isOnline)

@@ -11,6 +11,7 @@ import type { IncidentState } from '@/domain/log/types';
 import type { Transfer } from '@/domain/transfer/transfers';
 import { useDepartmentServices } from '@/hooks/use-department-services';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { joinDetails } from '@/lib/join-details';
 
 import { Briefing } from './briefing';
 import { useTimeLeft } from './use-open-transfer';
@@ -74,7 +75,7 @@ export function TransferOfferSheet({
           ? t('transfer.offer.title', { name: transfer.fromName })
           : t('transfer.offer.vacantTitle')
       }
-      subtitle={[address, type].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(address, type)}
       footer={footer}
       onClose={onClose}
     >

@@ -131,6 +131,7 @@ describe('offline regions', () => {
     bounds: { north: 41, east: -99, south: 40, west: -100 },
     maxZoom: 14,
   };
+  // The library's Jest setup replaces these methods with mock functions.
   const manager = offlineManager as unknown as Record<
     'createPack' | 'getPack' | 'getPacks',
     jest.Mock
