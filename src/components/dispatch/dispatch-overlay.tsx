@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,18 +20,28 @@ function DispatchAlert({ incident }: DispatchAlertProps): null {
   const showAlert = useAlerts((alerts) => alerts.showAlert);
   const dismissAlert = useAlerts((alerts) => alerts.dismissAlert);
   const showToast = useToastStore((state) => state.showToast);
+  const dismissToast = useToastStore((state) => state.dismissToast);
   const openTarget = useOpenAlertTarget();
   const incidentId = incident.id;
 
+  const title = t('integrations.dispatch.alertTitle', { type: incident.type });
+  const body = incident.address || t('integrations.dispatch.noAddress');
+  const message = `${title} · ${body}`;
+  const toastId = useToastStore(({ toast }) => (toast?.message === message ? toast.id : null));
+  const isIncidentOpen = usePathname() === `/incidents/${incidentId}`;
+
   const announceDispatch = useEffectEvent((alertId: string) => {
-    const title = t('integrations.dispatch.alertTitle', { type: incident.type });
-    const body = incident.address || t('integrations.dispatch.noAddress');
     showAlert({ id: alertId, incidentId, title, body });
+    const openIncident = (): void => openTarget({ incidentId });
     showToast({
-      message: `${title} · ${body}`,
-      action: { label: t('integrations.dispatch.open'), onPress: () => openTarget({ incidentId }) },
+      message,
+      action: { label: t('integrations.dispatch.open'), onPress: openIncident },
     });
   });
+
+  useEffect(() => {
+    if (isIncidentOpen && toastId !== null) dismissToast(toastId);
+  }, [dismissToast, isIncidentOpen, toastId]);
 
   useEffect(() => {
     const alertId = `dispatch:${incidentId}`;

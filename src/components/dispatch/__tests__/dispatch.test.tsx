@@ -18,6 +18,12 @@ it('alerts once for a new dispatch, and opens it from the toast', async () => {
   expect(app.getPathname()).toBe(`/incidents/${dispatch.incidentId}`);
 });
 
+it('shows no toast over the dispatched incident itself', async () => {
+  await renderDashboard(dispatch);
+
+  expect(screen.queryByText(/^Dispatch: /)).not.toBeOnTheScreen();
+});
+
 it('asks for a template until one is chosen', async () => {
   const app = await renderDashboard(dispatch, { settings });
 
