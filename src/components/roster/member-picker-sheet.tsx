@@ -90,7 +90,6 @@ export function MemberPickerSheet({
           ListEmptyComponent={NoMatches}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
         />
       </View>
     </Sheet>

@@ -90,7 +90,6 @@ export function RecordList<Item extends { id: string | number }>({
         contentContainerStyle={{ paddingHorizontal, paddingBottom: 8 }}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
       />
     </>
   );

@@ -113,7 +113,6 @@ export function StaffingSheet({
           }
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
         />
       </View>
       {picker && (
