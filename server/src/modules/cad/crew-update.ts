@@ -1,7 +1,7 @@
 import { updateRecord } from '../log/build-change.js';
 import { getRecord, type IncidentSummary } from '../log/summary.js';
 import { buildCrewPlacement } from '../scene-units/changes.js';
-import { listCrew } from '../scene-units/facts.js';
+import { listCrew } from '../scene-units/unit-records.js';
 import type { UnitReport } from './unit-reports.js';
 import { combineUpdates, type DispatchUpdate } from './update.js';
 

@@ -2,7 +2,12 @@ import { initializeRecord, updateRecord } from '../log/build-change.js';
 import type { Change } from '../log/changes.js';
 import { getRecord, type IncidentSummary, type SummaryRecord } from '../log/summary.js';
 import { buildStatusFields, buildUnitAddition, describeStatus } from '../scene-units/changes.js';
-import { getTaskName, hasOpenEmergency, listCrew, type UnitRecord } from '../scene-units/facts.js';
+import {
+  getTaskName,
+  hasOpenEmergency,
+  listCrew,
+  type UnitRecord,
+} from '../scene-units/unit-records.js';
 import type { DispatchStatus, UnitReport } from './unit-reports.js';
 import type { DispatchUpdate } from './update.js';
 

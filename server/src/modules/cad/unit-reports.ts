@@ -2,7 +2,7 @@ import type { RecordFields } from '../log/changes.js';
 import { type IncidentSummary, listRecords } from '../log/summary.js';
 import type { Member } from '../members/schemas.js';
 import type { Person } from '../scene-units/changes.js';
-import { deriveMembershipId, deriveUnitOnSceneId } from '../scene-units/facts.js';
+import { deriveMembershipId, deriveUnitOnSceneId } from '../scene-units/unit-records.js';
 import type { Unit } from '../units/schemas.js';
 import { CallSignMatcher, inferUnitType, type NamedUnit } from './call-signs.js';
 import { createMemberMatcher, normalizeName } from './crew-names.js';

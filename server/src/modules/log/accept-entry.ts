@@ -7,8 +7,8 @@ import {
   authorizeCommanderChange,
   authorizeEntry,
   authorizeFirstEntry,
-  changesCommander,
   checkLateness,
+  isCommanderChange,
   requiresOwnership,
 } from './authorization.js';
 import type { Change } from './changes.js';
@@ -107,7 +107,7 @@ export function createEntryAcceptor(
       return acceptedEntry;
     }
     authorizeEntry(entry, incident, author);
-    for (const change of entry.changes.filter(changesCommander)) {
+    for (const change of entry.changes.filter(isCommanderChange)) {
       authorizeCommanderChange(change, await loadIncidentAt(writer, incident, entry.at), author);
     }
     for (const change of entry.changes.filter(requiresOwnership)) {

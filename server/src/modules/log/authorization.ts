@@ -89,7 +89,7 @@ function authorizeIncidentFields(
   if (fields.deletedAt !== undefined) authorizeIncidentDeletion(incident, author);
 }
 
-export function changesCommander(change: Change): boolean {
+export function isCommanderChange(change: Change): boolean {
   return (
     change.recordType === 'incident' && ('icMemberId' in change.fields || 'icName' in change.fields)
   );
@@ -106,7 +106,7 @@ export function authorizeCommanderChange(
   if (!isVacant || !takesCommand) assertCanCommand(incident, author, 'change the IC');
 }
 
-/** Checks the rules that need no query. See also `requiresOwnership` and `changesCommander`. */
+/** Checks the rules that need no query. See also `requiresOwnership` and `isCommanderChange`. */
 export function authorizeEntry(entry: LogEntry, incident: IncidentRow, author: Author): void {
   for (const fields of listIncidentFields(entry)) authorizeIncidentFields(fields, incident, author);
 }
@@ -123,8 +123,8 @@ export function isDeletion(change: Change): boolean {
 export function checkLateness(entry: LogEntry, { id, closedSequence }: IncidentRow): boolean {
   if (closedSequence === null) return false;
   if (entry.baseSequence !== undefined && entry.baseSequence < closedSequence) return true;
-  const onlyDeletes = (change: Change): boolean =>
+  const isDeletion = (change: Change): boolean =>
     isDeletion(change) && Object.keys(change.fields).length === 1;
-  if (entry.changes.length > 0 && entry.changes.every(onlyDeletes)) return false;
+  if (entry.changes.length > 0 && entry.changes.every(isDeletion)) return false;
   throw logErrors.incidentClosed(id);
 }

@@ -1,8 +1,8 @@
 import { initializeRecord, updateRecord } from '../log/build-change.js';
 import type { Change, RecordFields } from '../log/changes.js';
 import type { IncidentSummary } from '../log/summary.js';
-import type { UnitRecord } from './facts.js';
 import type { UnitStatus } from './schemas.js';
+import type { UnitRecord } from './unit-records.js';
 
 type UnitFields = RecordFields<'unitOnScene'>;
 

@@ -19,14 +19,14 @@ import {
   buildUnitAddition,
   describeStatus,
 } from './changes.js';
+import type { SceneUnitResult, SceneUnitUpdate, UnitStatus } from './schemas.js';
 import {
   deriveMembershipId,
   deriveUnitOnSceneId,
   hasOpenEmergency,
   listCrew,
   type UnitRecord,
-} from './facts.js';
-import type { SceneUnitResult, SceneUnitUpdate, UnitStatus } from './schemas.js';
+} from './unit-records.js';
 
 function buildStatusChanges(
   summary: IncidentSummary,

@@ -60,6 +60,7 @@ function buildObject(schema: JsonSchema, name: string, getId: GetId): object {
       field,
       field === 'id' ? buildNewId(name, getId) : buildValue(property, field, getId),
     ]);
+  // `entries` is not typed as tuples, so Object.fromEntries returns `any`.
   return Object.fromEntries(entries) as object;
 }
 

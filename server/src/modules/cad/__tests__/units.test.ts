@@ -9,7 +9,7 @@ import { useTestServer } from '../../../testing/test-server.js';
 import { updateRecord } from '../../log/build-change.js';
 import type { Change } from '../../log/changes.js';
 import { type IncidentSummary, listRecords } from '../../log/summary.js';
-import { listCrew, type UnitRecord } from '../../scene-units/facts.js';
+import { listCrew, type UnitRecord } from '../../scene-units/unit-records.js';
 import type { DispatchedUnit } from '../schemas.js';
 import { createLinkedCad } from './linked-cad.js';
 

@@ -192,10 +192,10 @@ describe('listing', () => {
 
 test('another department can neither list, read nor write an incident', async () => {
   const id = await startIncident((await createTestDepartment(server)).admin);
-  const { admin: outsider } = await createTestDepartment(server);
+  const { admin: otherDepartmentAdmin } = await createTestDepartment(server);
 
-  expect(await listAddresses(outsider)).toEqual([]);
-  await outsider.api.get(`/incidents/${id}`).expect(404);
-  await outsider.api.get(`/incidents/${id}/log`).expect(404);
-  await outsider.api.post(`/incidents/${id}/log`).send({ entries: [] }).expect(404);
+  expect(await listAddresses(otherDepartmentAdmin)).toEqual([]);
+  await otherDepartmentAdmin.api.get(`/incidents/${id}`).expect(404);
+  await otherDepartmentAdmin.api.get(`/incidents/${id}/log`).expect(404);
+  await otherDepartmentAdmin.api.post(`/incidents/${id}/log`).send({ entries: [] }).expect(404);
 });

@@ -26,9 +26,13 @@ test('keys appear in no response, table row or log line', async () => {
   );
   const rows = await server.dependencies.database.select().from(integrations);
 
-  const everything = JSON.stringify([responses.map(({ text }) => text), rows, server.logLines]);
-  expect(everything).not.toContain(CAD_KEY);
-  expect(everything).not.toContain(NEW_KEY);
+  const serializedOutput = JSON.stringify([
+    responses.map(({ text }) => text),
+    rows,
+    server.logLines,
+  ]);
+  expect(serializedOutput).not.toContain(CAD_KEY);
+  expect(serializedOutput).not.toContain(NEW_KEY);
 });
 
 test('shows where CAD posts and what it sent last', async () => {

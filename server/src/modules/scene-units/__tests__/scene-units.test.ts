@@ -102,10 +102,10 @@ test('assigned is refused, because it needs a task', async () => {
 
 test("another department's unit and member are unknown", async () => {
   const { putUnit } = await createScene();
-  const { admin: outsider } = await createTestDepartment(server);
+  const { admin: otherDepartmentAdmin } = await createTestDepartment(server);
 
-  await putUnit({}, await createUnit(outsider, 'Engine 9')).expect(404);
-  await putUnit({ crewMemberIds: [outsider.member.id] }).expect(404);
+  await putUnit({}, await createUnit(otherDepartmentAdmin, 'Engine 9')).expect(404);
+  await putUnit({ crewMemberIds: [otherDepartmentAdmin.member.id] }).expect(404);
 });
 
 test('a closed incident answers 409', async () => {

@@ -137,12 +137,12 @@ describe('the long poll', () => {
 
 describe('visibility', () => {
   test("another department's entries never arrive", async () => {
-    const { admin: outsider } = await createTestDepartment(server);
-    const { cursor } = await fetchSnapshot(outsider);
+    const { admin: otherDepartmentAdmin } = await createTestDepartment(server);
+    const { cursor } = await fetchSnapshot(otherDepartmentAdmin);
 
     await createTestIncident(server);
 
-    expect((await pollChanges(outsider, cursor, 0)).entries).toEqual([]);
+    expect((await pollChanges(otherDepartmentAdmin, cursor, 0)).entries).toEqual([]);
   });
 
   test('a simulation reaches only its creator', async () => {
