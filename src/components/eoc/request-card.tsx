@@ -16,6 +16,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { isCancellable, type ResourceRequestItem } from '@/domain/eoc/resource-requests';
 import { useSession } from '@/hooks/use-session';
+import { joinDetails } from '@/lib/join-details';
 import { formatTime } from '@/lib/time';
 
 const STATUS_BADGES = {
@@ -45,7 +46,7 @@ export function RequestCard({
   const { timezone } = useSession().department;
   const { qty, resourceType, status, requestedAt } = request;
   const summary = t('eoc.summary', { qty, resourceType });
-  const facts = [
+  const subtitleParts = [
     t(`eoc.priorities.${request.priority}`),
     request.deliveryLocation,
     requestedAt && formatTime(requestedAt, timezone),
@@ -70,7 +71,7 @@ export function RequestCard({
           />
         </View>
         <Text variant="detail" tone="muted">
-          {facts.filter(Boolean).join(' · ')}
+          {joinDetails(...subtitleParts)}
         </Text>
         {request.details !== '' && <Text>{request.details}</Text>}
         {request.eocNote !== '' && (

@@ -10,6 +10,7 @@ import { Badge } from '@/components/ui/badge';
 import { SearchInput } from '@/components/ui/input/search-input';
 import { ListRow } from '@/components/ui/list-row';
 import { useIsAdmin } from '@/hooks/use-is-admin';
+import { joinDetails } from '@/lib/join-details';
 
 import { MemberSheet } from './member-sheet';
 import { useRoster } from './use-roster';
@@ -26,7 +27,7 @@ function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
   return (
     <ListRow
       title={name}
-      subtitle={[rank, accountText].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(rank, accountText)}
       leading={<Avatar name={name} />}
       trailing={
         role === 'member' ? null : (
