@@ -123,8 +123,8 @@ export function isDeletion(change: Change): boolean {
 export function checkLateness(entry: LogEntry, { id, closedSequence }: IncidentRow): boolean {
   if (closedSequence === null) return false;
   if (entry.baseSequence !== undefined && entry.baseSequence < closedSequence) return true;
-  const isDeletion = (change: Change): boolean =>
+  const isDeletionOnly = (change: Change): boolean =>
     isDeletion(change) && Object.keys(change.fields).length === 1;
-  if (entry.changes.length > 0 && entry.changes.every(isDeletion)) return false;
+  if (entry.changes.length > 0 && entry.changes.every(isDeletionOnly)) return false;
   throw logErrors.incidentClosed(id);
 }
