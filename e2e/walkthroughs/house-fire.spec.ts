@@ -1,15 +1,14 @@
 import { createAccount } from '@dev/seed/accounts';
 
-import { getTaskChip, getUnitCard } from '../support/board';
 import { expect } from '../support/fixtures';
 import { getEmergencyBar } from '../support/safety';
 import { getSheet } from '../support/settings';
-import { dragByTouch } from '../support/touch';
 import { test } from './fixtures';
 import {
   assignTask,
   chooseMenuItem,
   closeIncident,
+  dragTask,
   expectTextsInOrder,
   exportCsv,
   openIncident,
@@ -40,11 +39,7 @@ test('a house fire with a Mayday and a transfer runs from dispatch to export on 
     await dispatchCall({ type: 'F RES STRUC', address: ADDRESS, units });
     await openIncident(chiefTablet, ADDRESS);
     await tapButton(chiefTablet, 'Take command');
-    await dragByTouch(
-      chiefTablet,
-      getTaskChip(chiefTablet, 'Fire attack'),
-      getUnitCard(chiefTablet, 'Engine 1'),
-    );
+    await dragTask(chiefTablet, 'Fire attack', 'Engine 1');
     await assignTask(chiefTablet, 'Primary search', 'Ladder 1');
     await assignTask(chiefTablet, 'RIT', 'Engine 4');
   });

@@ -5,6 +5,10 @@ import type { Locator, Page } from '@playwright/test';
 import { getTaskChip, getUnitCard } from '../support/board';
 import { expect } from '../support/fixtures';
 import { getSheet } from '../support/settings';
+import { startTouch } from '../support/touch';
+
+// Chromium treats a release in motion as a fling, and can discard the tap that follows it.
+const RELEASE_DELAY_MS = 300;
 
 export function tapButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
   return scope.getByRole('button', { name, exact: true }).tap();
@@ -31,6 +35,14 @@ export async function openIncident(page: Page, address: string): Promise<void> {
 export async function assignTask(page: Page, taskName: string, callSign: string): Promise<void> {
   await getTaskChip(page, taskName).tap();
   await getUnitCard(page, callSign).tap();
+  await expect(getUnitCard(page, callSign)).toContainText(taskName);
+}
+
+export async function dragTask(page: Page, taskName: string, callSign: string): Promise<void> {
+  const touch = await startTouch(page, getTaskChip(page, taskName));
+  await touch.moveTo(getUnitCard(page, callSign));
+  await page.waitForTimeout(RELEASE_DELAY_MS);
+  await touch.release();
   await expect(getUnitCard(page, callSign)).toContainText(taskName);
 }
 
