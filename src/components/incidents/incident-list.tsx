@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Flame from 'lucide-react-native/icons/flame';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -58,6 +58,7 @@ interface IncidentListProps {
 export function IncidentList({ search }: IncidentListProps): ReactElement {
   const { t } = useTranslation();
   const paddingHorizontal = useScreenPadding();
+  const isFocused = useIsFocused();
   const { activeStates, closedIncidents, isLoading, hasError, loadMore, retry } =
     useIncidentList(search);
   const retryAction = { label: t('common.retry'), onPress: retry };
@@ -105,7 +106,8 @@ export function IncidentList({ search }: IncidentListProps): ReactElement {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onEndReached={loadMore}
+      // A hidden list has no height, so it is always at its end and would load every page.
+      onEndReached={isFocused ? loadMore : undefined}
       ListHeaderComponent={
         <>
           {activeStates.length > 0 && <ActiveIncidents states={activeStates} />}
