@@ -1,6 +1,5 @@
-import { createHash } from 'node:crypto';
-
 import type { FileResponse } from '../../http/route.js';
+import { getCspHashSource } from '../../lib/csp-hash.js';
 import type { LessonMedia } from './service.js';
 
 const STYLE = `
@@ -27,10 +26,6 @@ const SCRIPT = `
   video.src = 'video' + location.search;
 `;
 
-function getHashSource(content: string): string {
-  return `'sha256-${createHash('sha256').update(content).digest('base64')}'`;
-}
-
 /** The page holds no lesson text, so there is nothing to escape: the app shows the title. */
 export function renderPlayerPage(
   media: LessonMedia,
@@ -46,8 +41,8 @@ export function renderPlayerPage(
     `media-src 'self'`,
     // Built-in video controls draw their icons from data and blob URLs.
     `img-src 'self' data: blob:`,
-    `style-src ${getHashSource(STYLE)}`,
-    `script-src ${getHashSource(SCRIPT)}`,
+    `style-src ${getCspHashSource(STYLE)}`,
+    `script-src ${getCspHashSource(SCRIPT)}`,
     `frame-ancestors ${["'self'", ...frameOrigins].join(' ')}`,
   ];
   return {

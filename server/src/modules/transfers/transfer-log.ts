@@ -64,7 +64,7 @@ export async function endTransfer(
   return { ...transfer, status: outcome };
 }
 
-function getLapse(
+function getAutomaticOutcome(
   { dependencies, incident }: LockedIncident,
   transfer: Transfer,
 ): TransferOutcome | null {
@@ -86,8 +86,8 @@ export async function loadTransfers(locked: LockedIncident): Promise<Transfer[]>
     // After a restore, the log can hold an answer whose request no device has uploaded yet.
     const transfer = transferSchema.safeParse(record).data;
     if (!transfer) continue;
-    const lapse = getLapse(locked, transfer);
-    transfers.push(lapse ? await endTransfer(locked, transfer, lapse, null) : transfer);
+    const outcome = getAutomaticOutcome(locked, transfer);
+    transfers.push(outcome ? await endTransfer(locked, transfer, outcome, null) : transfer);
   }
   return transfers;
 }

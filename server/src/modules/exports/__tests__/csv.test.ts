@@ -165,9 +165,9 @@ describe('GET /export/:incidentId', () => {
   });
 
   it("does not find another department's incident", async () => {
-    const { admin: outsider } = await createTestDepartment(server);
+    const { admin: otherDepartmentAdmin } = await createTestDepartment(server);
 
-    await outsider.api.get(`/export/${incidentId}?format=csv`).expect(404);
+    await otherDepartmentAdmin.api.get(`/export/${incidentId}?format=csv`).expect(404);
   });
 
   it('does not find a deleted incident', async () => {

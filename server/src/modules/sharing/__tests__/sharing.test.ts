@@ -64,8 +64,9 @@ describe('starting to share', () => {
 
   it('is allowed to an IC who is not an officer', async () => {
     const member = await department.signIn('member');
+    const ownIncidentId = await startIncident(member);
 
-    await startSharing(member, await startIncident(member));
+    await member.api.post(`/incidents/${ownIncidentId}/share`).expect(200);
   });
 
   it.each(['post', 'delete'] as const)('refuses %s from any other member', async (method) => {
@@ -75,9 +76,9 @@ describe('starting to share', () => {
   });
 
   it("does not find another department's incident", async () => {
-    const { admin: outsider } = await createTestDepartment(server);
+    const { admin: otherDepartmentAdmin } = await createTestDepartment(server);
 
-    await outsider.api.post(`/incidents/${incidentId}/share`).expect(404);
+    await otherDepartmentAdmin.api.post(`/incidents/${incidentId}/share`).expect(404);
   });
 
   it('cannot be done with a log entry', async () => {

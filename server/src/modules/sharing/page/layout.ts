@@ -1,18 +1,13 @@
-import { createHash } from 'node:crypto';
-
 import type { FileResponse } from '../../../http/route.js';
+import { getCspHashSource } from '../../../lib/csp-hash.js';
 import { Html, html } from './html.js';
 import { PAGE_SCRIPT } from './script.js';
 import { PAGE_STYLES } from './styles.js';
 
-function hashSource(source: string): string {
-  return `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
-}
-
 const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
-  `script-src ${hashSource(PAGE_SCRIPT)}`,
-  `style-src ${hashSource(PAGE_STYLES)}`,
+  `script-src ${getCspHashSource(PAGE_SCRIPT)}`,
+  `style-src ${getCspHashSource(PAGE_STYLES)}`,
   "connect-src 'self'",
   "base-uri 'none'",
   "frame-ancestors 'none'",

@@ -106,9 +106,11 @@ describe('requesting a transfer', () => {
 
   it('is refused for a receiver in another department', async () => {
     const { admin, path } = await createScene();
-    const outsider = (await createTestDepartment(server)).admin;
+    const otherDepartmentAdmin = (await createTestDepartment(server)).admin;
 
-    const response = await admin.api.post(path).send({ toMemberId: outsider.member.id });
+    const response = await admin.api
+      .post(path)
+      .send({ toMemberId: otherDepartmentAdmin.member.id });
 
     expect(response.body).toMatchObject({ code: 'receiverUnavailable' });
   });
