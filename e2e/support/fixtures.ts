@@ -4,9 +4,8 @@ import { expect, type Page, test as base } from '@playwright/test';
 
 import { updateMember } from '@/api/generated/sdk.gen';
 
-import { seedDemoDepartment } from '../../dev/seed';
+import { type DemoDepartment, seedDemoDepartment } from '../../dev/seed';
 import { type ApiSession, createDepartment } from '../../dev/seed/accounts';
-import type { SeedContext } from '../../dev/seed/types';
 import { startTemporaryServer, type TemporaryServer } from '../../dev/stack/temporary-server';
 import { createDevicePage, type Layout, signIn } from './devices';
 
@@ -25,7 +24,7 @@ interface TestFixtures {
   /** The admin of a new, empty department in America/Los_Angeles. */
   admin: ApiSession;
   /** A new copy of the demo department that `npm run dev` seeds. */
-  demo: SeedContext;
+  demo: DemoDepartment;
   /** Opens a device. The test fails if the app throws or logs an error on it. */
   openDevice: (options?: DeviceOptions) => Promise<Page>;
 }
