@@ -116,7 +116,7 @@ module.exports = defineConfig([
   },
   {
     // Playwright fixtures must destructure their first argument, and their `use` is not React's.
-    files: ['e2e/**'],
+    files: ['e2e/**', 'dev/bench/**'],
     rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
 ]);

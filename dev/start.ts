@@ -8,7 +8,7 @@ import { DEMO_LOGINS, hasDemoData, seedDemoData } from './seed';
 import { DEMO_PASSWORD } from './seed/accounts';
 import { createDatabaseIfAbsent, getDevelopmentDatabaseUrl } from './stack/database';
 import { OFFLINE_EXPO_ENVIRONMENT } from './stack/expo-environment';
-import { getFreePort } from './stack/ports';
+import { isPortFree } from './stack/ports';
 import { runServerCommand, startServerProcess } from './stack/server-process';
 
 const SERVER_PORT = Number(process.env.PORT ?? 3000);
@@ -57,9 +57,8 @@ function printAddresses(deviceApiUrl: string): void {
 
 async function startDevelopmentStack(): Promise<void> {
   for (const port of [SERVER_PORT, METRO_PORT, PREVIEW_PORT, EOC_PORT]) {
-    await getFreePort(port).catch(() =>
-      exitWithMessage(`Port ${port} is in use; stop the program that holds it.`),
-    );
+    if (!(await isPortFree(port)))
+      exitWithMessage(`Port ${port} is in use; stop the program that holds it.`);
   }
   const databaseUrl = getDevelopmentDatabaseUrl();
   await prepareDatabase(databaseUrl);

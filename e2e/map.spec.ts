@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { fetchIncidentState, startSeededIncident } from '../dev/seed/incident-writer';
 import { DEMO_PLACES } from '../dev/seed/district/places';
+import { fetchIncidentState, startSeededIncident } from '../dev/seed/incident-writer';
 import { seedDistrict } from '../dev/seed/map';
 import { fetchLogText } from './support/board';
 import { LAYOUTS } from './support/devices';

@@ -11,12 +11,12 @@ import {
 import { startTemporaryServer } from '@dev/stack/temporary-server';
 import type { NodeDevice } from '@dev/testing/node-device';
 
+import { linkCad } from '@/api/generated/sdk.gen';
 import type { IncidentState } from '@/domain/log/types';
 import { addNote } from '@/domain/notes/notes';
 
 import { buildSampleDispatch, sendDispatch } from '../dev/integrations/dispatch';
 import { DEMO_CAD_KEY } from '../dev/integrations/keys';
-import { linkCad } from '@/api/generated/sdk.gen';
 import { expect } from './support/fixtures';
 import { RETRY_TIMEOUT_MS, test as base, waitUntilSynced } from './support/node-devices';
 

@@ -1,25 +1,25 @@
-import { nativePhotoPicker } from '@/adapters/photo-picker/native';
-import { browserDateTimePicker } from './date-time-picker';
-import { browserWebView } from './web-view';
-import { browserOrientation } from './orientation';
-import { nativeKeepAwake } from '@/adapters/keep-awake/native';
-import { browserPager } from './pager';
-import { browserMap } from './map';
-import { browserPdfView } from './pdf-view';
-import { browserDocumentPicker } from './document-picker';
-import { nativeLocation } from '@/adapters/location/native';
-import { createBrowserSound } from './sound';
-import { createBrowserNotifications } from './notifications';
 import type { Adapters } from '@/adapters';
 import { nativeAppState } from '@/adapters/app-state/native';
 import { nativeClock } from '@/adapters/clock/native';
 import { nativeIds } from '@/adapters/ids/native';
+import { nativeKeepAwake } from '@/adapters/keep-awake/native';
+import { nativeLocation } from '@/adapters/location/native';
+import { nativePhotoPicker } from '@/adapters/photo-picker/native';
 import { createNativeStorage } from '@/adapters/storage/native';
 
+import { browserDateTimePicker } from './date-time-picker';
+import { browserDocumentPicker } from './document-picker';
 import { browserFiles } from './files';
+import { browserMap } from './map';
 import { browserNetwork } from './network';
+import { createBrowserNotifications } from './notifications';
+import { browserOrientation } from './orientation';
+import { browserPager } from './pager';
+import { browserPdfView } from './pdf-view';
 import { browserSecureStore } from './secure-store';
 import { browserSharing } from './sharing';
+import { createBrowserSound } from './sound';
+import { browserWebView } from './web-view';
 
 /** Uses the native adapter wherever its library also runs in a browser. */
 export const browserAdapters: Adapters = {

@@ -23,27 +23,27 @@ export async function startTemporaryServer(
 ): Promise<TemporaryServer> {
   const databaseName = `bugle_temporary_${randomBytes(6).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(clusterUrl, databaseName);
+  const port = await getFreePort();
+  const serverUrl = `http://127.0.0.1:${port}`;
+  const eoc = createMockEoc({ port: await getFreePort(), serverUrl, stepDelayMs: 300 });
+
+  async function releaseResources(): Promise<void> {
+    await eoc.stop();
+    await dropDatabase(databaseUrl);
+  }
+
   await createDatabaseIfAbsent(databaseUrl);
   try {
+    await eoc.start();
     await runServerCommand(databaseUrl, 'migrate');
-    const port = await getFreePort();
-    const serverUrl = `http://127.0.0.1:${port}`;
-    const eoc = createMockEoc({ port: await getFreePort(), serverUrl, stepDelayMs: 300 });
     const server = await startServerProcess({
       databaseUrl,
       port,
       environment: { HOST: '127.0.0.1', EOC_ALLOWED_ORIGINS: eoc.url, ...environment },
     });
-    await eoc.start();
-
-    async function dispose(): Promise<void> {
-      await server.stop();
-      await eoc.stop();
-      await dropDatabase(databaseUrl);
-    }
-    return { ...server, eoc, dispose };
+    return { ...server, eoc, dispose: () => server.stop().then(releaseResources) };
   } catch (error) {
-    await dropDatabase(databaseUrl);
+    await releaseResources();
     throw error;
   }
 }

@@ -1,9 +1,10 @@
+import axios, { AxiosError } from 'axios';
+
 import type { DepartmentServices } from '@/services/create-department-services';
 import { createServices, type Services } from '@/services/create-services';
 
 import { type ApiSession, DEMO_PASSWORD } from '../seed/accounts';
 import { createTestServiceAdapters, type TestServiceAdapters } from './service-adapters';
-import axios, { AxiosError } from 'axios';
 
 /** The app's real services in Node, on in-memory adapters, against a real server. */
 export interface NodeDevice {

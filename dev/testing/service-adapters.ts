@@ -1,3 +1,5 @@
+import type { ServiceAdapters } from '@/services/create-services';
+
 import { createTestAppState, type TestAppState } from './adapters/app-state';
 import { createTestClock, type TestClock } from './adapters/clock';
 import { createTestFiles, type TestFiles } from './adapters/files';
@@ -5,7 +7,6 @@ import { testIds } from './adapters/ids';
 import { createTestNetwork, type TestNetwork } from './adapters/network';
 import { createTestSecureStore, type TestSecureStore } from './adapters/secure-store';
 import { createTestStorage, type TestStorage } from './adapters/storage';
-import type { ServiceAdapters } from '@/services/create-services';
 
 export interface TestServiceAdapters extends ServiceAdapters {
   appState: TestAppState;

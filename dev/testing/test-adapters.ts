@@ -1,19 +1,19 @@
-import { createTestPhotoPicker, type TestPhotoPicker } from './adapters/photo-picker';
-import { createTestDateTimePicker } from './adapters/date-time-picker';
-import { createTestWebView, type TestWebView } from './adapters/web-view';
-import { createTestOrientation, type TestOrientation } from './adapters/orientation';
-import { createTestKeepAwake, type TestKeepAwake } from './adapters/keep-awake';
-import { createTestPager, type TestPager } from './adapters/pager';
-import { createTestMap, type TestMap } from './adapters/map';
-import { testPdfView } from './adapters/pdf-view';
-import { createTestDocumentPicker, type TestDocumentPicker } from './adapters/document-picker';
-import { createTestLocation, type TestLocation } from './adapters/location';
-import { createTestSound, type TestSound } from './adapters/sound';
-import { createTestNotifications, type TestNotifications } from './adapters/notifications';
 import type { Adapters } from '@/adapters';
 
+import { createTestDateTimePicker } from './adapters/date-time-picker';
+import { createTestDocumentPicker, type TestDocumentPicker } from './adapters/document-picker';
 import { createTestHaptics, type TestHaptics } from './adapters/haptics';
+import { createTestKeepAwake, type TestKeepAwake } from './adapters/keep-awake';
+import { createTestLocation, type TestLocation } from './adapters/location';
+import { createTestMap, type TestMap } from './adapters/map';
+import { createTestNotifications, type TestNotifications } from './adapters/notifications';
+import { createTestOrientation, type TestOrientation } from './adapters/orientation';
+import { createTestPager, type TestPager } from './adapters/pager';
+import { testPdfView } from './adapters/pdf-view';
+import { createTestPhotoPicker, type TestPhotoPicker } from './adapters/photo-picker';
 import { createTestSharing, type TestSharing } from './adapters/sharing';
+import { createTestSound, type TestSound } from './adapters/sound';
+import { createTestWebView, type TestWebView } from './adapters/web-view';
 import { createTestServiceAdapters, type TestServiceAdapters } from './service-adapters';
 
 export interface TestAdapters

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { clampTime, getReplayRange } from '@/domain/replay/replay';
 import type { IncidentState } from '@/domain/log/types';
+import { clampTime, getReplayRange } from '@/domain/replay/replay';
 
 const FRAME_INTERVAL_MS = 250;
 const SPEEDS = [10, 60, 300] as const;

@@ -1,6 +1,6 @@
 import {
-  type AndroidChannel,
   AndroidCategory,
+  type AndroidChannel,
   AndroidImportance,
   AndroidVisibility,
   type Notification,

@@ -1,7 +1,9 @@
+import Camera from 'lucide-react-native/icons/camera';
 import Flag from 'lucide-react-native/icons/flag';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import MapIcon from 'lucide-react-native/icons/map';
 import Network from 'lucide-react-native/icons/network';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Users from 'lucide-react-native/icons/users';
@@ -13,10 +15,15 @@ import { BenchmarksTab } from '@/components/benchmarks/benchmarks-tab';
 import { TasksTab } from '@/components/board/tasks-tab';
 import { ChecklistPrompt } from '@/components/checklists/checklist-prompt';
 import { ChecklistsTab, getChecklistsBadge } from '@/components/checklists/checklists-tab';
+import { TemplatePrompt } from '@/components/dispatch/template-prompt';
 import { DivisionsTab } from '@/components/divisions/divisions-tab';
 import { EmergencyAlerts, ReadOnlyEmergencyAlerts } from '@/components/emergency/emergency-alerts';
 import { EmergencyPanel } from '@/components/emergency/emergency-panel';
+import { EOC_REQUESTS_ITEM } from '@/components/eoc/menu-item';
+import { RequestsPrompt } from '@/components/eoc/requests-prompt';
 import { StrategyButton } from '@/components/evacuation/strategy-button';
+import { AfterActionBar } from '@/components/export/after-action-bar';
+import { EXPORT_ITEM } from '@/components/export/menu-item';
 import {
   ADD_TASK_ITEM,
   CLOSE_INCIDENT_ITEM,
@@ -24,33 +31,26 @@ import {
   INCIDENT_DETAILS_ITEM,
 } from '@/components/incidents/menu-items';
 import { LogTab } from '@/components/log/log-tab';
+import { MapTab } from '@/components/map/map-tab';
 import { MaydayButton } from '@/components/mayday/mayday-button';
+import { IncidentTileCache } from '@/components/offline-map/incident-tile-cache';
 import { NextParReadout } from '@/components/par/next-par-readout';
 import { ParPrompt } from '@/components/par/par-prompt';
 import { getParBadge } from '@/components/par/par-status';
 import { ParTab } from '@/components/par/par-tab';
+import { PhotosTab } from '@/components/photos/photos-tab';
+import { NearbyPlanPrompt } from '@/components/preplans/nearby-plan-prompt';
+import { ShareToggle } from '@/components/sharing/share-toggle';
+import { END_SIMULATION_ITEM } from '@/components/simulator/menu-item';
+import { SimulationBanner } from '@/components/simulator/simulation-banner';
 import { OfflineBanner } from '@/components/sync/offline-banner';
 import { SyncStatus } from '@/components/sync/sync-status';
+import { TransferPrompt } from '@/components/transfer/transfer-prompt';
+import { TRANSFER_COMMAND_ITEM } from '@/components/transfer/transfer-sheet';
 import { VictimsTab } from '@/components/victims/victims-tab';
 import { listVictims } from '@/domain/victims/victims';
 
 import type { DashboardMode, DashboardRegistry } from './types';
-import { AfterActionBar } from '@/components/export/after-action-bar';
-import { EXPORT_ITEM } from '@/components/export/menu-item';
-import { ShareToggle } from '@/components/sharing/share-toggle';
-import { END_SIMULATION_ITEM } from '@/components/simulator/menu-item';
-import { SimulationBanner } from '@/components/simulator/simulation-banner';
-import MapIcon from 'lucide-react-native/icons/map';
-import { MapTab } from '@/components/map/map-tab';
-import { IncidentTileCache } from '@/components/offline-map/incident-tile-cache';
-import { NearbyPlanPrompt } from '@/components/preplans/nearby-plan-prompt';
-import Camera from 'lucide-react-native/icons/camera';
-import { TemplatePrompt } from '@/components/dispatch/template-prompt';
-import { EOC_REQUESTS_ITEM } from '@/components/eoc/menu-item';
-import { RequestsPrompt } from '@/components/eoc/requests-prompt';
-import { PhotosTab } from '@/components/photos/photos-tab';
-import { TransferPrompt } from '@/components/transfer/transfer-prompt';
-import { TRANSFER_COMMAND_ITEM } from '@/components/transfer/transfer-sheet';
 
 const ALL_MODES: DashboardMode[] = ['live', 'replay', 'shared'];
 const MEMBER_MODES: DashboardMode[] = ['live', 'replay'];

@@ -1,6 +1,6 @@
 import { type ErrorBoundaryProps, router } from 'expo-router';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import * as SplashScreen from 'expo-splash-screen';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

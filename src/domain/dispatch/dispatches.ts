@@ -1,5 +1,5 @@
-import { updateIncidentDetails, addTemplate } from '@/domain/incidents/edit-incident';
 import type { Template } from '@/api/generated/types.gen';
+import { addTemplate, updateIncidentDetails } from '@/domain/incidents/edit-incident';
 import type { Command, IncidentState } from '@/domain/log/types';
 import { isCommandVacant } from '@/domain/transfer/command-changes';
 

@@ -1,5 +1,5 @@
-import { FakeApiError } from '@dev/fake-server/route';
 import { createFakeServer } from '@dev/fake-server';
+import { FakeApiError } from '@dev/fake-server/route';
 import { buildIncident, INCIDENT_ID, runCommand } from '@dev/testing/builders/incident';
 import { pressControl } from '@dev/testing/interactions';
 import {

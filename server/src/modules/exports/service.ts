@@ -1,13 +1,13 @@
 import type { IncidentRow } from '../../db/schema/incidents.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { FileResponse } from '../../http/route.js';
+import { formatInZone } from '../../lib/time-format.js';
 import type { Session } from '../auth/sessions.js';
 import { getIncidentRow } from '../incidents/queries.js';
 import { listEntries } from '../log/queries.js';
 import { loadPhotoImages } from '../photos/service.js';
 import { renderInWorker } from './render-pool.js';
 import { SIMULATION_MARK } from './renderers/simulation-mark.js';
-import { formatInZone } from '../../lib/time-format.js';
 import type { ReportHeading } from './report/types.js';
 import { type ExportFormat, FILE_TYPES } from './schemas.js';
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { checklistChanges } from './records/checklists.js';
+import { dispatchChanges } from './records/dispatch.js';
 import { incidentChanges } from './records/incident.js';
 import { markerChanges } from './records/markers.js';
 import { photoChanges } from './records/photos.js';
@@ -10,7 +11,6 @@ import { simulatorChanges } from './records/simulator.js';
 import { transferChanges } from './records/transfers.js';
 import { unitChanges } from './records/units.js';
 import { victimChanges } from './records/victims.js';
-import { dispatchChanges } from './records/dispatch.js';
 
 export const changeSchema = z
   .discriminatedUnion('recordType', [

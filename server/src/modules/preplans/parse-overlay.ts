@@ -5,6 +5,7 @@ import { describeProjectedCoordinates } from './coordinates.js';
 import { createFileError } from './errors.js';
 import { readFileText } from './file-text.js';
 import { getProperties, listPropertyNames, readFeatureItems, toFeature } from './geojson.js';
+import { describeFailures, hasTooManyFailures, MAX_LISTED_ERROR_COUNT } from './import-limits.js';
 import {
   findProjectedPosition,
   getCenter,
@@ -12,7 +13,6 @@ import {
   readGeometry,
 } from './overlay-geometry.js';
 import { createLabelReader } from './overlay-labels.js';
-import { describeFailures, hasTooManyFailures, MAX_LISTED_ERROR_COUNT } from './import-limits.js';
 import type { OverlayType } from './schemas.js';
 
 type OverlayFeature = Feature<OverlayGeometry, { label: string }>;

@@ -1,7 +1,7 @@
 import { buildIncidentWithTasks, withUnit } from '@dev/testing/builders/units';
-import { getUnitCard, type RenderedDashboard, renderDashboard } from '@dev/testing/dashboard';
-import { pressControl } from '@dev/testing/interactions';
+import { getUnitCard, renderDashboard, type RenderedDashboard } from '@dev/testing/dashboard';
 import { layOutDropTargets, PANE, startDrag, TARGET_HEIGHT } from '@dev/testing/drag';
+import { pressControl } from '@dev/testing/interactions';
 import { advanceApp } from '@dev/testing/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';

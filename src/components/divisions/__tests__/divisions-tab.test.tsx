@@ -1,7 +1,7 @@
 import { buildIncidentWithTasks, getUnit, withUnit } from '@dev/testing/builders/units';
 import { pressUnitCard, renderDashboard } from '@dev/testing/dashboard';
-import { enterText, pressControl } from '@dev/testing/interactions';
 import { layOutDropTargets, startDrag } from '@dev/testing/drag';
+import { enterText, pressControl } from '@dev/testing/interactions';
 import { screen } from '@testing-library/react-native';
 
 const incident = withUnit(

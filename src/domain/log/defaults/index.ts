@@ -1,5 +1,6 @@
 import type { RecordDefaults, RecordType } from '../types';
 import { CHECKLIST_DEFAULTS } from './checklists';
+import { DISPATCH_DEFAULTS } from './dispatch';
 import { INCIDENT_DEFAULTS } from './incident';
 import { MARKER_DEFAULTS } from './markers';
 import { PHOTO_DEFAULTS } from './photos';
@@ -9,7 +10,6 @@ import { SIMULATOR_DEFAULTS } from './simulator';
 import { TRANSFER_DEFAULTS } from './transfers';
 import { UNIT_DEFAULTS } from './units';
 import { VICTIM_DEFAULTS } from './victims';
-import { DISPATCH_DEFAULTS } from './dispatch';
 
 export const RECORD_DEFAULTS: RecordDefaults<RecordType> = {
   ...INCIDENT_DEFAULTS,

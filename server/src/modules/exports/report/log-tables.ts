@@ -1,7 +1,7 @@
+import { formatDuration } from '../../../lib/time-format.js';
 import type { StoredLogEntry } from '../../log/schemas.js';
 import type { IncidentSummary } from '../../log/summary.js';
 import { defineColumns, joinParts, toLabelCell } from './cells.js';
-import { formatDuration } from '../../../lib/time-format.js';
 import type { ReportRow, ReportTable } from './types.js';
 
 const EMERGENCY_KINDS = new Set(['maydayDeclared', 'parMissing', 'evacuationOrdered']);

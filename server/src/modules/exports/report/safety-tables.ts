@@ -1,6 +1,6 @@
+import { formatDuration } from '../../../lib/time-format.js';
 import { type IncidentSummary, listRecords, type SummaryRecord } from '../../log/summary.js';
 import { defineColumns, joinParts, toDateCell, toLabelCell, toTextCell } from './cells.js';
-import { formatDuration } from '../../../lib/time-format.js';
 import type { ReportRow, ReportTable } from './types.js';
 
 function describeMissingAlert(alert: SummaryRecord<'missingAlert'>): string {

@@ -1,7 +1,7 @@
+import { formatDuration } from '../../../lib/time-format.js';
 import { getRecord, type IncidentSummary, listRecords } from '../../log/summary.js';
 import { defineColumns, getCallSign, toDateCell, toLabelCell, toTextCell } from './cells.js';
 import { listCommandTerms } from './command-table.js';
-import { formatDuration } from '../../../lib/time-format.js';
 import type { ReportTable } from './types.js';
 
 interface Milestone {

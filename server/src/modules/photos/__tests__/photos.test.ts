@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Test } from 'supertest';
 import { describe, expect, it } from 'vitest';
 
-import { createTestDepartment, type TestUser } from '../../../testing/test-department.js';
 import { TEST_START_TIME } from '../../../testing/test-clock.js';
+import { createTestDepartment, type TestUser } from '../../../testing/test-department.js';
 import { appendEntry, closeIncident, startIncident } from '../../../testing/test-incident.js';
 import { useTestServer } from '../../../testing/test-server.js';
 import { initializeRecord, updateRecord } from '../../log/build-change.js';
