@@ -48,6 +48,5 @@ export const sharedDashboardSchema = z
   .meta({ id: 'SharedDashboard' });
 
 export type ShareLink = z.infer<typeof shareLinkSchema>;
-export type SharedIncident = z.infer<typeof sharedIncidentSchema>;
 export type VictimCounts = z.infer<typeof victimCountsSchema>;
 export type SharedDashboard = z.infer<typeof sharedDashboardSchema>;
