@@ -13,7 +13,12 @@ module.exports = {
   // Each weight of Inter is its own font family, so font-bold selects a family.
   corePlugins: { fontWeight: false },
   theme: {
-    colors: { transparent: 'transparent', ...colors },
+    colors: {
+      transparent: 'transparent',
+      // Tailwind's base styles color an empty input with gray.400, whose default lacks contrast.
+      gray: { 400: 'rgb(var(--color-text-muted))' },
+      ...colors,
+    },
     fontFamily: {
       normal: 'Inter_400Regular',
       medium: 'Inter_500Medium',
