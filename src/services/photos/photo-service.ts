@@ -91,7 +91,10 @@ export function startPhotoService(
       });
       files.setStatus(path.photoId, 'uploaded');
     } catch (error) {
-      if (!getPermanentError(error)) throw error;
+      const permanentError = getPermanentError(error);
+      if (!permanentError) throw error;
+      const isIncidentDeleted = permanentError.status === 404 && !cache.getSummary(path.incidentId);
+      if (isIncidentDeleted) return files.remove(path.photoId);
       files.setStatus(path.photoId, 'refused');
     }
   }
@@ -101,7 +104,8 @@ export function startPhotoService(
     for (const [photoId, { incidentId, status }] of files.store.getState().files) {
       if (queue.has(photoId) || addingIds.has(photoId)) continue;
       if (status === 'pending') return uploadImage({ incidentId, photoId }, stepSignal);
-      if (!cache.getSummary(incidentId)) return files.remove(photoId);
+      // A refused image exists nowhere else, so it outlives its incident's cached log.
+      if (status !== 'refused' && !cache.getSummary(incidentId)) return files.remove(photoId);
     }
     const sources = [files.store, queue.store, incidents.store].map((store) => store.subscribe);
     return waitForEvent(sources, stepSignal);

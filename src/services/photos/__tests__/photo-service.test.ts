@@ -1,3 +1,4 @@
+import { FakeApiError } from '@dev/fake-server/route';
 import { PHOTO_URL } from '@dev/fake-server/routes/photos';
 import { TEST_JPEG } from '@dev/testing/adapters/photo-picker';
 import { INCIDENT_ID } from '@dev/testing/builders/incident';
@@ -115,6 +116,17 @@ describe('photo images', () => {
     await expect(addTestPhoto(device)).rejects.toThrow(StorageWriteError);
 
     expect(await device.adapters.files.listNames()).toEqual([]);
+  });
+
+  it('stay on the device when refused, after their incident leaves the cache', async () => {
+    const { server, device } = await startSyncScenario();
+    server.injectFault('PUT', PHOTO_URL, new FakeApiError(403, 'forbidden'));
+    await addTestPhoto(device);
+
+    device.department.incidents.remove(INCIDENT_ID);
+    await advanceTime();
+
+    expect(await device.adapters.files.listNames()).toHaveLength(1);
   });
 
   it('are removed from the device with their incident', async () => {
