@@ -30,16 +30,16 @@ const MARKERS: [kind: MarkerKind, note: string, along: number, across: number][]
 export async function seedDistrict({
   admin: { client },
 }: Pick<SeedContext, 'admin'>): Promise<void> {
-  async function upload(body: UploadPreplanData['body']): Promise<void> {
+  async function uploadMapFile(body: UploadPreplanData['body']): Promise<void> {
     await uploadPreplan({ client, body });
   }
 
-  await upload({
+  await uploadMapFile({
     kind: 'hydrants',
     file: new File([buildHydrantCsv()], 'alder-creek-hydrants.csv'),
   });
   for (const [name, collection] of Object.entries(buildOverlays())) {
-    await upload({
+    await uploadMapFile({
       kind: 'overlay',
       name,
       file: new File([JSON.stringify(collection)], `${name}.geojson`),
@@ -47,7 +47,7 @@ export async function seedDistrict({
   }
 
   const address = '418 Alder Street';
-  await upload({
+  await uploadMapFile({
     kind: 'plan',
     name: address,
     address,

@@ -34,12 +34,12 @@ const HEADING_HEIGHT_IN_CARDS = 0.5;
 const MAX_VISIBLE_ROW_COUNT = 7;
 const NARROWEST_CARD_WIDTH = 124;
 
-function sum(values: readonly number[]): number {
+function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
 function sumSpans(line: readonly GroupCell[]): number {
-  return sum(line.map(({ span }) => span));
+  return sumValues(line.map(({ span }) => span));
 }
 
 /** Gives each group up to a full line, and lets small groups share one. */
@@ -104,7 +104,7 @@ export function computeBoardLayout({
   const isSideBySide =
     isCrowded &&
     singleLine !== null &&
-    getHeightInCards(singleLine) <= sum(wrappedLines.map(getHeightInCards));
+    getHeightInCards(singleLine) <= sumValues(wrappedLines.map(getHeightInCards));
 
   const columnCount = isSideBySide ? sumSpans(singleLine) : maxColumnCount;
   const cardWidth = Math.floor((width - gap * (columnCount - 1)) / columnCount);
