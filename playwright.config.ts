@@ -23,6 +23,7 @@ export default defineConfig({
     ? undefined
     : {
         command: `npm run preview:build && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${BUILT_PREVIEW_PORT}`,
+        cwd: __dirname,
         env: OFFLINE_EXPO_ENVIRONMENT,
         url: baseURL,
         timeout: 600_000,

@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
 import baseConfig from '../../playwright.config';
@@ -9,9 +7,7 @@ const { use, expect, webServer } = baseConfig;
 export default defineConfig({
   use,
   expect,
-  webServer:
-    webServer &&
-    [webServer].flat().map((server) => ({ ...server, cwd: path.resolve(__dirname, '../..') })),
+  webServer,
   testMatch: '*.lesson.ts',
   outputDir: '../../test-results',
   timeout: 600_000,
