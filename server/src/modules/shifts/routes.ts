@@ -1,7 +1,7 @@
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../settings/field-schemas.js';
 import { runSettingsWrite } from '../settings/settings-write.js';
-import { createPlatoon, replacePlatoonAssignments } from './platoon-service.js';
+import { createPlatoon, updatePlatoon } from './platoon-service.js';
 import {
   platoonPatchSchema,
   platoonSchema,
@@ -25,14 +25,12 @@ export const shiftRoutes = [
     method: 'patch',
     path: '/platoons/:id',
     operationId: 'updatePlatoon',
-    summary: "Replace the assignments that a platoon's shifts use",
+    summary: 'Rename a platoon, or replace the assignments that its shifts use',
     access: 'admin',
     params: idParamsSchema,
     body: platoonPatchSchema,
     handle: (context) =>
-      runSettingsWrite(context, (write) =>
-        replacePlatoonAssignments(write, context.params.id, context.body.assignments),
-      ),
+      runSettingsWrite(context, (write) => updatePlatoon(write, context.params.id, context.body)),
   }),
   defineRoute({
     method: 'post',

@@ -20,16 +20,18 @@ const assignmentListSchema = z
     'must not repeat a memberId',
   );
 
-export const platoonSchema = z
-  .object({ id: idSchema, label: createTextSchema(40).min(1), assignments: assignmentListSchema })
-  .meta({ id: 'Platoon' });
+const labelSchema = createTextSchema(40).min(1);
+const platoonFields = { label: labelSchema, assignments: assignmentListSchema };
+
+export const platoonSchema = z.object({ id: idSchema, ...platoonFields }).meta({ id: 'Platoon' });
 
 export const platoonPatchSchema = z
-  .strictObject({ assignments: assignmentListSchema })
+  .strictObject(platoonFields)
+  .partial()
   .meta({ id: 'PlatoonPatch' });
 
 const shiftFields = {
-  label: createTextSchema(40).min(1),
+  label: labelSchema,
   start: timeSchema,
   end: timeSchema,
   platoonId: idSchema.nullable(),
@@ -49,6 +51,7 @@ export const shiftBatchSchema = z
 
 export type ShiftAssignment = z.infer<typeof shiftAssignmentSchema>;
 export type Platoon = z.infer<typeof platoonSchema>;
+export type PlatoonPatch = z.infer<typeof platoonPatchSchema>;
 export type Shift = z.infer<typeof shiftSchema>;
 export type ShiftPatch = z.infer<typeof shiftPatchSchema>;
 export type ShiftBatch = z.infer<typeof shiftBatchSchema>;

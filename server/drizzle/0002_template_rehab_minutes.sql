@@ -1,0 +1,1 @@
+ALTER TABLE "templates" ADD COLUMN "rehab_min" integer DEFAULT 20 NOT NULL;
