@@ -7,8 +7,10 @@ import type { IncidentState } from '@/domain/log/types';
 import { getPendingTransfer, type Transfer } from '@/domain/transfer/transfers';
 import { useAlerts } from '@/hooks/use-alerts';
 import { useDepartmentServices } from '@/hooks/use-department-services';
+import { useFeatureStores } from '@/hooks/use-feature-stores';
 import { useIncidentStates } from '@/hooks/use-incident-states';
 import { useSession } from '@/hooks/use-session';
+import { useStoreSelector } from '@/hooks/use-store-selector';
 import { useToastStore } from '@/hooks/use-toast-store';
 
 import { TransferOfferSheet } from './transfer-offer-sheet';
@@ -60,8 +62,11 @@ function Offer({ state, transfer }: OfferProps): ReactElement | null {
   // The offer waits for an open sheet, which may hold a Mayday. On iOS, removing a sheet from
   // under the system's share sheet would also leave its modal on screen, blocking every touch.
   const isSheetOpen = useModalQueue(({ presentedId }) => presentedId !== null);
-  const [status, setStatus] = useState<OfferStatus>(isSheetOpen ? 'waiting' : 'open');
-  if (status === 'waiting' && !isSheetOpen) setStatus('open');
+  // iOS cannot present a sheet over the camera or the photo picker, and does not try again.
+  const isPickerOpen = useStoreSelector(useFeatureStores().photoCapture, ({ isBusy }) => isBusy);
+  const isCovered = isSheetOpen || isPickerOpen;
+  const [status, setStatus] = useState<OfferStatus>(isCovered ? 'waiting' : 'open');
+  if (status === 'waiting' && !isCovered) setStatus('open');
   const { id } = transfer;
   const { incidentId, incident } = state;
   const body = incident.address || incident.type;

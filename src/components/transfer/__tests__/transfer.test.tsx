@@ -152,6 +152,24 @@ describe('the receiver', () => {
     });
   });
 
+  it('is prompted only after the camera has closed', async () => {
+    const { adapters, server } = await renderApp({
+      route: `${DASHBOARD}?tab=photos`,
+      member: OFFICER,
+      incidents: [{ ...OFFERED, entries: OFFERED.entries.slice(0, -1) }],
+    });
+    let closeCamera = (): void => undefined;
+    adapters.photoPicker.takePhoto = () =>
+      new Promise((resolve) => (closeCamera = () => resolve([])));
+    await pressControl('Take photo');
+
+    await advanceApp(200, () => server.addIncident(OFFERED));
+    expect(screen.queryByText(OFFER_TITLE)).not.toBeOnTheScreen();
+
+    await advanceApp(200, closeCamera);
+    expect(screen.getByText(OFFER_TITLE)).toBeOnTheScreen();
+  });
+
   it('becomes the IC and lands on the dashboard after accepting', async () => {
     const app = await renderReceiver();
 
