@@ -15,14 +15,26 @@ export function createNativeSound(): SoundAdapter {
   const players = new Map<Tone, AudioPlayer>();
   let stopCount = 0;
 
+  /**
+   * Pausing is not enough: expo-audio resumes a player that the background or a phone call
+   * interrupted, even one that the app has paused since.
+   */
+  function releasePlayer(tone: Tone): void {
+    const player = players.get(tone);
+    players.delete(tone);
+    player?.pause();
+    player?.remove();
+    player?.release();
+  }
+
   async function startPlayback(tone: Tone, isLooping: boolean): Promise<void> {
     const initialStopCount = stopCount;
-    const player = players.get(tone) ?? createAudioPlayer(TONE_SOURCES[tone]);
-    players.set(tone, player);
     // Mixing keeps a radio or dispatch app on the same device audible.
     await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
-    await player.seekTo(0);
     if (stopCount !== initialStopCount) return;
+    releasePlayer(tone);
+    const player = createAudioPlayer(TONE_SOURCES[tone]);
+    players.set(tone, player);
     player.loop = isLooping;
     player.play();
   }
@@ -32,7 +44,7 @@ export function createNativeSound(): SoundAdapter {
     loop: (tone) => startPlayback(tone, true),
     stop() {
       stopCount += 1;
-      players.forEach((player) => player.pause());
+      [...players.keys()].forEach(releasePlayer);
     },
   };
 }

@@ -2,39 +2,78 @@ import { setAudioModeAsync } from 'expo-audio';
 
 import { createNativeSound } from '../native';
 
-const mockPlayer = { loop: false, play: jest.fn(), pause: jest.fn(), seekTo: jest.fn() };
+/** The players that the library tracks, and resumes when the app returns to the foreground. */
+const mockPlayers = new Set<{ loop: boolean; playing: boolean }>();
 
 jest.mock('expo-audio', () => ({
-  createAudioPlayer: () => mockPlayer,
   setAudioModeAsync: jest.fn(),
+  createAudioPlayer() {
+    const player = {
+      loop: false,
+      playing: false,
+      play: () => void (player.playing = true),
+      pause: () => void (player.playing = false),
+      remove: () => void mockPlayers.delete(player),
+      release: jest.fn(),
+    };
+    mockPlayers.add(player);
+    return player;
+  },
 }));
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockPlayers.clear();
+});
 
 it('plays when the device is set to silent', async () => {
   await createNativeSound().play('alarm');
+
   expect(setAudioModeAsync).toHaveBeenCalledWith(
     expect.objectContaining({ playsInSilentMode: true }),
   );
 });
 
-it('rewinds a tone, because a finished player stays at its end', async () => {
-  await createNativeSound().play('alarm');
-  expect(mockPlayer.seekTo).toHaveBeenCalledWith(0);
+it('keeps one player for a tone that plays twice', async () => {
+  const sound = createNativeSound();
+
+  await sound.play('alarm');
+  await sound.play('alarm');
+
+  expect([...mockPlayers]).toMatchObject([{ playing: true, loop: false }]);
 });
 
-it('loops until it is stopped', async () => {
+it('repeats a looped tone', async () => {
+  await createNativeSound().loop('emergency');
+
+  expect([...mockPlayers]).toMatchObject([{ playing: true, loop: true }]);
+});
+
+it('silences a looped tone on stop', async () => {
   const sound = createNativeSound();
   await sound.loop('emergency');
-  expect(mockPlayer.loop).toBe(true);
+  const [player] = mockPlayers;
+
   sound.stop();
-  expect(mockPlayer.pause).toHaveBeenCalled();
+
+  expect(player?.playing).toBe(false);
+});
+
+it('leaves the library no stopped tone to resume in the foreground', async () => {
+  const sound = createNativeSound();
+  await sound.loop('emergency');
+
+  sound.stop();
+
+  expect(mockPlayers.size).toBe(0);
 });
 
 it('does not start a tone that was stopped while it loaded', async () => {
   const sound = createNativeSound();
   const playback = sound.loop('emergency');
+
   sound.stop();
   await playback;
-  expect(mockPlayer.play).not.toHaveBeenCalled();
+
+  expect(mockPlayers.size).toBe(0);
 });
