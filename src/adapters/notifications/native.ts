@@ -40,14 +40,17 @@ async function getPermission(): Promise<NotificationPermission> {
 /** Call at the entry point: Notifee needs its background handler before the first render. */
 export function createNativeNotifications(): NotificationsAdapter {
   const pressEmitter = createPressEmitter();
+  // iOS reports the tap that launched the app as an event. Android reports it only when asked,
+  // and each time, which would reopen its incident after the next sign-in.
+  let shouldReadLaunchPress = Platform.OS === 'android';
 
-  function emitPress(notification: Notification | undefined): void {
+  function reportPress(notification: Notification | undefined): void {
     const target = readTarget(notification);
     if (target) pressEmitter.emit(target);
   }
 
   function handleEvent({ type, detail }: Event): void {
-    if (type === EventType.PRESS) emitPress(detail.notification);
+    if (type === EventType.PRESS) reportPress(detail.notification);
   }
 
   notifee.onForegroundEvent(handleEvent);
@@ -77,8 +80,9 @@ export function createNativeNotifications(): NotificationsAdapter {
 
     async schedule(notification, deviceTime) {
       // Android silently drops an exact alarm that lacks the permission. An inexact one is late.
+      // Doze delays every exact type but the alarm clock when alerts are minutes apart.
       const alarmType = allowsExactAlarms(await notifee.getNotificationSettings())
-        ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+        ? AlarmType.SET_ALARM_CLOCK
         : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
       await notifee.createTriggerNotification(buildNotification(notification), {
         type: TriggerType.TIMESTAMP,
@@ -101,9 +105,9 @@ export function createNativeNotifications(): NotificationsAdapter {
     cancelAll: () => notifee.cancelAllNotifications(),
 
     subscribeToPress(listener) {
-      // iOS reports the tap that launched the app as a foreground event; Android only here.
-      if (Platform.OS === 'android') {
-        void notifee.getInitialNotification().then((initial) => emitPress(initial?.notification));
+      if (shouldReadLaunchPress) {
+        shouldReadLaunchPress = false;
+        void notifee.getInitialNotification().then((initial) => reportPress(initial?.notification));
       }
       return pressEmitter.subscribe(listener);
     },

@@ -10,16 +10,16 @@ export function createPressEmitter(): PressEmitter {
   let currentListener: ((target: NotificationTarget) => void) | null = null;
   let bufferedTarget: NotificationTarget | null = null;
 
-  function emit(target: NotificationTarget): void {
+  function emitPress(target: NotificationTarget): void {
     bufferedTarget = currentListener ? null : target;
     currentListener?.(target);
   }
 
   return {
-    emit,
+    emit: emitPress,
     subscribe(listener) {
       currentListener = listener;
-      if (bufferedTarget) emit(bufferedTarget);
+      if (bufferedTarget) emitPress(bufferedTarget);
       return () => {
         currentListener = null;
       };
