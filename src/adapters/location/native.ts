@@ -17,10 +17,15 @@ function requestFix(): Promise<Location.LocationObject | null> {
   });
 }
 
+/** On Android, even a request for a granted permission can send the app to the background. */
+async function ensurePermission(): Promise<boolean> {
+  if ((await Location.getForegroundPermissionsAsync()).granted) return true;
+  return (await Location.requestForegroundPermissionsAsync()).granted;
+}
+
 async function getCurrentPosition(): Promise<LocationResult> {
   try {
-    const permission = await Location.requestForegroundPermissionsAsync();
-    if (!permission.granted) return { status: 'denied' };
+    if (!(await ensurePermission())) return { status: 'denied' };
 
     const fix =
       (await Location.getLastKnownPositionAsync(CACHED_FIX_OPTIONS)) ?? (await requestFix());

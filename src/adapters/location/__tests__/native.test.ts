@@ -1,17 +1,21 @@
 import { nativeLocation } from '../native';
 
+const mockGetPermission = jest.fn();
 const mockRequestPermission = jest.fn();
 const mockGetFix = jest.fn();
 
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
+  getForegroundPermissionsAsync: () => mockGetPermission(),
   requestForegroundPermissionsAsync: () => mockRequestPermission(),
   getLastKnownPositionAsync: async () => null,
   getCurrentPositionAsync: () => mockGetFix(),
 }));
 
 beforeEach(() => {
+  jest.clearAllMocks();
   jest.useFakeTimers();
+  mockGetPermission.mockResolvedValue({ granted: false });
   mockRequestPermission.mockResolvedValue({ granted: true });
 });
 
@@ -22,6 +26,15 @@ it('returns the fix as lat and lon', async () => {
     status: 'granted',
     position: { lat: 40, lon: -100 },
   });
+});
+
+it('does not request a permission that is already granted', async () => {
+  mockGetPermission.mockResolvedValue({ granted: true });
+  mockGetFix.mockResolvedValue({ coords: { latitude: 40, longitude: -100 } });
+
+  await nativeLocation.getCurrentPosition();
+
+  expect(mockRequestPermission).not.toHaveBeenCalled();
 });
 
 it('reports a denied permission', async () => {
