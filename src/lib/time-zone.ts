@@ -34,11 +34,14 @@ function getZoneOffsetMs(epochMs: number, timeZone: string): number {
   const parts = getFormatter(timeZone).formatToParts(epochMs);
   const getField = (type: Intl.DateTimeFormatPartTypes): number =>
     Number(parts.find((part) => part.type === type)?.value);
+  // iOS can use a 12-hour clock despite `hour12` when the user has turned 24-Hour Time off.
+  const dayPeriod = parts.find((part) => part.type === 'dayPeriod')?.value;
+  const afternoonHours = dayPeriod?.toUpperCase() === 'PM' ? 12 : 0;
   const wallClockAsUtc = Date.UTC(
     getField('year'),
     getField('month') - 1,
     getField('day'),
-    getField('hour') % 24, // With hour12 off, some engines report midnight as 24.
+    (getField('hour') % (dayPeriod ? 12 : 24)) + afternoonHours, // Midnight can read 12 or 24.
     getField('minute'),
   );
   return wallClockAsUtc - Math.floor(epochMs / 60_000) * 60_000;

@@ -20,6 +20,20 @@ describe('toWallClock', () => {
       time: '00:00',
     });
   });
+
+  it.each([
+    ['2027-01-10T05:15:00Z', '00:15'],
+    ['2027-01-10T17:15:00Z', '12:15'],
+    ['2027-01-10T19:15:00Z', '14:15'],
+  ])('reads %s as %s on a device that forces a 12-hour clock', (instant, expectedTime) => {
+    const options = { timeZone: NEW_YORK, dateStyle: 'short', timeStyle: 'short' } as const;
+    const parts = new Intl.DateTimeFormat('en-US', options)
+      .formatToParts(Date.parse(instant))
+      .map((part) => (part.type === 'year' ? { ...part, value: '2027' } : part));
+    jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts').mockReturnValueOnce(parts);
+
+    expect(toWallClock(Date.parse(instant), NEW_YORK).time).toBe(expectedTime);
+  });
 });
 
 describe('fromWallClock', () => {
