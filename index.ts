@@ -1,6 +1,9 @@
 import { nativeAdapters } from '@/adapters/native-adapters';
+import { excludeDataFromBackup } from '@/adapters/storage/backup';
 import { parseApiUrl } from '@/lib/api-url';
 import { registerApp } from '@/register-app';
+
+void excludeDataFromBackup();
 
 registerApp({
   adapters: nativeAdapters,
