@@ -4,6 +4,7 @@ const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 const RESIZABILITY_PROPERTY = 'android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY';
 const STORAGE_PERMISSION = 'android.permission.WRITE_EXTERNAL_STORAGE';
 const ANDROID_9_API_LEVEL = '28';
+const OPTIONAL_FEATURES = ['camera', 'camera.autofocus', 'location', 'location.gps'];
 
 /** Without this property, Android 16 ignores the landscape lock on a tablet. */
 function allowOrientationLock(androidManifest) {
@@ -21,10 +22,18 @@ function limitStoragePermission({ manifest }) {
   }
 }
 
+/** Google Play infers these from the permissions, and hides the app from a tablet without them. */
+function declareOptionalFeatures({ manifest }) {
+  manifest['uses-feature'] = OPTIONAL_FEATURES.map((feature) => ({
+    $: { 'android:name': `android.hardware.${feature}`, 'android:required': 'false' },
+  }));
+}
+
 module.exports = function withManifestSettings(config) {
   return withAndroidManifest(config, (manifestConfig) => {
     allowOrientationLock(manifestConfig.modResults);
     limitStoragePermission(manifestConfig.modResults);
+    declareOptionalFeatures(manifestConfig.modResults);
     return manifestConfig;
   });
 };
