@@ -75,7 +75,7 @@ export async function startServerProcess({
   const url = `http://127.0.0.1:${port}`;
   let child: ChildProcess | undefined;
 
-  async function start(): Promise<void> {
+  async function startProcess(): Promise<void> {
     child = spawn(
       process.execPath,
       [
@@ -93,12 +93,18 @@ export async function startServerProcess({
     await waitUntilHealthy(url, child);
   }
 
-  async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
+  async function stopProcess(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
     if (!child || !isRunning(child)) return;
     child.kill(signal);
     await once(child, 'exit');
   }
 
-  await start();
-  return { url, databaseUrl, getProcessId: () => child?.pid, start, stop };
+  await startProcess();
+  return {
+    url,
+    databaseUrl,
+    getProcessId: () => child?.pid,
+    start: startProcess,
+    stop: stopProcess,
+  };
 }
