@@ -54,7 +54,7 @@ export function ColumnMappingList({
         className={`min-h-13 flex-row items-center gap-3 px-4 py-1 ${index > 0 ? 'border-t border-outline' : ''}`}
         onPress={() => setEditedField(field)}
       >
-        <Text className="w-[30%] font-semibold">{label}</Text>
+        <Text className="min-w-[30%] font-semibold">{label}</Text>
         <View className="flex-1">
           <Text tone={names.length > 0 ? 'default' : emptyTone} numberOfLines={1}>
             {value}

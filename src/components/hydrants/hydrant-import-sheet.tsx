@@ -95,7 +95,7 @@ export function HydrantImportSheet({
             variant="secondary"
             label={t('preplans.chooseAnother')}
             isDisabled={upload.isPending}
-            className="flex-1"
+            className="max-w-[50%]"
             onPress={onChooseFile}
           />
           <Button

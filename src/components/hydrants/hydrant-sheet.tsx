@@ -71,19 +71,13 @@ export function HydrantSheet({ hydrant, onClose }: HydrantSheetProps): ReactElem
     <FormSheet
       title={title}
       isDirty={formState.isDirty}
+      error={save.error && getErrorMessage(save.error)}
       isSubmitting={save.isPending}
       secondaryAction={{ label: t('common.delete'), onPress: () => setIsConfirmingDelete(true) }}
       onSubmit={handleSubmit((form) => save.mutate(form))}
       onClose={onClose}
     >
       {!isOnline && !save.isError && <Banner tone="warning" title={t('hydrants.offline')} />}
-      {save.isError && (
-        <Banner
-          tone="danger"
-          title={t('preplans.notSaved')}
-          description={getErrorMessage(save.error)}
-        />
-      )}
       <SwitchField
         control={control}
         name="isInService"
@@ -135,12 +129,11 @@ export function HydrantSheet({ hydrant, onClose }: HydrantSheetProps): ReactElem
         title={t('preplans.delete.title', { name: title })}
         message={t('hydrants.deleteMessage')}
         confirmLabel={t('common.delete')}
+        error={deletion.error && getErrorMessage(deletion.error)}
         isLoading={deletion.isPending}
         onConfirm={() => deletion.mutate()}
         onClose={() => setIsConfirmingDelete(false)}
-      >
-        {deletion.isError && <Banner tone="danger" title={getErrorMessage(deletion.error)} />}
-      </ConfirmSheet>
+      />
     </FormSheet>
   );
 }

@@ -103,7 +103,7 @@ export function LocationField({ value, error, onChange }: LocationFieldProps): R
           icon={LocateFixed}
           label={t('map.location.useDevice')}
           isLoading={input.isLocating}
-          className="grow px-2"
+          className="max-w-full grow px-2"
           onPress={() => void input.locateDevice()}
         />
         {isMapAvailable && (

@@ -3,13 +3,14 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CenterCrosshair } from '@/components/map/canvas/center-crosshair';
+import { Crosshair } from '@/components/map/canvas/crosshair';
 import { MapCanvas } from '@/components/map/canvas/map-canvas';
 import { useMapCamera } from '@/components/map/canvas/use-map-camera';
 import { MapButton } from '@/components/map/map-button';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { listVisibleHydrants } from '@/domain/map/visible-hydrants';
+import { useLayout } from '@/hooks/use-layout';
 import { useHydrants, useOverlays } from '@/hooks/use-map-data';
 import type { Position } from '@/lib/geo/position';
 
@@ -27,6 +28,7 @@ export function PinPickerSheet({
   onClose,
 }: PinPickerSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const overlays = useOverlays();
   const hydrants = useHydrants();
   const { controls, viewport } = useMapCamera(initialPosition);
@@ -44,7 +46,7 @@ export function PinPickerSheet({
       footer={
         <Button
           label={t('map.location.usePin')}
-          className="flex-1"
+          className={isTablet ? 'ml-auto min-w-72' : 'flex-1'}
           onPress={() => onPick(controls.getViewport().center)}
         />
       }
@@ -58,7 +60,7 @@ export function PinPickerSheet({
         onPress={moveCrosshair}
         onLongPress={moveCrosshair}
       />
-      <CenterCrosshair />
+      <Crosshair point={{ x: viewport.width / 2, y: viewport.height / 2 }} />
       <View className="absolute right-3.5 top-3.5">
         <MapButton
           icon={LocateFixed}

@@ -7,15 +7,19 @@ import { useCenterOnDevice } from '@/components/location/use-center-on-device';
 import { NearbyPlanCard } from '@/components/preplans/nearby-plan-card';
 import { useToastClearance } from '@/components/ui/toast/toast-provider';
 import { measureLine } from '@/domain/map/measurement';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useLayout } from '@/hooks/use-layout';
 import { useHydrants } from '@/hooks/use-map-data';
 import { useRunCommand } from '@/hooks/use-run-command';
 import { getMidpoint, isSamePosition, type Position } from '@/lib/geo/position';
+import { unprojectPoint } from '@/lib/geo/viewport';
 
-import { CenterCrosshair } from './canvas/center-crosshair';
+import { Crosshair } from './canvas/crosshair';
+import { getFocalPoint, useRevealPosition } from './canvas/focal-point';
 import { MapCanvas } from './canvas/map-canvas';
 import { useMapCamera } from './canvas/use-map-camera';
+import { BROWSE_MODE } from './map-mode';
 import { MAP_STYLES } from './map-styles';
 import { MapToolbar } from './map-toolbar';
 import { MeasureSurface } from './measure-surface';
@@ -26,11 +30,13 @@ import { type Placement, runPlacement } from './placement';
 import type { SceneItem } from './scene-items';
 import { AddToMapSheet } from './sheets/add-to-map-sheet';
 import { LayersSheet } from './sheets/layers-sheet';
-import { BROWSE_MODE, useMapMode } from './use-map-mode';
+import { useClosePanelOnBack } from './use-close-panel-on-back';
 import { useVisibleLayers } from './use-visible-layers';
 
-/** Four buttons and, under them, the nearest-hydrant card. */
-const MIN_TOOLBAR_COLUMN_HEIGHT = 330;
+/** The toolbar with its margins. */
+const TOOLBAR_HEIGHTS = { column: 254, row: 74 };
+/** The tallest usual panel at the default text size. */
+const PANEL_HEIGHTS = { tablet: 110, phone: 166 };
 
 type OpenSheet = { type: 'layers' } | { type: 'add'; position: Position | null } | null;
 
@@ -40,16 +46,18 @@ interface SceneMapProps {
 
 export function SceneMap({ scene }: SceneMapProps): ReactElement {
   const { isTablet } = useLayout();
+  const fontScale = useFontScale();
+  const isTabActive = useDashboard().activeTabId === 'map';
   const isReadOnly = useIsReadOnly();
   const runCommand = useRunCommand();
   const hydrants = useHydrants();
   const { controls, viewport } = useMapCamera(scene);
   const centerOnDevice = useCenterOnDevice(controls);
-  const [mode, setMode] = useMapMode();
+  const [mode, setMode] = useState(BROWSE_MODE);
   const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
   const [hiddenLayerIds, setHiddenLayerIds] = useState<readonly string[]>([]);
   const [panelHeight, setPanelHeight] = useState(0);
-  useToastClearance(useDashboard().activeTabId === 'map' ? panelHeight : 0);
+  useToastClearance(isTabActive ? panelHeight : 0);
   const { overlays, hydrantDots, items } = useVisibleLayers(scene, viewport, hiddenLayerIds);
 
   const line = mode.type === 'measure' ? mode.line : null;
@@ -57,9 +65,13 @@ export function SceneMap({ scene }: SceneMapProps): ReactElement {
     line && !isSamePosition(line.from, line.to) ? measureLine(line, hydrants) : null;
   const selectedItem = items.find(({ id }) => mode.type === 'browse' && id === mode.selectedId);
   const hasPanel = mode.type !== 'browse' || selectedItem !== undefined;
-  const isShort = viewport.height > 0 && viewport.height < MIN_TOOLBAR_COLUMN_HEIGHT;
-  const isToolbarRow = isShort || (hasPanel && !isTablet);
   const placement = mode.type === 'place' ? mode.placement : null;
+  // The mode does not affect this, so the buttons never move when one of them is pressed.
+  const minColumnHeight =
+    TOOLBAR_HEIGHTS.column + PANEL_HEIGHTS[isTablet ? 'tablet' : 'phone'] * fontScale;
+  const isToolbarRow = viewport.height > 0 && viewport.height < minColumnHeight;
+  useClosePanelOnBack(isTabActive && hasPanel, () => setMode(BROWSE_MODE));
+  useRevealPosition(controls, selectedItem?.position, panelHeight);
 
   // Stable while measuring, so that a swipe does not render every pin on every frame.
   const pressMap = useCallback(
@@ -67,13 +79,18 @@ export function SceneMap({ scene }: SceneMapProps): ReactElement {
       if (placement) runPlacement(runCommand, placement, position);
       setMode(placement ? BROWSE_MODE : { type: 'browse', selectedId });
     },
-    [placement, runCommand, setMode],
+    [placement, runCommand],
   );
   const pressPin = useCallback((item: SceneItem) => pressMap(item.position, item.id), [pressMap]);
 
   function longPressMap(position: Position): void {
     if (placement) pressMap(position);
     else if (!isReadOnly) setOpenSheet({ type: 'add', position });
+  }
+
+  function placeAtCrosshair(): void {
+    const exactViewport = controls.getViewport();
+    pressMap(unprojectPoint(exactViewport, getFocalPoint(exactViewport, panelHeight)));
   }
 
   function startPlacement(nextPlacement: Placement, position: Position | null): void {
@@ -108,7 +125,7 @@ export function SceneMap({ scene }: SceneMapProps): ReactElement {
         onPress={pressMap}
         onLongPress={longPressMap}
       />
-      {placement && <CenterCrosshair />}
+      {placement && <Crosshair point={getFocalPoint(viewport, panelHeight)} />}
       {mode.type === 'measure' && (
         <MeasureSurface
           controls={controls}
@@ -122,7 +139,7 @@ export function SceneMap({ scene }: SceneMapProps): ReactElement {
         style={MAP_STYLES.passThrough}
       >
         <View className="flex-1 items-start" style={MAP_STYLES.passThrough}>
-          {!isToolbarRow && <NearbyPlanCard />}
+          <NearbyPlanCard isCompact={!isTablet && (isToolbarRow || hasPanel)} />
         </View>
         <MapToolbar
           isMeasuring={mode.type === 'measure'}
@@ -137,7 +154,10 @@ export function SceneMap({ scene }: SceneMapProps): ReactElement {
       </View>
       <View
         className="absolute inset-x-0 bottom-0 px-3.5 pb-3.5"
-        style={MAP_STYLES.passThrough}
+        style={[
+          MAP_STYLES.passThrough,
+          viewport.height > 0 && { maxHeight: viewport.height - TOOLBAR_HEIGHTS.row },
+        ]}
         onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
       >
         <ModePanel
@@ -148,7 +168,7 @@ export function SceneMap({ scene }: SceneMapProps): ReactElement {
           measurement={measurement}
           mapWidth={viewport.width}
           onModeChange={setMode}
-          onPlace={pressMap}
+          onPlaceAtCrosshair={placeAtCrosshair}
         />
       </View>
       {openSheet?.type === 'layers' && (

@@ -14,30 +14,46 @@ import { formatNearbyPlan } from './use-nearby-plans';
 
 interface NearbyPlanButtonProps {
   nearbyPlan: NearbyPlan;
+  /** Shows only the icon and one word, for a map with little room. */
+  isCompact?: boolean;
 }
 
 /** Names a plan and its hazards, and opens it. */
-export function NearbyPlanButton({ nearbyPlan }: NearbyPlanButtonProps): ReactElement {
+export function NearbyPlanButton({ nearbyPlan, isCompact }: NearbyPlanButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { title, detail } = formatNearbyPlan(t, nearbyPlan);
+  const openPlan = (): void => setIsOpen(true);
   return (
     <>
-      <Pressable
-        className="min-h-14 shrink grow flex-row items-center gap-3 px-3.5 py-2"
-        onPress={() => setIsOpen(true)}
-      >
-        <Icon as={FileText} size={22} tone="warning" />
-        <View className="shrink grow">
-          <Text numberOfLines={1} className="font-bold">
-            {title}
+      {isCompact ? (
+        <Pressable
+          aria-label={`${title}, ${detail}`}
+          className="min-h-[50px] flex-row items-center gap-1.5 px-2.5"
+          onPress={openPlan}
+        >
+          <Icon as={FileText} size={22} tone="warning" />
+          <Text maxFontSizeMultiplier={1.2} className="font-bold">
+            {t('preplans.nearby.short')}
           </Text>
-          <Text variant="detail" tone="muted" numberOfLines={2}>
-            {detail}
-          </Text>
-        </View>
-        <Icon as={ChevronRight} />
-      </Pressable>
+        </Pressable>
+      ) : (
+        <Pressable
+          className="min-h-14 shrink grow flex-row items-center gap-3 px-3.5 py-2"
+          onPress={openPlan}
+        >
+          <Icon as={FileText} size={22} tone="warning" />
+          <View className="shrink grow">
+            <Text numberOfLines={1} className="font-bold">
+              {title}
+            </Text>
+            <Text variant="detail" tone="muted" numberOfLines={2}>
+              {detail}
+            </Text>
+          </View>
+          <Icon as={ChevronRight} />
+        </Pressable>
+      )}
       {isOpen && <PlanViewer plan={nearbyPlan.plan} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -6,13 +6,17 @@ import { Card } from '@/components/ui/card';
 import { NearbyPlanButton } from './nearby-plan-button';
 import { useNearbyPlans } from './use-nearby-plans';
 
+interface NearbyPlanCardProps {
+  isCompact?: boolean;
+}
+
 /** The building plan nearest the incident, on the Map tab. */
-export function NearbyPlanCard(): ReactElement | null {
+export function NearbyPlanCard({ isCompact }: NearbyPlanCardProps): ReactElement | null {
   const [nearbyPlan] = useNearbyPlans();
   if (!nearbyPlan) return null;
   return (
     <Card className="max-w-full p-0" style={MAP_STYLES.floating}>
-      <NearbyPlanButton nearbyPlan={nearbyPlan} />
+      <NearbyPlanButton nearbyPlan={nearbyPlan} isCompact={isCompact} />
     </Card>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { deletePreplan } from '@/api/generated/sdk.gen';
 import type { Preplan } from '@/api/generated/types.gen';
-import { Banner } from '@/components/ui/banner';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFeatureStores } from '@/hooks/use-feature-stores';
@@ -37,11 +36,10 @@ export function PreplanDeleteSheet({ preplan, onClose }: PreplanDeleteSheetProps
       title={t('preplans.delete.title', { name: preplan.name })}
       message={t(`preplans.delete.${preplan.kind}`, { count: preplan.itemCount })}
       confirmLabel={t('common.delete')}
+      error={deletion.error && getErrorMessage(deletion.error)}
       isLoading={deletion.isPending}
       onConfirm={() => deletion.mutate()}
       onClose={onClose}
-    >
-      {deletion.isError && <Banner tone="danger" title={getErrorMessage(deletion.error)} />}
-    </ConfirmSheet>
+    />
   );
 }

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { updatePreplan } from '@/api/generated/sdk.gen';
 import type { Preplan } from '@/api/generated/types.gen';
 import { FormSheet } from '@/components/settings/form-sheet';
-import { Banner } from '@/components/ui/banner';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFeatureStores } from '@/hooks/use-feature-stores';
 import { useServices } from '@/hooks/use-services';
@@ -52,17 +51,11 @@ export function PreplanEditSheet({ preplan, onClose }: PreplanEditSheetProps): R
     <FormSheet
       title={t('preplans.editDetails')}
       isDirty={formState.isDirty}
+      error={save.error && getErrorMessage(save.error)}
       isSubmitting={save.isPending}
       onSubmit={handleSubmit((form) => save.mutate(form))}
       onClose={onClose}
     >
-      {save.isError && (
-        <Banner
-          tone="danger"
-          title={t('preplans.notSaved')}
-          description={getErrorMessage(save.error)}
-        />
-      )}
       <PreplanFields
         control={control}
         kind={preplan.kind === 'plan' ? 'plan' : 'overlay'}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { PickedDocument } from '@/adapters/document-picker/types';
 import type { Preplan, UploadResult } from '@/api/generated/types.gen';
 import { FormSheet } from '@/components/settings/form-sheet';
-import { Banner } from '@/components/ui/banner';
 import { useToastStore } from '@/hooks/use-toast-store';
 
 import { PreplanFields } from './preplan-fields';
@@ -71,6 +70,7 @@ export function PreplanUploadSheet({
       subtitle={document.name}
       isDirty={formState.isDirty}
       submitLabel={t('preplans.upload')}
+      error={hasFailed ? `${t('preplans.notUploaded')} ${getErrorMessage(upload.error)}` : null}
       isSubmitting={upload.isPending}
       secondaryAction={{
         label: t('preplans.chooseAnother'),
@@ -80,13 +80,6 @@ export function PreplanUploadSheet({
       onSubmit={handleSubmit(submitForm)}
       onClose={onClose}
     >
-      {hasFailed && (
-        <Banner
-          tone="danger"
-          title={t('preplans.notUploaded')}
-          description={getErrorMessage(upload.error)}
-        />
-      )}
       {upload.isPending && (
         <UploadProgress progress={progress} processingLabel={t('preplans.checking')} />
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { logMeasurement, type Measurement } from '@/domain/map/measurement';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useRunCommand } from '@/hooks/use-run-command';
 
@@ -33,7 +34,7 @@ export function MeasurePanel({
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
   const runCommand = useRunCommand();
-  const layout = getReadoutLayout(mapWidth);
+  const layout = getReadoutLayout(mapWidth / useFontScale());
   // A narrow panel has room for one button, and the next swipe replaces the line anyway.
   const hasClearButton = layout !== 'stacked' || isReadOnly;
 

@@ -42,7 +42,7 @@ export function MeasureReadouts({ measurement, layout }: MeasureReadoutsProps): 
   const hoseText = t('map.measure.hoseLengths', { count: hoseLengthCount });
 
   const distance = (
-    <View className="flex-row items-baseline gap-1.5">
+    <View className="flex-row flex-wrap items-baseline gap-x-1.5">
       <Text variant={layout === 'wide' ? 'title' : 'heading'} isTabular>
         {t('map.feet', { feet })}
       </Text>

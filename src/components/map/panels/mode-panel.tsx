@@ -6,9 +6,9 @@ import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import type { Position } from '@/lib/geo/position';
 
 import type { CameraControls } from '../canvas/use-map-camera';
+import { BROWSE_MODE, type MapMode } from '../map-mode';
 import { formatPlacement } from '../placement';
 import type { SceneItem } from '../scene-items';
-import { BROWSE_MODE, type MapMode } from '../use-map-mode';
 import { InstructionPanel } from './instruction-panel';
 import { ItemPanel } from './item-panel';
 import { MeasurePanel } from './measure-panel';
@@ -23,7 +23,7 @@ interface ModePanelProps {
   measurement: Measurement | null;
   mapWidth: number;
   onModeChange: (mode: MapMode) => void;
-  onPlace: (position: Position) => void;
+  onPlaceAtCrosshair: () => void;
 }
 
 /** The bottom panel for the map's current mode. */
@@ -35,7 +35,7 @@ export function ModePanel({
   measurement,
   mapWidth,
   onModeChange,
-  onPlace,
+  onPlaceAtCrosshair,
 }: ModePanelProps): ReactElement {
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
@@ -68,10 +68,7 @@ export function ModePanel({
         description={t('map.place.hint')}
       >
         <PanelButton label={t('common.cancel')} variant="secondary" onPress={exitMode} />
-        <PanelButton
-          label={t('map.place.atCrosshair')}
-          onPress={() => onPlace(controls.getViewport().center)}
-        />
+        <PanelButton label={t('map.place.atCrosshair')} onPress={onPlaceAtCrosshair} />
       </InstructionPanel>
     );
   }

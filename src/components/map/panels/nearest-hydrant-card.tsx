@@ -47,7 +47,7 @@ export function NearestHydrantCard({
         <View className="flex-row items-center gap-3">
           <HydrantSymbol hydrant={hydrant} />
           <View className="shrink grow">
-            <Text numberOfLines={1} className="font-bold">
+            <Text numberOfLines={2} className="font-bold">
               {formatHydrant(t, hydrant)}
             </Text>
             <Text variant="detail" tone="muted">

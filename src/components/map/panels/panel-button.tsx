@@ -11,5 +11,5 @@ type PanelButtonProps = Omit<ComponentProps<typeof Button>, 'className'>;
  */
 export function PanelButton(props: PanelButtonProps): ReactElement {
   const { isTablet } = useLayout();
-  return <Button {...props} className={isTablet ? undefined : 'grow'} />;
+  return <Button {...props} className={isTablet ? undefined : 'max-w-full grow'} />;
 }

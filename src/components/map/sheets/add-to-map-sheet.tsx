@@ -11,13 +11,18 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { MARKER_KINDS } from '@/domain/map/marker-commands';
 import { listActiveUnits } from '@/domain/units/unit-summary';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
+import { useLayout } from '@/hooks/use-layout';
 import { MARKER_COLORS } from '@/lib/map-colors';
 
 import { MARKER_ICONS } from '../marker-icons';
 import { SquareSymbol } from '../pins/square-symbol';
 import type { Placement } from '../placement';
 import { MarkerNoteInput } from './marker-note-input';
+
+/** At the default text size, three tiles fit across a phone and a tablet's dialog. */
+const TILE_WIDTHS = { tablet: 140, phone: 100 };
 
 interface AddToMapSheetProps {
   /** True after a long press, when the choice is placed at once. */
@@ -32,6 +37,7 @@ export function AddToMapSheet({
   onClose,
 }: AddToMapSheetProps): ReactElement {
   const { t } = useTranslation();
+  const tileWidth = TILE_WIDTHS[useLayout().isTablet ? 'tablet' : 'phone'] * useFontScale();
   const units = useIncidentState(listActiveUnits);
   const [note, setNote] = useState('');
 
@@ -53,7 +59,8 @@ export function AddToMapSheet({
           <Pressable
             key={kind}
             aria-label={t(`map.markers.${kind}`)}
-            className="grow basis-[30%] items-center gap-1.5 rounded-control border border-outline bg-surface-raised px-1 py-3"
+            className="grow items-center gap-1.5 rounded-control border border-outline bg-surface-raised px-1 py-3"
+            style={{ flexBasis: tileWidth }}
             onPress={() => onSelect({ type: 'newMarker', kind, note: note.trim() })}
           >
             <SquareSymbol icon={MARKER_ICONS[kind]} color={MARKER_COLORS[kind]} />

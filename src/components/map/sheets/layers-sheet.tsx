@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Card } from '@/components/ui/card';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Sheet } from '@/components/ui/sheet';
 import { Switch } from '@/components/ui/switch';
 import { Text } from '@/components/ui/text';
+import { useLayout } from '@/hooks/use-layout';
 import { useOverlays } from '@/hooks/use-map-data';
 
 import { HydrantSymbol } from '../pins/hydrant-symbol';
@@ -22,10 +24,14 @@ interface LayersSheetProps {
 
 export function LayersSheet({ hiddenLayerIds, onChange, onClose }: LayersSheetProps): ReactElement {
   const { t } = useTranslation();
-  const layers = [
-    ...ITEM_LAYERS.map((id) => ({ id, name: t(`map.layers.${id}`) })),
-    ...useOverlays(),
-  ];
+  const { isTablet } = useLayout();
+  const groups = [
+    {
+      title: t('map.layers.scene'),
+      layers: ITEM_LAYERS.map((id) => ({ id, name: t(`map.layers.${id}`) })),
+    },
+    { title: t('preplans.groups.overlay'), layers: useOverlays() },
+  ].filter(({ layers }) => layers.length > 0);
   const legend = [
     ...FLOW_COLORS.map((flowColor) => ({
       flowColor,
@@ -42,27 +48,40 @@ export function LayersSheet({ hiddenLayerIds, onChange, onClose }: LayersSheetPr
   }
 
   return (
-    <Sheet size="sm" title={t('map.layers.title')} onClose={onClose}>
-      <View>
-        {layers.map(({ id, name }) => (
-          <Switch
-            key={id}
-            label={name}
-            value={!hiddenLayerIds.includes(id)}
-            onChange={(isVisible) => setLayerVisible(id, isVisible)}
-          />
-        ))}
-      </View>
-      <SectionLabel>{t('map.layers.legend')}</SectionLabel>
-      <View className="flex-row flex-wrap gap-y-2.5">
-        {legend.map((entry) => (
-          <View key={entry.label} className="w-1/2 flex-row items-center gap-2">
-            <HydrantSymbol hydrant={entry} />
-            <Text variant="detail" className="flex-1">
-              {entry.label}
-            </Text>
+    <Sheet title={t('map.layers.title')} onClose={onClose}>
+      <View className={isTablet ? 'flex-row items-start gap-4' : 'gap-4'}>
+        {groups.map(({ title, layers }) => (
+          <View key={title} className={isTablet ? 'flex-1 gap-2' : 'gap-2'}>
+            <SectionLabel>{title}</SectionLabel>
+            <Card className="p-0">
+              {layers.map(({ id, name }, index) => (
+                <Switch
+                  key={id}
+                  label={name}
+                  value={!hiddenLayerIds.includes(id)}
+                  className={index > 0 ? 'border-t border-outline px-4' : 'px-4'}
+                  onChange={(isVisible) => setLayerVisible(id, isVisible)}
+                />
+              ))}
+            </Card>
           </View>
         ))}
+      </View>
+      <View className="gap-2">
+        <SectionLabel>{t('map.layers.legend')}</SectionLabel>
+        <View className="flex-row flex-wrap gap-y-2.5">
+          {legend.map((entry) => (
+            <View
+              key={entry.label}
+              className={`flex-row items-center gap-2 ${isTablet ? 'w-1/3' : 'w-1/2'}`}
+            >
+              <HydrantSymbol hydrant={entry} />
+              <Text variant="detail" className="flex-1">
+                {entry.label}
+              </Text>
+            </View>
+          ))}
+        </View>
       </View>
     </Sheet>
   );
