@@ -10,14 +10,21 @@ import { getRecord } from '@/domain/log/records';
 import { updateVictim } from '@/domain/victims/victim-commands';
 import { getNextStatus, type Victim } from '@/domain/victims/victims';
 import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useLayout } from '@/hooks/use-layout';
 import { useRunCommand } from '@/hooks/use-run-command';
 import { useSession } from '@/hooks/use-session';
+import { joinDetails } from '@/lib/join-details';
 import { formatTime } from '@/lib/time';
 
-import { TRIAGE_STYLES } from './triage-styles';
+import { TriageTag } from './triage-tag';
+
+/** A longer label, such as a printed tag's serial number, goes beside the square. */
+const MAX_TAG_LABEL_LENGTH = 4;
+/** On a phone, text above this scale leaves no room for the button beside it. */
+const MAX_INLINE_FONT_SCALE = 1.1;
 
 interface VictimRowProps {
   victim: Victim;
@@ -34,41 +41,40 @@ export function VictimRow({ victim, onOpen }: VictimRowProps): ReactElement {
   const callSign = useIncidentState(
     (state) => getRecord(state, 'unitOnScene', victim.unitOnSceneId)?.callSign,
   );
-  const { tone, tileClassName } = TRIAGE_STYLES[victim.triage ?? 'none'];
+  const isStacked = useFontScale() > MAX_INLINE_FONT_SCALE && !isTablet;
+  const isLabelLong = victim.label.length > MAX_TAG_LABEL_LENGTH;
   const nextStatus = getNextStatus(victim);
-  const details = [
+  const details = joinDetails(
     victim.location,
     callSign,
     victim.destination && t('victims.destination', { destination: victim.destination }),
-  ].filter(Boolean);
+  );
+  const phoneButtonClassName = isStacked ? 'mx-2 mb-2' : 'mr-2 w-[104px] px-1';
 
   return (
-    <Card className="flex-row items-center p-0">
+    <Card className={isStacked ? 'p-0' : 'flex-row items-center p-0'}>
       <Pressable
         disabled={isReadOnly}
-        accessibilityHint={t('victims.editHint')}
+        accessibilityHint={isReadOnly ? undefined : t('victims.editHint')}
         onPress={onOpen}
-        className={`flex-1 flex-row items-center ${isTablet ? 'gap-3 p-2.5' : 'gap-2.5 p-2'}`}
+        className={`flex-row items-center ${isStacked ? '' : 'flex-1'} ${isTablet ? 'gap-3 p-2.5' : 'gap-2.5 p-2'}`}
       >
-        <View
-          className={`min-h-14 items-center justify-center rounded-control border px-1 ${isTablet ? 'w-24' : 'w-[76px]'} ${tileClassName}`}
-        >
-          <Text variant="heading" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
-            {victim.label}
-          </Text>
-          <Text variant="caption" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
-            {t(`victims.triage.${victim.triage ?? 'none'}`)}
-          </Text>
-        </View>
+        <TriageTag triage={victim.triage} label={isLabelLong ? undefined : victim.label} />
         <View className="flex-1">
+          {isLabelLong && (
+            <Text variant="subheading" className="font-bold">
+              {victim.label}
+            </Text>
+          )}
           <Text variant={isTablet ? 'subheading' : 'body'} isTabular className="font-semibold">
             {t('victims.statusAt', {
               status: t(`victims.status.${victim.status}`),
               time: formatTime(victim.fieldWrites.status?.at ?? victim.foundAt, timezone),
             })}
           </Text>
-          <Text variant="detail" tone="muted" numberOfLines={2}>
-            {details.length > 0 ? details.join(' · ') : t('victims.noLocation')}
+          {/* A read-only row opens no sheet, so it must show everything. */}
+          <Text variant="detail" tone="muted" numberOfLines={isReadOnly ? undefined : 3}>
+            {details || t('victims.noLocation')}
           </Text>
           {victim.label !== victim.tag && (
             <Text variant="detail" tone="warning" className="font-medium">
@@ -87,7 +93,7 @@ export function VictimRow({ victim, onOpen }: VictimRowProps): ReactElement {
             label: victim.label,
             status: t(`victims.status.${nextStatus}`).toLowerCase(),
           })}
-          className={isTablet ? 'mr-2.5 min-w-44' : 'mr-2 w-[104px] px-1'}
+          className={isTablet ? 'mr-2.5 min-w-44' : phoneButtonClassName}
           onPress={() =>
             runUnlessDoubleTap(() =>
               runCommand(updateVictim, { victimId: victim.id, status: nextStatus }),

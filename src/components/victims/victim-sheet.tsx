@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -25,6 +25,8 @@ import {
 } from '@/domain/victims/victims';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useRunCommand } from '@/hooks/use-run-command';
+
+import { TriagePicker } from './triage-picker';
 
 const TAG_MAX_LENGTH = 20;
 const TEXT_MAX_LENGTH = 200;
@@ -120,17 +122,13 @@ export function VictimSheet({ victim, onClose }: VictimSheetProps): ReactElement
           label={t('victims.form.location')}
           placeholder={t('victims.form.locationPlaceholder')}
           maxLength={TEXT_MAX_LENGTH}
-          className="flex-[2.5]"
+          className="flex-[2]"
         />
       </View>
-      <ChoiceField
+      <Controller
         control={control}
         name="triage"
-        label={t('victims.form.triage')}
-        options={[...TRIAGE_LEVELS, null].map((value) => ({
-          value,
-          label: t(`victims.triage.${value ?? 'none'}`),
-        }))}
+        render={({ field }) => <TriagePicker value={field.value} onChange={field.onChange} />}
       />
       <ChoiceField
         control={control}

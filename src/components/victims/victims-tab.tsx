@@ -34,8 +34,8 @@ export function VictimsTab(): ReactElement {
   const transportedCount = victims.filter(({ status }) => status === 'transported').length;
 
   const summary = (
-    <View className="min-h-13 flex-row items-center gap-3">
-      <View className="flex-1">
+    <View className="min-h-13 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
+      <View className="shrink">
         <Text role="heading" variant="heading">
           {t('victims.title')}
         </Text>

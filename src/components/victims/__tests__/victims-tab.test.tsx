@@ -93,6 +93,16 @@ describe('Victims tab', () => {
     ]);
   });
 
+  it('changes the triage color in the sheet', async () => {
+    await renderVictims();
+    await pressControl(/^V1/);
+
+    await pressControl('Minor', 'radio');
+    await pressControl('Save');
+
+    expect(screen.getByRole('button', { name: /^V1/ })).toHaveTextContent(/Minor/);
+  });
+
   it('refuses a tag that is in use', async () => {
     await renderVictims();
     await pressControl('Add victim');
