@@ -54,6 +54,11 @@ export function PhotoViewer({ photos, photo, onSelect }: PhotoViewerProps): Reac
   const location = position ? formatPosition(position) : t('photos.noLocation');
   const canRetry = uploadState === 'refused' || (!uri && absence === 'unavailable');
 
+  function showAdjacentPhoto(direction: 'previous' | 'next'): void {
+    const adjacentPhoto = direction === 'next' ? nextPhoto : previousPhoto;
+    if (adjacentPhoto) onSelect(adjacentPhoto.id);
+  }
+
   async function sharePhoto(): Promise<void> {
     try {
       const bytes = await files.read(photo.id);
@@ -77,9 +82,14 @@ export function PhotoViewer({ photos, photo, onSelect }: PhotoViewerProps): Reac
         variant="secondary"
         label={t('photos.previous')}
         isDisabled={!previousPhoto}
-        onPress={() => previousPhoto && onSelect(previousPhoto.id)}
+        onPress={() => showAdjacentPhoto('previous')}
       />
-      <Text tone="muted" isTabular className="min-w-14 text-center">
+      <Text
+        tone="muted"
+        isTabular
+        maxFontSizeMultiplier={1.3}
+        className="min-w-12 shrink text-center"
+      >
         {t('photos.position', { number: index + 1, total: photos.length })}
       </Text>
       <IconButton
@@ -87,7 +97,7 @@ export function PhotoViewer({ photos, photo, onSelect }: PhotoViewerProps): Reac
         variant="secondary"
         label={t('photos.next')}
         isDisabled={!nextPhoto}
-        onPress={() => nextPhoto && onSelect(nextPhoto.id)}
+        onPress={() => showAdjacentPhoto('next')}
       />
       <View className="flex-1" />
       {uri && (
@@ -128,7 +138,7 @@ export function PhotoViewer({ photos, photo, onSelect }: PhotoViewerProps): Reac
       )}
       <View className="flex-1">
         {uri ? (
-          <ZoomableImage key={photo.id} uri={uri} label={title} />
+          <ZoomableImage key={photo.id} uri={uri} label={title} onSwipe={showAdjacentPhoto} />
         ) : (
           <AbsentImage absence={absence} />
         )}

@@ -7,6 +7,7 @@ import { Linking, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useFeatureStores } from '@/hooks/use-feature-stores';
 import { useIncidentState } from '@/hooks/use-incident-state';
@@ -27,11 +28,11 @@ export function PhotosHeader({ photoCount }: PhotosHeaderProps): ReactElement {
     useFeatureStores().photoCapture,
     (state) => state,
   );
-  const buttonProps = { isDisabled: isBusy, className: isTablet ? undefined : 'flex-1' };
+  const LibraryButton = isTablet || isCameraDenied ? Button : IconButton;
 
   return (
     <View className="gap-3 p-1.5">
-      <View className={isTablet ? 'min-h-13 flex-row items-center justify-between gap-3' : 'gap-3'}>
+      <View className="min-h-13 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
         <View className="shrink">
           <Text role="heading" variant="heading">
             {t('photos.title')}
@@ -44,8 +45,8 @@ export function PhotosHeader({ photoCount }: PhotosHeaderProps): ReactElement {
         </View>
         {!isReadOnly && (
           <View className="flex-row gap-2">
-            <Button
-              {...buttonProps}
+            <LibraryButton
+              isDisabled={isBusy}
               label={t('photos.library')}
               icon={Images}
               variant={isCameraDenied ? 'primary' : 'outline'}
@@ -53,7 +54,7 @@ export function PhotosHeader({ photoCount }: PhotosHeaderProps): ReactElement {
             />
             {!isCameraDenied && (
               <Button
-                {...buttonProps}
+                isDisabled={isBusy}
                 label={t('photos.camera')}
                 icon={Camera}
                 onPress={() => addPhotos(incidentId, 'camera')}

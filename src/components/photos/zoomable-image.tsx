@@ -11,14 +11,17 @@ import Animated, {
 
 const MAXIMUM_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
+const MIN_SWIPE_DISTANCE = 60;
 
 interface ZoomableImageProps {
   uri: string;
   label: string;
+  /** A sideways swipe on the image while it is not zoomed. */
+  onSwipe: (direction: 'previous' | 'next') => void;
 }
 
 /** Pinch or double-tap to zoom, and drag to pan. */
-export function ZoomableImage({ uri, label }: ZoomableImageProps): ReactElement {
+export function ZoomableImage({ uri, label, onSwipe }: ZoomableImageProps): ReactElement {
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
   const size = useSharedValue({ width: 0, height: 0 });
@@ -37,6 +40,14 @@ export function ZoomableImage({ uri, label }: ZoomableImageProps): ReactElement 
     Gesture.Pan().onChange(({ changeX, changeY }) => {
       offset.set(clampOffset(offset.get().x + changeX, offset.get().y + changeY));
     }),
+    Gesture.Pan()
+      .withTestId('photo-swipe')
+      .runOnJS(true)
+      .maxPointers(1)
+      .onEnd(({ translationX }, isSuccess) => {
+        if (!isSuccess || scale.get() > 1 || Math.abs(translationX) < MIN_SWIPE_DISTANCE) return;
+        onSwipe(translationX < 0 ? 'next' : 'previous');
+      }),
     Gesture.Tap()
       .numberOfTaps(2)
       .onStart(() => scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE))),

@@ -16,6 +16,8 @@ import {
 } from '@dev/testing/render-app';
 import { createTestAdapters } from '@dev/testing/test-adapters';
 import { screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { v4 } from 'uuid';
 
 import { closeIncident } from '@/domain/closing/close-incident';
@@ -139,6 +141,26 @@ describe('upload state', () => {
     await advanceApp(200);
 
     expect(screen.getByText('Still on the device that took it')).toBeOnTheScreen();
+  });
+});
+
+describe('the viewer', () => {
+  it('shows the next photo after a swipe to the left', async () => {
+    await renderTab();
+    await pressControl('Take photo');
+    await advanceApp(60_000);
+    await pressControl('Take photo');
+    await pressControl(/^Photo at 14:02/);
+
+    await advanceApp(0, () =>
+      fireGestureHandler(getByGestureTestId('photo-swipe'), [
+        { state: State.BEGAN, translationX: 0 },
+        { state: State.ACTIVE, translationX: -120 },
+        { state: State.END, translationX: -120 },
+      ]),
+    );
+
+    expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   });
 });
 
