@@ -46,36 +46,36 @@ export function RequestCard({
   const { timezone } = useSession().department;
   const { qty, resourceType, status, requestedAt } = request;
   const summary = t('eoc.summary', { qty, resourceType });
-  const subtitleParts = [
-    t(`eoc.priorities.${request.priority}`),
-    request.deliveryLocation,
-    requestedAt && formatTime(requestedAt, timezone),
-    request.requestedByName,
-  ];
+  const detailLines = [
+    joinDetails(t(`eoc.priorities.${request.priority}`), request.deliveryLocation),
+    joinDetails(requestedAt && formatTime(requestedAt, timezone), request.requestedByName),
+  ].filter(Boolean);
 
   return (
     <View role="group" aria-label={summary}>
       <Card className="gap-2">
-        <View className="flex-row items-start gap-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <Text
-            variant="heading"
+            variant="subheading"
             tone={status === 'cancelled' ? 'muted' : 'default'}
-            className="flex-1 text-lg"
+            className="shrink font-bold"
           >
             {summary}
           </Text>
           <Badge
             label={t(`eoc.statuses.${status}`)}
-            className="mt-0.5"
+
             {...STATUS_BADGES[status]}
           />
         </View>
         <Text variant="detail" tone="muted">
-          {joinDetails(...subtitleParts)}
+          {detailLines.join('\n')}
         </Text>
         {request.details !== '' && <Text>{request.details}</Text>}
         {request.eocNote !== '' && (
-          <Text className="font-semibold">{t('eoc.eocNote', { note: request.eocNote })}</Text>
+          <View className="rounded-control bg-surface-raised px-3.5 py-2.5">
+            <Text className="font-medium">{t('eoc.eocNote', { note: request.eocNote })}</Text>
+          </View>
         )}
         {status === 'queued' && (
           <Banner
@@ -85,15 +85,20 @@ export function RequestCard({
           />
         )}
         {canChange && isCancellable(request) && (
-          <View className="mt-1 flex-row gap-2">
+          <View className="mt-1 flex-row flex-wrap gap-2">
             <Button
               label={t('eoc.withdraw')}
               variant="destructive"
-              className="flex-1"
+              className="min-w-[45%] grow"
               onPress={onCancel}
             />
             {status === 'draft' && (
-              <Button label={t('eoc.edit')} variant="outline" className="flex-1" onPress={onEdit} />
+              <Button
+                label={t('eoc.edit')}
+                variant="outline"
+                className="min-w-[45%] grow"
+                onPress={onEdit}
+              />
             )}
           </View>
         )}

@@ -20,7 +20,7 @@ export function AfterActionBar(): ReactElement | null {
   const [isExportOpen, setIsExportOpen] = useState(false);
   if (status !== 'closed') return null;
 
-  const buttonClassName = isTablet ? 'w-48' : 'flex-1';
+  const buttonClassName = isTablet ? 'min-w-48' : 'flex-1';
   return (
     <View className="flex-row justify-end gap-3 border-t border-outline bg-surface px-4 py-2.5">
       <Button

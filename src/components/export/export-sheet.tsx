@@ -96,7 +96,8 @@ export function ExportSheet({ onClose }: ExportSheetProps): ReactElement {
         })}
       </Card>
       <Text variant="detail" tone="muted">
-        {t('export.timeZone', { timezone })} {isSimulation && t('export.simulation')}
+        {t('export.timeZone', { timezone: timezone.replaceAll('_', ' ') })}{' '}
+        {isSimulation && t('export.simulation')}
       </Text>
     </Sheet>
   );

@@ -7,6 +7,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { getSeverity, listLatestEntries } from '@/domain/notes/log-items';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useSession } from '@/hooks/use-session';
@@ -15,11 +16,14 @@ import { formatTimeWithSeconds } from '@/lib/time';
 import { AddNoteSheet } from './add-note-sheet';
 
 const ENTRY_COUNT = 3;
+/** The Add note button's width at the default text size. */
+const BUTTON_WIDTH = 96;
 
 /** The last few log entries, under the board on a tablet. */
 export function LatestEntries(): ReactElement {
   const { t } = useTranslation();
   const { timezone } = useSession().department;
+  const fontScale = useFontScale();
   const isReadOnly = useIsReadOnly();
   const entries = useIncidentState((state) => listLatestEntries(state, ENTRY_COUNT));
   const [isAddingNote, setIsAddingNote] = useState(false);
@@ -31,7 +35,11 @@ export function LatestEntries(): ReactElement {
       {entries.map((entry) => {
         const severity = getSeverity(entry);
         return (
-          <View key={entry.id} className="flex-row gap-3.5 pr-24">
+          <View
+            key={entry.id}
+            className="flex-row gap-3.5"
+            style={{ paddingRight: BUTTON_WIDTH * fontScale }}
+          >
             <Text isTabular tone="muted">
               {formatTimeWithSeconds(entry.at, timezone)}
             </Text>

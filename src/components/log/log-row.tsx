@@ -92,7 +92,7 @@ export function LogRow({ item, onDelete }: LogRowProps): ReactElement {
                 variant="detail"
                 tone="muted"
                 numberOfLines={1}
-                className="max-w-44 leading-[21px]"
+                className={`leading-[21px] ${isTablet ? 'max-w-56' : 'shrink'}`}
               >
                 {authorName}
               </Text>

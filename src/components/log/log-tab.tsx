@@ -1,9 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EmptyState } from '@/components/common/empty-state';
 import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -43,9 +45,13 @@ export function LogTab(): ReactElement {
   const [isAtTop, setIsAtTop] = useState(true);
   const listRef = useRef<FlashListRef<LogItem>>(null);
 
+  // A replay can rewind to before the selected group's first entry, so that group stays listed.
   const groups = useMemo(
-    () => ENTRY_GROUPS.filter((group) => items.some((item) => item.group === group)),
-    [items],
+    () =>
+      ENTRY_GROUPS.filter(
+        (group) => group === selectedGroup || items.some((item) => item.group === group),
+      ),
+    [items, selectedGroup],
   );
   const visibleItems = useMemo(
     () => (selectedGroup ? items.filter(({ group }) => group === selectedGroup) : items),
@@ -107,6 +113,13 @@ export function LogTab(): ReactElement {
           data={visibleItems}
           keyExtractor={({ entry }) => entry.id}
           renderItem={renderItem}
+          ListEmptyComponent={
+            <EmptyState
+              icon={ListFilter}
+              title={t('log.filter.empty')}
+              action={{ label: t('log.filter.clear'), onPress: () => showGroup(null) }}
+            />
+          }
           maintainVisibleContentPosition={{ disabled: isAtTop }}
           onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y < TOP_THRESHOLD)}
         />

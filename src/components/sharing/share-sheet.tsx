@@ -6,7 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextStyle, View } from 'react-native';
 
 import { getApiError } from '@/api/errors';
 import { Banner } from '@/components/ui/banner';
@@ -30,6 +30,9 @@ const TERMS = [
   { key: 'hidden', icon: EyeOff },
   { key: 'lifetime', icon: Timer },
 ] as const;
+
+/** Inter otherwise draws an x between two digits as a multiplication sign. */
+const LITERAL_TEXT_STYLE: TextStyle = { fontVariant: ['no-contextual'] };
 
 interface ShareSheetProps {
   sharing: ReturnType<typeof useSetSharing>;
@@ -120,7 +123,13 @@ export function ShareSheet({ sharing, canChange, onClose }: ShareSheetProps): Re
         <View className="items-center gap-2">
           <QrCode text={url} label={t('sharing.sheet.qrCode')} />
           <Text className="text-center font-semibold">{t('sharing.sheet.scan')}</Text>
-          <Text selectable variant="caption" tone="muted" className="max-w-full text-center">
+          <Text
+            selectable
+            variant="caption"
+            tone="muted"
+            className="max-w-full text-center"
+            style={LITERAL_TEXT_STYLE}
+          >
             {url}
           </Text>
         </View>

@@ -14,7 +14,11 @@ import { getSceneCounts } from '@/domain/units/scene-counts';
 import type { UnitSummary } from '@/domain/units/types';
 import { listUnitsOnScene } from '@/domain/units/unit-summary';
 import { listVictims } from '@/domain/victims/victims';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { groupBy } from '@/lib/group-by';
+
+/** At the default text size. A value moves under its label when two columns do not fit. */
+const COLUMN_WIDTH = 128;
 
 /** No-break spaces keep each call sign on one line. */
 function formatCallSigns(units: readonly UnitSummary[]): string {
@@ -28,7 +32,7 @@ interface FigureProps {
 
 function Figure({ label, children }: FigureProps): ReactElement {
   return (
-    <View className="flex-1 gap-0.5 rounded-control bg-surface-raised p-3">
+    <View className="min-w-[30%] grow gap-0.5 rounded-control bg-surface-raised p-3">
       <Text variant="heading" isTabular>
         {children}
       </Text>
@@ -46,6 +50,7 @@ interface BriefingProps {
 /** What an incoming IC needs before accepting. It stays live while the offer is open. */
 export function Briefing({ state }: BriefingProps): ReactElement {
   const { t } = useTranslation();
+  const columnWidth = COLUMN_WIDTH * useFontScale();
   const { startedAt, strategy } = state.incident;
   const { onSceneCount, hazardZoneCount } = getSceneCounts(state);
   const maydayCount = listOpenMaydays(state).length;
@@ -76,7 +81,7 @@ export function Briefing({ state }: BriefingProps): ReactElement {
       {emergencies.length > 0 && (
         <Banner tone="danger" icon={Siren} title={emergencies.join(' · ')} />
       )}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Figure label={t('transfer.briefing.elapsed')}>
           <ElapsedTime since={startedAt} variant="heading" />
         </Figure>
@@ -85,13 +90,14 @@ export function Briefing({ state }: BriefingProps): ReactElement {
       </View>
       <View className="gap-2">
         {rows.map((row) => (
-          <View key={row.key} className="flex-row gap-3">
-            <Text tone="muted" className="w-32">
+          <View key={row.key} className="flex-row flex-wrap gap-x-3">
+            <Text tone="muted" style={{ width: columnWidth }}>
               {t(`transfer.briefing.${row.key}`)}
             </Text>
             <Text
               tone={'isWarning' in row && row.isWarning ? 'warning' : 'default'}
-              className="flex-1 font-semibold"
+              className="grow font-semibold"
+              style={{ flexBasis: columnWidth }}
             >
               {row.value || t('transfer.briefing.none')}
             </Text>

@@ -13,6 +13,7 @@ import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { Spinner } from '@/components/ui/spinner';
+import { Text } from '@/components/ui/text';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -24,6 +25,7 @@ import { formatDateTime } from '@/lib/time';
 import { useRequestTransfer } from './use-transfer-actions';
 
 const ACTIVE_WINDOW_MS = minutesToMilliseconds(2);
+const POLL_INTERVAL_MS = 5000;
 
 interface CandidateListProps {
   onRequested: () => void;
@@ -41,6 +43,8 @@ export function CandidateList({ onRequested }: CandidateListProps): ReactElement
   const { data, error, refetch } = useQuery({
     queryKey: ['transferCandidates', incidentId],
     enabled: isOnline,
+    // The receiver often signs in while this list is open.
+    refetchInterval: POLL_INTERVAL_MS,
     gcTime: 0,
     queryFn: async ({ signal }) =>
       (await listTransferCandidates({ client, signal, path: { incidentId } })).data,
@@ -96,7 +100,11 @@ export function CandidateList({ onRequested }: CandidateListProps): ReactElement
           trailing={
             request.isPending && request.variables.id === candidate.id ? (
               <Spinner tone="muted" />
-            ) : undefined
+            ) : (
+              <Text tone="accent" className="font-semibold">
+                {t('transfer.candidates.offer')}
+              </Text>
+            )
           }
           hasDivider={index > 0}
           isDisabled={request.isPending}

@@ -51,6 +51,16 @@ describe('replay', () => {
     expect(screen.getByLabelText(/^Engine 1, Fire attack/)).toBeOnTheScreen();
   });
 
+  it('says so when it rewinds to before the first entry of the filtered kind', async () => {
+    await renderReplay(5);
+    await pressControl('Log', 'tab');
+    await pressControl('Tasks', 'radio');
+
+    await pressControl('Previous entry');
+
+    expect(screen.getByText('Nothing of this kind yet')).toBeOnTheScreen();
+  });
+
   it('stands still until it is played', async () => {
     await renderReplay(10);
 
