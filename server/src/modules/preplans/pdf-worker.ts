@@ -1,11 +1,10 @@
-import { PDFDocument } from 'pdf-lib';
-
-// pdf-lib prints a plain-text warning for each damaged object, which would corrupt the JSON log.
-console.warn = (): void => undefined;
+import { getDocumentProxy } from 'unpdf';
 
 /** The entry point of the PDF thread; Piscina calls the default export. */
 export default async function readPageCount(bytes: Uint8Array): Promise<number> {
-  // Many drawings are encrypted only to restrict editing, and open without a password.
-  const document = await PDFDocument.load(bytes, { ignoreEncryption: true, updateMetadata: false });
-  return document.getPageCount();
+  // PDF.js prints its warnings as plain text, which would corrupt the JSON log.
+  const document = await getDocumentProxy(bytes, { verbosity: 0 });
+  const pageCount = document.numPages;
+  await document.destroy();
+  return pageCount;
 }
