@@ -73,8 +73,14 @@ describe('PDF incident report', () => {
     expect(await fetchPdfText()).toContain('1000:00:00 Duration');
   });
 
-  it.each(['王伟', '🚒'])('says where to find %s, which its font lacks', async (text) => {
-    await appendEntry(admin, incidentId, { text });
+  it('prints an emoji', async () => {
+    await appendEntry(admin, incidentId, { text: 'Second 🚒 due' });
+
+    expect(await fetchPdfText()).toContain('Second 🚒 due');
+  });
+
+  it('says where to find the characters that its fonts lack', async () => {
+    await appendEntry(admin, incidentId, { text: '王伟' });
 
     expect(await fetchPdfText()).toContain('only the CSV and Excel exports can show');
   });

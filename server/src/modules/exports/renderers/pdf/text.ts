@@ -1,3 +1,4 @@
+import { isPrintable, splitFontRuns } from './font-runs.js';
 import type { TextStyle } from './theme.js';
 
 type Document = PDFKit.PDFDocument;
@@ -9,14 +10,17 @@ export interface TextBox {
   align?: 'left' | 'center' | 'right';
 }
 
-/** Emoji, and the scripts that the embedded font lacks. pdfkit draws a box for each character. */
-const UNPRINTABLE_PATTERN =
-  /[^\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Common}\p{sc=Inherited}]|\p{Emoji_Presentation}/u;
-
 const documentsWithUnprintableText = new WeakSet<Document>();
 
 export function hasUnprintableText(document: Document): boolean {
   return documentsWithUnprintableText.has(document);
+}
+
+function measureLine(document: Document, line: string, style: TextStyle): number {
+  return splitFontRuns(line, style.font).reduce(
+    (width, { text, font }) => width + document.font(font, style.size).widthOfString(text),
+    0,
+  );
 }
 
 /**
@@ -29,8 +33,7 @@ export function wrapText(
   style: TextStyle,
   width: number,
 ): string[] {
-  document.font(style.font).fontSize(style.size);
-  const fitsWidth = (line: string): boolean => document.widthOfString(line) <= width;
+  const fitsWidth = (line: string): boolean => measureLine(document, line, style) <= width;
   return text
     .normalize('NFC')
     .split(/\r\n|\r|\n/)
@@ -71,19 +74,28 @@ export function drawLines(
   box: TextBox,
 ): number {
   const cursorY = document.y;
-  document.font(style.font).fontSize(style.size).fillColor(style.color);
+  document.fillColor(style.color);
   lines.forEach((line, index) => {
-    if (UNPRINTABLE_PATTERN.test(line)) documentsWithUnprintableText.add(document);
-    const x = box.x + getAlignmentOffset(document, line, box);
-    document.text(line, x, box.y + index * style.lineHeight, { lineBreak: false });
+    if (!isPrintable(line)) documentsWithUnprintableText.add(document);
+    const y = box.y + index * style.lineHeight;
+    let x = box.x + getAlignmentOffset(document, line, style, box);
+    for (const { text, font } of splitFontRuns(line, style.font)) {
+      document.font(font, style.size).text(text, x, y, { lineBreak: false });
+      x += document.widthOfString(text);
+    }
   });
   document.y = cursorY;
   return box.y + lines.length * style.lineHeight;
 }
 
-function getAlignmentOffset(document: Document, line: string, { width, align }: TextBox): number {
-  if (align === 'right') return width - document.widthOfString(line);
-  if (align === 'center') return (width - document.widthOfString(line)) / 2;
+function getAlignmentOffset(
+  document: Document,
+  line: string,
+  style: TextStyle,
+  { width, align }: TextBox,
+): number {
+  if (align === 'right') return width - measureLine(document, line, style);
+  if (align === 'center') return (width - measureLine(document, line, style)) / 2;
   return 0;
 }
 
