@@ -127,3 +127,26 @@ export async function fetchLog(user: TestUser, incidentId: string): Promise<Stor
 export async function fetchSummary(user: TestUser, incidentId: string): Promise<IncidentSummary> {
   return buildIncidentSummary(incidentId, await fetchLog(user, incidentId));
 }
+
+/** Posts one entry, and returns `accepted` or the code of its rejection. */
+export async function tryEntry(
+  user: TestUser,
+  incidentId: string,
+  overrides?: Partial<LogEntry>,
+): Promise<string> {
+  const result = await postEntry(user, incidentId, overrides);
+  return result.status === 'accepted' ? result.status : result.error.code;
+}
+
+/** Like `tryEntry`. The entry's kind is `note`, which shows that no rule depends on the kind. */
+export function tryChange(user: TestUser, incidentId: string, change: Change): Promise<string> {
+  return tryEntry(user, incidentId, { changes: [change] });
+}
+
+export function tryIncidentFields(
+  user: TestUser,
+  incidentId: string,
+  fields: RecordFields<'incident'>,
+): Promise<string> {
+  return tryChange(user, incidentId, buildIncidentChange(incidentId, fields));
+}

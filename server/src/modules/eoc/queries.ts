@@ -3,9 +3,9 @@ import { and, eq } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database.js';
 import { type IncidentRow, incidents } from '../../db/schema/incidents.js';
 import { resourceRequests } from '../../db/schema/integrations.js';
-import { httpErrors } from '../../http/errors.js';
 import { listRecordEntries } from '../log/queries.js';
 import { buildIncidentSummary, getRecord } from '../log/summary.js';
+import { eocErrors } from './errors.js';
 import { type ResourceRequest, toResourceRequest } from './schemas.js';
 
 export interface RequestOnIncident {
@@ -41,6 +41,6 @@ export async function getRequest(
       and(eq(resourceRequests.departmentId, departmentId), eq(resourceRequests.id, requestId)),
     );
   const request = row && (await findIncidentRequest(executor, row.incident, requestId));
-  if (!request) throw httpErrors.notFound('Resource request', requestId);
+  if (!request) throw eocErrors.requestNotFound(requestId);
   return { request, incident: row.incident };
 }

@@ -4,15 +4,13 @@ import { defineRoute } from '../../http/route.js';
 import { readIncomingMessage } from '../integrations/incoming.js';
 import { recordIntegrationMessage } from '../integrations/queries.js';
 import { departmentParamsSchema } from '../integrations/schemas.js';
-import { logErrors } from '../log/errors.js';
-import { getRequest } from './queries.js';
 import {
   eocStatusReportSchema,
   requestParamsSchema,
   resourceRequestInputSchema,
   resourceRequestSchema,
 } from './schemas.js';
-import { cancelRequest, saveRequest } from './service.js';
+import { cancelRequest, loadRequest, saveRequest } from './service.js';
 import { describeRequest, recordEocReport } from './status.js';
 
 export const eocRoutes = [
@@ -35,15 +33,8 @@ export const eocRoutes = [
     access: 'member',
     params: requestParamsSchema,
     response: resourceRequestSchema,
-    async handle({ dependencies: { database }, session, params }) {
-      const { request, incident } = await getRequest(
-        database,
-        session.departmentId,
-        params.requestId,
-      );
-      if (incident.deletedAt) throw logErrors.incidentDeleted(incident.id);
-      return request;
-    },
+    handle: ({ dependencies, session, params }) =>
+      loadRequest(dependencies, session, params.requestId),
   }),
 
   defineRoute({

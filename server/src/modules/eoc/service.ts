@@ -4,15 +4,20 @@ import { runTransaction } from '../../db/database.js';
 import { resourceRequests } from '../../db/schema/integrations.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Session } from '../auth/sessions.js';
-import { assertCanCommand, assertIncidentActive } from '../incidents/permissions.js';
-import { lockIncident } from '../incidents/queries.js';
+import {
+  assertCanCommand,
+  assertIncidentActive,
+  assertIncidentNotDeleted,
+  isIncidentVisible,
+} from '../incidents/permissions.js';
+import { lockIncident } from '../incidents/access.js';
 import { integrationErrors } from '../integrations/errors.js';
 import { findIntegration } from '../integrations/queries.js';
 import { updateRecord } from '../log/build-change.js';
 import { appendServerEntry } from '../log/server-entries.js';
 import { deliverRequestJob } from './delivery.js';
 import { eocErrors } from './errors.js';
-import { findIncidentRequest } from './queries.js';
+import { findIncidentRequest, getRequest } from './queries.js';
 import type { ResourceRequest, ResourceRequestInput } from './schemas.js';
 import { changeRequestStatus, describeRequest, isDelivered } from './status.js';
 
@@ -27,12 +32,13 @@ function describeSubmission(request: ResourceRequest): string {
 /** Saves a draft or queues a request for delivery. Once it is queued, repeats change nothing. */
 export function saveRequest(
   dependencies: Dependencies,
-  { departmentId, member }: Session,
+  session: Session,
   { id = randomUUID(), incidentId, isDraft = false, ...content }: ResourceRequestInput,
 ): Promise<ResourceRequest> {
   const { database, jobQueue, clock } = dependencies;
+  const { departmentId, member } = session;
   return runTransaction(database, async (transaction) => {
-    const incident = await lockIncident(transaction, departmentId, incidentId);
+    const incident = await lockIncident(transaction, session, incidentId);
     const previous = await findIncidentRequest(transaction, incident, id);
     if (previous && previous.status !== 'draft') return previous;
 
@@ -73,6 +79,17 @@ export function saveRequest(
   });
 }
 
+export async function loadRequest(
+  { database }: Dependencies,
+  { departmentId, member }: Session,
+  requestId: string,
+): Promise<ResourceRequest> {
+  const { request, incident } = await getRequest(database, departmentId, requestId);
+  if (!isIncidentVisible(incident, member.id)) throw eocErrors.requestNotFound(requestId);
+  assertIncidentNotDeleted(incident);
+  return request;
+}
+
 /** Discards a draft, or stops a delivery so that a request made by radio is not filled twice. */
 export function cancelRequest(
   dependencies: Dependencies,
@@ -80,6 +97,7 @@ export function cancelRequest(
   requestId: string,
 ): Promise<ResourceRequest> {
   return changeRequestStatus(dependencies, departmentId, requestId, ({ request, incident }) => {
+    if (!isIncidentVisible(incident, member.id)) throw eocErrors.requestNotFound(requestId);
     assertCanCommand(incident, member, 'cancel a request');
     if (isDelivered(request)) throw eocErrors.alreadyDelivered(requestId);
     if (request.status === 'cancelled') return null;

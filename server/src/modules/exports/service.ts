@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies.js';
 import type { FileResponse } from '../../http/route.js';
 import { formatInZone } from '../../lib/time-format.js';
 import type { Session } from '../auth/sessions.js';
-import { getIncidentRow } from '../incidents/queries.js';
+import { getIncidentRow } from '../incidents/access.js';
 import { listEntries } from '../log/queries.js';
 import { loadPhotoImages } from '../photos/service.js';
 import { renderInWorker } from './render-pool.js';
@@ -51,7 +51,7 @@ export async function exportIncident(
   incidentId: string,
   format: ExportFormat,
 ): Promise<FileResponse> {
-  const incident = await getIncidentRow(database, session.departmentId, incidentId);
+  const incident = await getIncidentRow(database, session, incidentId);
   const content = await renderInWorker({
     format,
     heading: buildHeading(incident, session, clock.now()),

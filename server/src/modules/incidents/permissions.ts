@@ -4,6 +4,14 @@ import { httpErrors } from '../../http/errors.js';
 import { hasRole } from '../auth/roles.js';
 import { logErrors } from '../log/errors.js';
 
+/** A simulation is private to the member who runs it. To anyone else it does not exist. */
+export function isIncidentVisible(
+  { isSimulation, createdByMemberId }: Pick<IncidentRow, 'isSimulation' | 'createdByMemberId'>,
+  memberId: string,
+): boolean {
+  return !isSimulation || createdByMemberId === memberId;
+}
+
 /** Throws 403 unless `member` is the IC, an officer, an admin, or runs this simulation. */
 export function assertCanCommand(
   incident: IncidentRow,
@@ -17,4 +25,8 @@ export function assertCanCommand(
 
 export function assertIncidentActive(incident: IncidentRow): void {
   if (incident.status === 'closed') throw logErrors.incidentClosed(incident.id);
+}
+
+export function assertIncidentNotDeleted(incident: IncidentRow): void {
+  if (incident.deletedAt) throw logErrors.incidentDeleted(incident.id);
 }

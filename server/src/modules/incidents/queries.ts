@@ -1,11 +1,8 @@
 import { and, desc, eq, ilike, isNull, type SQL, sql } from 'drizzle-orm';
 
-import { definePreparedQuery, type QueryExecutor, type Transaction } from '../../db/database.js';
+import { definePreparedQuery, type QueryExecutor } from '../../db/database.js';
 import { type IncidentRow, incidents } from '../../db/schema/incidents.js';
-import { httpErrors } from '../../http/errors.js';
 import type { Session } from '../auth/sessions.js';
-import { logErrors } from '../log/errors.js';
-import { lockDepartmentLog } from '../log/storage.js';
 import {
   formatListCursor,
   type IncidentList,
@@ -26,7 +23,7 @@ const getIncidentQuery = definePreparedQuery((executor) =>
     .prepare('find_incident'),
 );
 
-/** Also finds a deleted incident. */
+/** Also finds a deleted incident and anyone's simulation. Requests use `getIncidentRow`. */
 export async function findIncidentRow(
   executor: QueryExecutor,
   departmentId: string,
@@ -34,28 +31,6 @@ export async function findIncidentRow(
 ): Promise<IncidentRow | null> {
   const [incident] = await getIncidentQuery(executor).execute({ departmentId, incidentId });
   return incident ?? null;
-}
-
-/** Throws 404 for an incident that is unknown, deleted or another department's. */
-export async function getIncidentRow(
-  executor: QueryExecutor,
-  departmentId: string,
-  incidentId: string,
-): Promise<IncidentRow> {
-  const incident = await findIncidentRow(executor, departmentId, incidentId);
-  if (!incident) throw httpErrors.notFound('Incident', incidentId);
-  if (incident.deletedAt) throw logErrors.incidentDeleted(incidentId);
-  return incident;
-}
-
-/** Like `getIncidentRow`, and no other writer can change the incident's log until commit. */
-export async function lockIncident(
-  transaction: Transaction,
-  departmentId: string,
-  incidentId: string,
-): Promise<IncidentRow> {
-  await lockDepartmentLog(transaction, departmentId);
-  return getIncidentRow(transaction, departmentId, incidentId);
 }
 
 function matchSearchWord(word: string): SQL {

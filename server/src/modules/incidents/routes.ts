@@ -1,5 +1,6 @@
 import { defineRoute } from '../../http/route.js';
-import { getIncidentRow, listIncidents } from './queries.js';
+import { getIncidentRow } from './access.js';
+import { listIncidents } from './queries.js';
 import {
   createdIncidentSchema,
   createIncidentRequestSchema,
@@ -46,7 +47,7 @@ export const incidentRoutes = [
     params: incidentParamsSchema,
     response: incidentSchema,
     async handle({ dependencies: { database }, session, params }) {
-      return toIncident(await getIncidentRow(database, session.departmentId, params.incidentId));
+      return toIncident(await getIncidentRow(database, session, params.incidentId));
     },
   }),
 ];

@@ -8,7 +8,7 @@ import { logErrors } from '../log/errors.js';
 import { LogWriter } from '../log/log-writer.js';
 import { parseEntry } from '../log/parse-entry.js';
 import { findEntries } from '../log/queries.js';
-import { getIncidentRow } from './queries.js';
+import { canUploadToIncident } from './access.js';
 import { type CreatedIncident, toIncident } from './schemas.js';
 
 /** Creates an incident from its first entry. Repeating the request returns the same result. */
@@ -27,7 +27,9 @@ export function createIncident(
     const [duplicate] = await findEntries(transaction, departmentId, [entry.id]);
     if (duplicate && duplicate.incidentId !== incidentId) throw logErrors.entryIdInUse(entry.id);
     if (writer.incident) {
-      if (!duplicate) throw httpErrors.conflict(`incidentId ${incidentId} is already in use`);
+      if (!duplicate || !(await canUploadToIncident(transaction, session, writer.incident))) {
+        throw httpErrors.conflict(`incidentId ${incidentId} is already in use`);
+      }
       return { incident: toIncident(writer.incident), entry: duplicate };
     }
     // A session from before the subscription lapsed may hold an incident that it started offline.
@@ -38,7 +40,6 @@ export function createIncident(
     const acceptEntry = createEntryAcceptor(writer, session, dependencies.config.secretKey);
     const storedEntry = await writer.append(await acceptEntry(entry));
     await writer.flush();
-    const incident = await getIncidentRow(transaction, departmentId, incidentId);
-    return { incident: toIncident(incident), entry: storedEntry };
+    return { incident: toIncident(writer.getIncident()), entry: storedEntry };
   });
 }

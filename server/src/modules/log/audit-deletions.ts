@@ -1,7 +1,7 @@
 import { recordAuditEvent } from '../audit/service.js';
 import type { Session } from '../auth/sessions.js';
 import { describeIncident } from '../incidents/describe-incident.js';
-import { isDeletion } from './authorization.js';
+import { isDeletion } from './authorization/ownership.js';
 import type { LogWriter } from './log-writer.js';
 import type { StoredLogEntry } from './schemas.js';
 

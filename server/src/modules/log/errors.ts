@@ -11,6 +11,8 @@ export const logErrors = {
     new ApiError(409, 'incidentClosed', `Incident ${incidentId} is closed`),
   incidentDeleted: (incidentId: string): ApiError =>
     new ApiError(404, 'incidentDeleted', `Incident ${incidentId} is deleted`),
+  emergencyOpen: (incidentId: string): ApiError =>
+    new ApiError(409, 'emergencyOpen', `Incident ${incidentId} has an open Mayday or Missing`),
   dependencyRejected: (id: string): ApiError =>
     new ApiError(409, 'dependencyRejected', `The entry that creates ${id} was rejected`),
 };

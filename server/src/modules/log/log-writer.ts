@@ -58,6 +58,12 @@ export class LogWriter {
     return entry;
   }
 
+  /** Returns `incident`, which exists once an entry has been appended. */
+  getIncident(): IncidentRow {
+    if (!this.incident) throw new Error('LogWriter has no incident before its first entry');
+    return this.incident;
+  }
+
   async flush(): Promise<void> {
     await insertEntryRows(this.transaction, this.bufferedRows);
     this.bufferedRows = [];

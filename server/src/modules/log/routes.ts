@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineRoute } from '../../http/route.js';
-import { getIncidentRow } from '../incidents/queries.js';
+import { getIncidentRow } from '../incidents/access.js';
 import { incidentParamsSchema } from '../incidents/schemas.js';
 import { listEntries } from './queries.js';
 import {
@@ -22,7 +22,7 @@ export const logRoutes = [
     params: incidentParamsSchema,
     response: z.object({ entries: z.array(storedLogEntrySchema) }),
     async handle({ dependencies: { database }, session, params }) {
-      const incident = await getIncidentRow(database, session.departmentId, params.incidentId);
+      const incident = await getIncidentRow(database, session, params.incidentId);
       return { entries: await listEntries(database, incident) };
     },
   }),

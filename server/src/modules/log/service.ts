@@ -3,6 +3,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError, httpErrors } from '../../http/errors.js';
 import { idSchema } from '../../lib/schemas.js';
 import type { Session } from '../auth/sessions.js';
+import { canUploadToIncident } from '../incidents/access.js';
 import { createEntryAcceptor } from './accept-entry.js';
 import { auditDeletions } from './audit-deletions.js';
 import { logErrors } from './errors.js';
@@ -37,7 +38,9 @@ export function appendEntries(
   return runTransaction(dependencies.database, async (transaction) => {
     const writer = await LogWriter.open(transaction, dependencies, departmentId, incidentId);
     const { incident } = writer;
-    if (!incident) throw httpErrors.notFound('Incident', incidentId);
+    if (!incident || !(await canUploadToIncident(transaction, session, incident))) {
+      throw httpErrors.notFound('Incident', incidentId);
+    }
     const acceptEntry = createEntryAcceptor(writer, session, dependencies.config.secretKey);
     const duplicates = await findEntries(transaction, departmentId, entryIds);
     const storedEntries = new Map(duplicates.map((entry) => [entry.id, entry]));

@@ -7,7 +7,9 @@ import { httpErrors } from '../../http/errors.js';
 import { hasRole } from '../auth/roles.js';
 import { listDeviceMembers, type Session } from '../auth/sessions.js';
 import { deleteFile, findFile, type StoredFile, storeFile } from '../files/service.js';
-import { getIncidentRow } from '../incidents/queries.js';
+import { canUploadToIncident, getIncidentRow } from '../incidents/access.js';
+import { assertIncidentNotDeleted } from '../incidents/permissions.js';
+import { findIncidentRow } from '../incidents/queries.js';
 import { type IncidentReference, listRecordEntries } from '../log/queries.js';
 import { buildIncidentSummary, type SummaryRecord } from '../log/summary.js';
 import { notifyResourceChanged } from '../sync/notifications.js';
@@ -22,16 +24,15 @@ interface PhotoReference {
 
 async function findPhoto(
   executor: QueryExecutor,
-  { departmentId }: Session,
-  { incidentId, photoId }: PhotoReference,
+  incident: IncidentReference,
+  photoId: string,
 ): Promise<SummaryRecord<'photo'> | undefined> {
-  const incident = await getIncidentRow(executor, departmentId, incidentId);
   const entries = await listRecordEntries(executor, incident, photoId);
-  return buildIncidentSummary(incidentId, entries).records.photo?.get(photoId);
+  return buildIncidentSummary(incident.id, entries).records.photo?.get(photoId);
 }
 
 /** A device's photos survive sign-out, so the uploader may be a later member on that device. */
-async function mayUpload(
+async function canUploadPhoto(
   executor: QueryExecutor,
   session: Session,
   authorId: string | null,
@@ -48,13 +49,19 @@ export async function savePhotoImage(
   image: StoredFile,
 ): Promise<void> {
   const { departmentId } = session;
+  const { incidentId, photoId } = reference;
   if (!image.content.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
     throw photoErrors.notJpeg();
   }
   await runTransaction(database, async (transaction) => {
-    const photo = await findPhoto(transaction, session, reference);
-    if (!photo) throw photoErrors.notLogged(reference.photoId);
-    if (!(await mayUpload(transaction, session, photo.createdByMemberId))) {
+    const incident = await findIncidentRow(transaction, departmentId, incidentId);
+    if (!incident || !(await canUploadToIncident(transaction, session, incident))) {
+      throw httpErrors.notFound('Incident', incidentId);
+    }
+    assertIncidentNotDeleted(incident);
+    const photo = await findPhoto(transaction, incident, photoId);
+    if (!photo) throw photoErrors.notLogged(photoId);
+    if (!(await canUploadPhoto(transaction, session, photo.createdByMemberId))) {
       throw httpErrors.forbidden(`Only its author or an officer uploads photo ${photo.id}`);
     }
     const fileId = await storeFile(transaction, departmentId, image);
@@ -74,7 +81,8 @@ export async function loadPhotoImage(
   reference: PhotoReference,
 ): Promise<StoredFile> {
   const { incidentId, photoId } = reference;
-  const photo = await findPhoto(database, session, reference);
+  const incident = await getIncidentRow(database, session, incidentId);
+  const photo = await findPhoto(database, incident, photoId);
   if (photo?.deletedAt !== null) throw httpErrors.notFound('Photo', photoId);
 
   const [row] = await database

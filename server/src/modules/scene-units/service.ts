@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { httpErrors } from '../../http/errors.js';
 import type { Session } from '../auth/sessions.js';
 import { assertIncidentActive } from '../incidents/permissions.js';
-import { lockIncident } from '../incidents/queries.js';
+import { lockIncident } from '../incidents/access.js';
 import { updateRecord } from '../log/build-change.js';
 import type { Change } from '../log/changes.js';
 import { loadIncidentSummary } from '../log/queries.js';
@@ -94,12 +94,13 @@ function selectMembers(roster: Member[], memberIds: string[]): Member[] {
 /** Writes one entry that gives the unit `update`'s status and crew, or none if it has them. */
 export function updateSceneUnit(
   dependencies: Dependencies,
-  { departmentId, member }: Session,
+  session: Session,
   { incidentId, unitId }: { incidentId: string; unitId: string },
   update: SceneUnitUpdate,
 ): Promise<SceneUnitResult> {
+  const { departmentId, member } = session;
   return runTransaction(dependencies.database, async (transaction) => {
-    const incident = await lockIncident(transaction, departmentId, incidentId);
+    const incident = await lockIncident(transaction, session, incidentId);
     assertIncidentActive(incident);
     const summary = await loadIncidentSummary(transaction, incident);
     const at = dependencies.clock.now().toISOString();

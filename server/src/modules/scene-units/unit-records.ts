@@ -1,4 +1,5 @@
 import { deriveId } from '../../lib/derive-id.js';
+import { listOpenEmergencies } from '../log/emergencies.js';
 import {
   getRecord,
   type IncidentSummary,
@@ -36,7 +37,7 @@ export function getTaskName(summary: IncidentSummary, unit: UnitRecord): string 
 }
 
 export function hasOpenEmergency(summary: IncidentSummary, unitOnSceneId: string): boolean {
-  return [...listRecords(summary, 'mayday'), ...listRecords(summary, 'missingAlert')].some(
-    (emergency) => emergency.unitOnSceneId === unitOnSceneId && !emergency.resolvedAt,
+  return listOpenEmergencies(summary).some(
+    (emergency) => emergency.unitOnSceneId === unitOnSceneId,
   );
 }

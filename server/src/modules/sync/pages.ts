@@ -4,6 +4,7 @@ import { definePreparedQuery, getOnlyRow, type QueryExecutor } from '../../db/da
 import { type IncidentRow, incidents } from '../../db/schema/incidents.js';
 import { logEntries, type LogEntryRow } from '../../db/schema/log.js';
 import { syncStates } from '../../db/schema/sync.js';
+import { isIncidentVisible } from '../incidents/permissions.js';
 import { toStoredLogEntry } from '../log/schemas.js';
 import { createCursor, type Cursor, formatCursor } from './cursor.js';
 import { syncErrors } from './errors.js';
@@ -116,9 +117,7 @@ export async function loadSnapshot(
 
 /** A simulation reaches only the member who ran it, and a deleted incident only as its id. */
 export function toSyncResponse(page: SyncPage, memberId: string, now: Date): SyncResponse {
-  const visibleRows = page.rows.filter(
-    ({ incident }) => !incident.isSimulation || incident.createdByMemberId === memberId,
-  );
+  const visibleRows = page.rows.filter(({ incident }) => isIncidentVisible(incident, memberId));
   const deletedRows = visibleRows.filter(({ incident }) => incident.deletedAt !== null);
   const liveRows = visibleRows.filter(({ incident }) => incident.deletedAt === null);
   return {

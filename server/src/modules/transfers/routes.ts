@@ -1,6 +1,6 @@
 import { defineRoute, type Route } from '../../http/route.js';
 import { assertCanCommand } from '../incidents/permissions.js';
-import { getIncidentRow } from '../incidents/queries.js';
+import { getIncidentRow } from '../incidents/access.js';
 import { incidentParamsSchema } from '../incidents/schemas.js';
 import { listCandidates } from './candidates.js';
 import {
@@ -41,8 +41,9 @@ export const transferRoutes = [
     access: 'member',
     params: incidentParamsSchema,
     response: transferCandidatesSchema,
-    async handle({ dependencies: { database, clock }, session: { departmentId, member }, params }) {
-      const incident = await getIncidentRow(database, departmentId, params.incidentId);
+    async handle({ dependencies: { database, clock }, session, params }) {
+      const { member } = session;
+      const incident = await getIncidentRow(database, session, params.incidentId);
       assertCanCommand(incident, member, 'transfer command');
       return { candidates: await listCandidates(database, incident, member.id, clock.now()) };
     },

@@ -7,7 +7,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { httpErrors } from '../../http/errors.js';
 import type { Session } from '../auth/sessions.js';
 import { assertCanCommand, assertIncidentActive } from '../incidents/permissions.js';
-import { lockIncident } from '../incidents/queries.js';
+import { lockIncident } from '../incidents/access.js';
 import { updateRecord } from '../log/build-change.js';
 import { appendServerEntry } from '../log/server-entries.js';
 import { listCandidates } from './candidates.js';
@@ -24,12 +24,13 @@ import {
 
 export function requestTransfer(
   dependencies: Dependencies,
-  { departmentId, member }: Session,
+  session: Session,
   incidentId: string,
   { id = randomUUID(), toMemberId, toName }: TransferRequest,
 ): Promise<Transfer> {
+  const { departmentId, member } = session;
   return runTransaction(dependencies.database, async (transaction) => {
-    const incident = await lockIncident(transaction, departmentId, incidentId);
+    const incident = await lockIncident(transaction, session, incidentId);
     const transfers = await loadTransfers({ transaction, dependencies, incident });
     const repeatedTransfer = transfers.find((transfer) => transfer.id === id);
     if (repeatedTransfer) return repeatedTransfer;
@@ -70,12 +71,13 @@ export function requestTransfer(
 /** Accepts, declines or cancels. Repeating the same answer returns the transfer unchanged. */
 export async function answerTransfer(
   dependencies: Dependencies,
-  { departmentId, member }: Session,
+  session: Session,
   { incidentId, transferId }: { incidentId: string; transferId?: string | undefined },
   outcome: Exclude<TransferOutcome, 'expired'>,
 ): Promise<Transfer> {
+  const { member } = session;
   const result = await runTransaction(dependencies.database, async (transaction) => {
-    const incident = await lockIncident(transaction, departmentId, incidentId);
+    const incident = await lockIncident(transaction, session, incidentId);
     const locked = { transaction, dependencies, incident };
     const transfers = await loadTransfers(locked);
     const transfer = transfers.findLast(({ id }) => id === (transferId ?? id));

@@ -23,6 +23,7 @@ const EXAMPLES_BY_FIELD: Partial<Record<string, () => unknown>> = {
   tasks: () => [],
   benchmarks: () => [],
   checklists: () => [],
+  knownElementIds: () => [],
 };
 
 const TRANSFER_ANSWER_PATTERN = /\/transfer\/(accept|decline|cancel)$/;
