@@ -1,4 +1,4 @@
-import { and, arrayContains, eq, type SQL, sql } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import { definePreparedQuery, type QueryExecutor } from '../../db/database.js';
 import { CHANGES_INCIDENT_RECORD, logEntries } from '../../db/schema/log.js';
@@ -34,6 +34,20 @@ export async function loadIncidentSummary(
   incident: IncidentReference,
 ): Promise<IncidentSummary> {
   return buildIncidentSummary(incident.id, await listEntries(executor, incident));
+}
+
+export async function findLastEntry(
+  executor: QueryExecutor,
+  incident: IncidentReference,
+): Promise<Pick<StoredLogEntry, 'id' | 'sequence'> | undefined> {
+  // Matching the department too would let the planner scan its whole log backwards.
+  const [row] = await executor
+    .select({ id: logEntries.id, sequence: logEntries.sequence })
+    .from(logEntries)
+    .where(eq(logEntries.incidentId, incident.id))
+    .orderBy(desc(logEntries.sequence))
+    .limit(1);
+  return row;
 }
 
 export function listIncidentRecordEntries(

@@ -7,13 +7,12 @@ import type { Dependencies } from '../../dependencies.js';
 import { createToken } from '../../lib/tokens.js';
 import type { Session } from '../auth/sessions.js';
 import { assertCanCommand } from '../incidents/permissions.js';
-import { lockIncident } from '../incidents/queries.js';
-import { loadIncidentSummary } from '../log/queries.js';
+import { lockIncident } from '../incidents/access.js';
 import { appendServerEntry } from '../log/server-entries.js';
 import { sharingErrors } from './errors.js';
 import { findLink, getExpiryCutoff, LINK_LIFETIME_HOURS } from './queries.js';
 import type { SharedDashboard } from './schemas.js';
-import { countVictims, listViewerRecords } from './viewer-records.js';
+import { loadViewerContent } from './viewer-content.js';
 
 async function logSharing(
   transaction: Transaction,
@@ -37,7 +36,7 @@ export function startSharing(
   incidentId: string,
 ): Promise<string> {
   return runTransaction(dependencies.database, async (transaction) => {
-    const incident = await lockIncident(transaction, session.departmentId, incidentId);
+    const incident = await lockIncident(transaction, session, incidentId);
     if (incident.isSimulation) throw sharingErrors.simulationNotShareable(incidentId);
     assertCanCommand(incident, session.member, 'share the dashboard');
     if (incident.closedAt && incident.closedAt <= getExpiryCutoff(dependencies.clock.now())) {
@@ -66,7 +65,7 @@ export function stopSharing(
   incidentId: string,
 ): Promise<void> {
   return runTransaction(dependencies.database, async (transaction) => {
-    const incident = await lockIncident(transaction, session.departmentId, incidentId);
+    const incident = await lockIncident(transaction, session, incidentId);
     assertCanCommand(incident, session.member, 'stop sharing the dashboard');
     await transaction.delete(shareLinks).where(eq(shareLinks.incidentId, incidentId));
     if (incident.isShared) {
@@ -83,14 +82,11 @@ export async function findSharedDashboard(
   const now = clock.now();
   const link = await findLink(database, token, now);
   if (!link) return null;
-  const summary = await loadIncidentSummary(database, link.incident);
   return {
     incidentId: link.incident.id,
     departmentName: link.department.name,
     timezone: link.department.timezone,
-    records: listViewerRecords(summary),
-    victimCounts: countVictims(summary),
-    changedAt: summary.entries.at(-1)?.at ?? link.incident.startedAt.toISOString(),
+    ...(await loadViewerContent(database, link.incident)),
     generatedAt: now.toISOString(),
   };
 }
