@@ -5,6 +5,7 @@ import { addressRoutes } from './addresses/routes.js';
 import { auditRoutes } from './audit/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { cadRoutes } from './cad/routes.js';
+import { directoryRoutes } from './directory/routes.js';
 import { deliverRequestJob } from './eoc/delivery.js';
 import { eocRoutes } from './eoc/routes.js';
 import { exportRoutes } from './exports/routes.js';
@@ -59,6 +60,7 @@ export const routes: Route[] = [
   ...eocRoutes,
   ...photoRoutes,
   ...transferRoutes,
+  ...directoryRoutes,
 ];
 
 export const jobs: Job[] = [deliverRequestJob, expireTransferJob];

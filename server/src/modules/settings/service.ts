@@ -1,4 +1,3 @@
-import { subYears } from 'date-fns';
 import { eq, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow, runTransaction } from '../../db/database.js';
@@ -8,7 +7,7 @@ import { listLinkedIntegrations } from '../integrations/queries.js';
 import { listInventoryItems, listPartnerItems } from '../inventory/queries.js';
 import { listMembers } from '../members/service.js';
 import { listPartners } from '../partners/queries.js';
-import { listPlatoons, listShiftsEndingAfter } from '../shifts/queries.js';
+import { listPlatoons, listRecentShifts } from '../shifts/queries.js';
 import { listTemplates } from '../templates/queries.js';
 import { listUnits } from '../units/service.js';
 import type { DepartmentPatch, Settings } from './schemas.js';
@@ -31,7 +30,7 @@ export function loadSettings(
       units: await listUnits(transaction, departmentId),
       templates: await listTemplates(transaction, departmentId),
       platoons: await listPlatoons(transaction, departmentId),
-      shifts: await listShiftsEndingAfter(transaction, departmentId, subYears(now, 1)),
+      shifts: await listRecentShifts(transaction, departmentId, now),
       inventoryItems: await listInventoryItems(transaction, departmentId),
       partners: await listPartners(transaction, departmentId),
       partnerItems: await listPartnerItems(transaction, departmentId),

@@ -2,7 +2,12 @@ import { members } from '../../db/schema/members.js';
 import { units } from '../../db/schema/units.js';
 import { assertOwnedIds } from '../settings/ownership.js';
 import type { SettingsWrite } from '../settings/settings-write.js';
-import type { ShiftAssignment } from './schemas.js';
+import type { Platoon, Shift, ShiftAssignment } from './schemas.js';
+
+/** Returns the shift's own assignments, or else its platoon's. */
+export function getShiftAssignments(shift: Shift, platoons: Platoon[]): ShiftAssignment[] {
+  return shift.assignments ?? platoons.find(({ id }) => id === shift.platoonId)?.assignments ?? [];
+}
 
 export async function assertOwnedAssignments(
   write: SettingsWrite,

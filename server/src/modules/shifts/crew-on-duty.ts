@@ -3,6 +3,7 @@ import { groupBy } from '../../lib/group-by.js';
 import type { Member } from '../members/schemas.js';
 import { listMembers } from '../members/service.js';
 import { listUnits } from '../units/service.js';
+import { getShiftAssignments } from './assignments.js';
 import { listPlatoons, listShiftsOnDuty } from './queries.js';
 
 /**
@@ -25,10 +26,7 @@ export async function loadCrewsOnDuty(
   const findActiveMembers = (ids: string[]): Member[] =>
     [...new Set(ids)].flatMap((id) => activeMembers.get(id) ?? []);
   const assignments = shifts
-    .flatMap(
-      (shift) =>
-        shift.assignments ?? platoons.find(({ id }) => id === shift.platoonId)?.assignments ?? [],
-    )
+    .flatMap((shift) => getShiftAssignments(shift, platoons))
     .filter(({ unitId }) => unitId !== null);
   const assignmentsByUnit = groupBy(assignments, ({ unitId }) => unitId);
   const assignedIds = new Set(assignments.map(({ memberId }) => memberId));

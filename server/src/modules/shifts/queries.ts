@@ -1,3 +1,4 @@
+import { subYears } from 'date-fns';
 import { and, eq, gt, inArray, lte, type SQL } from 'drizzle-orm';
 
 import type { QueryExecutor } from '../../db/database.js';
@@ -59,12 +60,13 @@ async function listShifts(
   }));
 }
 
-export function listShiftsEndingAfter(
+/** Lists future shifts too, and omits those that ended more than a year before `now`. */
+export function listRecentShifts(
   executor: QueryExecutor,
   departmentId: string,
-  time: Date,
+  now: Date,
 ): Promise<Shift[]> {
-  return listShifts(executor, departmentId, gt(shifts.endsAt, time));
+  return listShifts(executor, departmentId, gt(shifts.endsAt, subYears(now, 1)));
 }
 
 /** A shift includes its start and excludes its end. */

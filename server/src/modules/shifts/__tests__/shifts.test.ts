@@ -83,6 +83,35 @@ describe('shifts', () => {
   });
 });
 
+describe('renaming a platoon', () => {
+  it('keeps its assignments', async () => {
+    const { admin } = await createTestDepartment(server);
+    const assignments = [{ memberId: admin.member.id, unitId: null }];
+    const id = await createRecord(admin, 'platoons', { assignments });
+
+    await admin.api.patch(`/platoons/${id}`).send({ label: 'Red' }).expect(204);
+
+    expect((await fetchSettings(admin)).platoons).toEqual([{ id, label: 'Red', assignments }]);
+  });
+
+  it.each([
+    { label: 'A shift', isOwnShift: true, expectedLabel: 'Red' },
+    { label: 'Parade detail', isOwnShift: true, expectedLabel: 'Parade detail' },
+    { label: 'A shift', isOwnShift: false, expectedLabel: 'A shift' },
+  ])(
+    'labels $label as $expectedLabel when isOwnShift is $isOwnShift',
+    async ({ label, isOwnShift, expectedLabel }) => {
+      const { admin } = await createTestDepartment(server);
+      const id = await createRecord(admin, 'platoons', { label: 'A shift' });
+      await createRecord(admin, 'shifts', { label, platoonId: isOwnShift ? id : null });
+
+      await admin.api.patch(`/platoons/${id}`).send({ label: 'Red' }).expect(204);
+
+      expect((await fetchSettings(admin)).shifts).toMatchObject([{ label: expectedLabel }]);
+    },
+  );
+});
+
 describe('loadCrewsOnDuty', () => {
   /** Engine 1's default crew is Dana Morgan. A shift puts Sam Bell on it until 11:00 on March 15. */
   async function createStaffedUnit(): Promise<{
