@@ -4,7 +4,6 @@ import { nativeClock } from '@/adapters/clock/native';
 import { nativeIds } from '@/adapters/ids/native';
 import { nativeKeepAwake } from '@/adapters/keep-awake/native';
 import { nativeLocation } from '@/adapters/location/native';
-import { nativePhotoPicker } from '@/adapters/photo-picker/native';
 import { createNativeStorage } from '@/adapters/storage/native';
 
 import { browserDateTimePicker } from './date-time-picker';
@@ -16,6 +15,7 @@ import { createBrowserNotifications } from './notifications';
 import { browserOrientation } from './orientation';
 import { browserPager } from './pager';
 import { browserPdfView } from './pdf-view';
+import { browserPhotoPicker } from './photo-picker';
 import { browserSecureStore } from './secure-store';
 import { browserSharing } from './sharing';
 import { createBrowserSound } from './sound';
@@ -44,5 +44,5 @@ export const browserAdapters: Adapters = {
   orientation: browserOrientation,
   webView: browserWebView,
   dateTimePicker: browserDateTimePicker,
-  photoPicker: nativePhotoPicker,
+  photoPicker: browserPhotoPicker,
 };

@@ -1,8 +1,18 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import type { PdfViewAdapter, PdfViewProps } from '@/adapters/pdf-view/types';
 
-function PdfView({ uri, accessibilityLabel, backgroundColor }: PdfViewProps): ReactElement {
+function PdfView({
+  uri,
+  accessibilityLabel,
+  backgroundColor,
+  onError,
+}: PdfViewProps): ReactElement | null {
+  useEffect(() => {
+    if (!navigator.pdfViewerEnabled) onError();
+  }, [onError]);
+
+  if (!navigator.pdfViewerEnabled) return null;
   return (
     <iframe
       title={accessibilityLabel}
@@ -12,5 +22,5 @@ function PdfView({ uri, accessibilityLabel, backgroundColor }: PdfViewProps): Re
   );
 }
 
-/** Uses the browser's own PDF viewer. */
+/** Uses the browser's own PDF viewer, and reports an error in a browser that has none. */
 export const browserPdfView: PdfViewAdapter = { PdfView };

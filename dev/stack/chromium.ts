@@ -1,20 +1,19 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-const EXECUTABLE_NAMES = [
-  'chromium-headless-shell',
-  'chromium',
-  'chromium-browser',
-  'google-chrome',
-];
+const FULL_BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Launches the installed Chromium: `CHROMIUM_PATH`, or the first one on `PATH`. */
-export function getChromiumLaunchOptions(): LaunchOptions {
+export function getChromiumLaunchOptions({ needsPdfViewer = false } = {}): LaunchOptions {
+  // The headless shell is faster, but has no PDF viewer.
+  const names = needsPdfViewer
+    ? FULL_BROWSER_NAMES
+    : ['chromium-headless-shell', ...FULL_BROWSER_NAMES];
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+    names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) {
-    throw new Error(`none of ${EXECUTABLE_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH`);
+    throw new Error(`none of ${names.join(', ')} is on PATH; set CHROMIUM_PATH`);
   }
   // The map stand-in needs WebGL, which a machine without a GPU renders in software.
   return {

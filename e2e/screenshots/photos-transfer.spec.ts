@@ -1,9 +1,12 @@
 import { createAccount } from '@dev/seed/accounts';
+import { startSeededIncident } from '@dev/seed/incident-writer';
 import { getDemoPhotoPath } from '@dev/seed/photos';
 
+import { simulateCondition } from '../support/conditions';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
+import { pressButton } from '../support/settings';
 
 for (const layout of LAYOUTS) {
   test(`photos on a ${layout}`, async ({ demo, openDevice }) => {
@@ -21,6 +24,29 @@ for (const layout of LAYOUTS) {
 
     await tiles.first().click();
     await captureScreen(page, 'photo-viewer');
+  });
+
+  test(`no photos, no camera and nobody to transfer to on a ${layout}`, async ({
+    admin,
+    openDevice,
+  }) => {
+    const { id } = await startSeededIncident(admin, { address: '52 Orchard Lane' });
+    const page = await openDevice({ session: admin, layout, path: `/incidents/${id}?tab=photos` });
+    await expect(page.getByText('No photos yet')).toBeVisible();
+    await captureScreen(page, 'photos-empty');
+
+    await simulateCondition(page, 'cameraDenied');
+    await page.reload();
+    await expect(page.getByText('Camera access is off')).toBeVisible();
+    await captureScreen(page, 'photos-camera-denied');
+
+    await pressButton(page, 'Incident menu');
+    await pressButton(page, 'Transfer command');
+    await expect(page.getByText('No one else is signed in')).toBeVisible();
+    await captureScreen(page, 'transfer-empty');
+    await page.context().setOffline(true);
+    await expect(page.getByText('An offer needs a connection')).toBeVisible();
+    await captureScreen(page, 'transfer-offline');
   });
 
   test(`transfer of command on a ${layout}`, async ({ demo, openDevice }) => {
@@ -49,5 +75,9 @@ for (const layout of LAYOUTS) {
     await expect(receiverPage.getByText('BC Morgan offers you command')).toBeVisible();
     await captureScreen(receiverPage, 'transfer-offer');
     await captureScreen(page, 'transfer-pending');
+
+    await pressButton(receiverPage, 'Decline');
+    await expect(page.getByText(/declined\. Command has not changed/)).toBeVisible();
+    await captureScreen(page, 'transfer-declined');
   });
 }

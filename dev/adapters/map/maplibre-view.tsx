@@ -24,6 +24,15 @@ function toLayerSpecification(layer: MapLayer): LayerSpecification {
   return { ...layer, layout: layout ?? {} } as LayerSpecification;
 }
 
+/** Sets `data-drawing` on the container until the frame is complete. Screenshots wait for that. */
+function markWhileDrawing(map: MapLibreMap): void {
+  const container = map.getContainer();
+  container.toggleAttribute('data-drawing', true);
+  for (const type of ['dataloading', 'render', 'idle']) {
+    map.on(type, () => container.toggleAttribute('data-drawing', type !== 'idle'));
+  }
+}
+
 export function MapLibreView({ ref, ...props }: MapViewProps): ReactElement {
   const { sources, layers, pins, backgroundColor } = props;
   const containerRef = useRef<HTMLDivElement>(null);
@@ -55,6 +64,7 @@ export function MapLibreView({ ref, ...props }: MapViewProps): ReactElement {
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
     map.on('load', () => setLoadedMap(map));
+    markWhileDrawing(map);
     map.on('move', () =>
       getProps().onCameraChange({
         center: fromCoordinates(map.getCenter().toArray()),
