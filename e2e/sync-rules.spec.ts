@@ -2,8 +2,11 @@ import { createAccount } from '@dev/seed/accounts';
 import { fetchIncidentState, startSeededIncident } from '@dev/seed/incident-writer';
 
 import { closeIncident } from '@/domain/closing/close-incident';
+import { deleteIncident } from '@/domain/incidents/delete-incident';
 import { updateIncidentDetails } from '@/domain/incidents/edit-incident';
+import { declareMayday } from '@/domain/mayday/mayday-commands';
 import { addNote } from '@/domain/notes/notes';
+import { listOpenMaydays } from '@/domain/safety/open-emergencies';
 
 import { expect } from './support/fixtures';
 import { test, waitUntilSynced } from './support/node-devices';
@@ -64,4 +67,25 @@ test('the next member to sign in uploads the queue under its author', async ({
 
   const { entries } = await fetchIncidentState(admin, id);
   expect(entries.at(-1)).toMatchObject({ kind: 'closed', memberId: admin.member.id });
+});
+
+test("an offline deletion gives way to another device's Mayday", async ({ admin, startDevice }) => {
+  const incident = await startSeededIncident(admin);
+  const { adapters, department } = await startDevice(admin);
+  adapters.network.setConnected(false);
+  department.writer.runCommand(incident.id, deleteIncident, undefined);
+  incident.run(declareMayday, {});
+  await incident.upload();
+
+  adapters.network.setConnected(true);
+
+  await expect
+    .poll(() => department.queue.store.getState().refusedWrites)
+    .toMatchObject([{ refusal: { code: 'emergencyOpen' } }]);
+  await expect
+    .poll(() => {
+      const state = department.incidents.open(incident.id);
+      return state && [state.incident.deletedAt, listOpenMaydays(state).length];
+    })
+    .toEqual([null, 1]);
 });

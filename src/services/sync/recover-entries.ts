@@ -5,6 +5,7 @@ import type { EntryCache } from '../incidents/entry-cache';
 import type { IncidentDownloader } from '../incidents/incident-downloader';
 import type { IncidentLogs } from '../incidents/incident-logs';
 import { isStartEntry } from '../incidents/start-entry';
+import type { RefusedWrite } from '../queue/types';
 import type { WriteQueue } from '../queue/write-queue';
 import type { WriteReview } from '../queue/write-review';
 
@@ -62,6 +63,34 @@ async function recoverIncident(
 }
 
 /**
+ * A restored log reuses sequences, so a queued `baseSequence` could say that this device had seen
+ * a close that came later. No entry is written after its device has seen the close.
+ */
+function resetBaseSequences(queue: WriteQueue): void {
+  const writes = [...queue.iteratePending(), ...queue.store.getState().refusedWrites];
+  queue.update(
+    writes.flatMap((write) =>
+      write.type === 'entry' ? { ...write, entry: { ...write.entry, baseSequence: 0 } } : [],
+    ),
+  );
+}
+
+function isRefusedByRestore(write: RefusedWrite): boolean {
+  if (write.type !== 'entry') return false;
+  const { code } = write.refusal;
+  return code === 'notFound' || (code === 'incidentClosed' && write.entry.baseSequence === 0);
+}
+
+/**
+ * Queues again the entries that a restore may have made the server refuse. A device does not always
+ * detect the restore: another one can put back the same entries at the same sequences first.
+ */
+export function retryEntriesRefusedByRestore({ queue, review }: RecoveryDependencies): void {
+  const { refusedWrites } = queue.store.getState();
+  review.retry(...refusedWrites.filter(isRefusedByRestore).map(({ id }) => id));
+}
+
+/**
  * After a database restore, queues the cached entries that the server no longer has: the member's
  * own and, for an officer or admin, everyone else's.
  */
@@ -73,6 +102,7 @@ export async function recoverEntries(
   for (const incidentId of cache.listIncidentIds()) {
     await recoverIncident(dependencies, incidentId, signal);
   }
+  resetBaseSequences(queue);
   // An upload that ran before the restore was detected may have found its incident missing.
   const { refusedWrites } = queue.store.getState();
   review.retry(

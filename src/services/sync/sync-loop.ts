@@ -11,7 +11,11 @@ import type { ReadonlyStore } from '@/lib/readonly-store';
 import type { Connection } from '../connection/connection';
 import { runRetryLoop } from '../connection/retry-loop';
 import { applySyncPage } from './apply-sync-page';
-import { recoverEntries, type RecoveryDependencies } from './recover-entries';
+import {
+  recoverEntries,
+  type RecoveryDependencies,
+  retryEntriesRefusedByRestore,
+} from './recover-entries';
 import type { SyncPosition } from './sync-position';
 
 const LONG_POLL_SECONDS = 20;
@@ -98,6 +102,7 @@ export function startSyncLoop(dependencies: SyncLoopDependencies, signal: AbortS
     if (!page.hasMore && expectedIds.some((entryId) => receipts.has(entryId))) {
       return recoverFromRestore(stepSignal);
     }
+    if (!page.hasMore && !store.getState().isInSync) retryEntriesRefusedByRestore(dependencies);
     const { resourceVersions } = page;
     store.setState({ isInSync: !page.hasMore, hasSnapshot: true, resourceVersions });
   }

@@ -1,8 +1,10 @@
 import type { FakeServer } from '@dev/fake-server';
+import { FakeApiError } from '@dev/fake-server/route';
 import { FIREFIGHTER, OFFICER } from '@dev/testing/builders/department';
 import { buildEntry, getTimestamp, INCIDENT_ID, runCommand } from '@dev/testing/builders/incident';
 import {
   listStoredNotes,
+  LOG_URL,
   RETRY_WINDOW_MS,
   startIncidentOn,
   startSyncScenario,
@@ -119,6 +121,29 @@ describe('after a database restore', () => {
     );
 
     expect(device.listTexts()).toEqual(['Incident started', 'Lost', 'New']);
+  });
+
+  it('uploads a queued entry as one that had seen no close', async () => {
+    const { server, device } = await startSyncScenario();
+    writeNote(device, 'Lost');
+    await advanceTime();
+    server.database.getRejection = ({ baseSequence = 0 }) =>
+      baseSequence >= 2 ? { code: 'incidentClosed', message: 'Closed at sequence 2' } : undefined;
+
+    await restoreBackup(server, 1, () => writeNote(device, 'Queued'));
+
+    expect(listStoredNotes(server)).toEqual(['Lost', 'Queued']);
+  });
+
+  it('uploads a refused entry once another device has put back the same log', async () => {
+    const { server, device } = await startSyncScenario();
+    server.injectFault('POST', LOG_URL, new FakeApiError(404, 'notFound'));
+    writeNote(device, 'Refused while the incident was missing');
+    await advanceTime();
+
+    await restoreBackup(server, server.database.entries.length);
+
+    expect(listStoredNotes(server)).toEqual(['Refused while the incident was missing']);
   });
 
   it('does not bring back an incident that has been deleted', async () => {
