@@ -11,6 +11,7 @@ import { useSettings } from '@/hooks/use-settings';
 import { formatCalendarDate } from '@/lib/calendar-date';
 
 import { getPlatoonTint } from './platoon-tint';
+import { abbreviateShiftLabel } from './shift-label';
 
 const MAX_VISIBLE_SHIFTS = 2;
 const MAX_FONT_SCALE = 1.3;
@@ -75,7 +76,7 @@ export function CalendarDay({
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               className="text-center font-bold"
             >
-              {isTablet ? label : label.split(' ')[0]}
+              {isTablet ? label : abbreviateShiftLabel(label)}
             </Text>
           </View>
         );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import type { Platoon } from '@/api/generated';
 import {
   generateShifts,
   getPlatoonId,
@@ -17,19 +18,18 @@ export function useQueueRotation(): (rotation: Rotation, deletedShiftIds: string
   const queueEdit = useQueueSettingsEdit();
   const { department, platoons } = useSettings((settings) => settings);
 
+  function getPlatoon(letter: string): Platoon {
+    const id = getPlatoonId(department.id, letter);
+    const newPlatoon = { id, label: t('shifts.platoonLabel', { letter }), assignments: [] };
+    return platoons.find((platoon) => platoon.id === id) ?? newPlatoon;
+  }
+
   return (rotation, deletedShiftIds) => {
     const platoonsByLetter = new Map(
-      listPatternLetters(rotation.pattern).map((letter) => [
-        letter,
-        {
-          id: getPlatoonId(department.id, letter),
-          label: t('shifts.platoonLabel', { letter }),
-          assignments: [],
-        },
-      ]),
+      listPatternLetters(rotation.pattern).map((letter) => [letter, getPlatoon(letter)]),
     );
     const arePlatoonsQueued = [...platoonsByLetter.values()]
-      .filter((record) => !platoons.some(({ id }) => id === record.id))
+      .filter((record) => !platoons.includes(record))
       .every((record) =>
         queueEdit({ action: 'create', collection: 'platoons', record, summary: record.label }),
       );

@@ -1,4 +1,4 @@
-import type { Department, Settings, ShiftBatch } from '@/api/generated';
+import type { Department, Platoon, Settings, ShiftBatch } from '@/api/generated';
 
 const COLLECTION_PATHS = {
   members: '/members',
@@ -15,7 +15,14 @@ type RecordOf<Name extends Collection> = Settings[Name][number];
 type CollectionEdit = {
   [Name in Collection]:
     | { action: 'create'; collection: Name; record: RecordOf<Name> }
-    | { action: 'update'; collection: Name; id: string; fields: Partial<RecordOf<Name>> };
+    | {
+        action: 'update';
+        collection: Name;
+        id: string;
+        fields: Partial<RecordOf<Name>>;
+        /** For a template: the elements that the user saw. The server keeps any others. */
+        knownElementIds?: string[];
+      };
 }[Collection];
 
 /** One queued change to department settings. `summary` names it on the review screen. */
@@ -40,7 +47,7 @@ export function buildSettingsRequest(edit: SettingsEdit): SettingsRequest {
       return {
         method: 'PATCH',
         url: `${COLLECTION_PATHS[edit.collection]}/${edit.id}`,
-        body: edit.fields,
+        body: { ...edit.fields, knownElementIds: edit.knownElementIds },
       };
     case 'delete':
       return { method: 'DELETE', url: `${COLLECTION_PATHS[edit.collection]}/${edit.id}` };
@@ -56,6 +63,22 @@ function appendAbsent<Item extends { id: string }>(items: Item[], additions: Ite
   return [...items, ...additions.filter(({ id }) => !ids.has(id))];
 }
 
+/** Shifts that are named after the platoon take its new label, as they do on the server. */
+function updatePlatoon(settings: Settings, id: string, fields: Partial<Platoon>): Settings {
+  const previous = settings.platoons.find((platoon) => platoon.id === id);
+  if (!previous) return settings;
+  const updated = { ...previous, ...fields };
+  return {
+    ...settings,
+    platoons: settings.platoons.map((platoon) => (platoon === previous ? updated : platoon)),
+    shifts: settings.shifts.map((shift) =>
+      shift.platoonId === id && shift.label === previous.label
+        ? { ...shift, label: updated.label }
+        : shift,
+    ),
+  };
+}
+
 /** Idempotent, so an edit that the server has already applied can be applied again. */
 export function applySettingsEdit(settings: Settings, edit: SettingsEdit): Settings {
   if (edit.action === 'updateDepartment') {
@@ -65,6 +88,9 @@ export function applySettingsEdit(settings: Settings, edit: SettingsEdit): Setti
     const deletedIds = new Set(edit.batch.deletedShiftIds);
     const keptShifts = settings.shifts.filter(({ id }) => !deletedIds.has(id));
     return { ...settings, shifts: appendAbsent(keptShifts, edit.batch.shifts) };
+  }
+  if (edit.action === 'update' && edit.collection === 'platoons') {
+    return updatePlatoon(settings, edit.id, edit.fields);
   }
   return { ...settings, [edit.collection]: editRecords(settings[edit.collection], edit) };
 }

@@ -11,6 +11,11 @@ function renderShifts(options: RenderAppOptions = {}): Promise<RenderedApp> {
   return renderScreen(ShiftsSection, { now: '2027-01-10T12:00:00Z', ...options });
 }
 
+async function generateDefaultRotation(): Promise<void> {
+  await pressControl('Generate rotation');
+  await pressControl('Generate');
+}
+
 const UNIT = buildRosterUnit();
 const PLATOON = buildPlatoon({ assignments: [{ memberId: OFFICER.id, unitId: UNIT.id }] });
 const STAFFED_SETTINGS = {
@@ -32,8 +37,7 @@ it('fills the calendar with a 48/96 rotation', async () => {
 
 it("replaces an earlier rotation's shifts and reuses its platoons", async () => {
   const { server } = await renderShifts();
-  await pressControl('Generate rotation');
-  await pressControl('Generate');
+  await generateDefaultRotation();
 
   await pressControl('Generate rotation');
   await pressControl('Kelly', 'radio');
@@ -90,6 +94,51 @@ it("changes one shift's crew and leaves the platoon's alone", async () => {
   const { shifts, platoons } = server.database.settings;
   expect(shifts[0]?.assignments).toEqual([{ memberId: FIREFIGHTER.id, unitId: UNIT.id }]);
   expect(platoons).toEqual([PLATOON]);
+});
+
+describe('renaming a platoon', () => {
+  async function renamePlatoon(previousLabel: string, label: string): Promise<void> {
+    await pressControl(`Rename ${previousLabel}`);
+    await enterText('Name', label);
+    await pressControl('Save');
+  }
+
+  it('renames its shifts on the calendar while offline', async () => {
+    const app = await renderShifts({ settings: STAFFED_SETTINGS });
+    await app.setConnected(false);
+
+    await renamePlatoon('A shift', 'Red shift');
+
+    expect(screen.getByLabelText('Sunday, January 10, Red shift')).toBeOnTheScreen();
+  });
+
+  it('keeps the name of a shift that has its own', async () => {
+    const shifts = [buildShift({ platoonId: PLATOON.id, label: 'Storm coverage' })];
+    await renderShifts({ settings: { ...STAFFED_SETTINGS, shifts } });
+
+    await renamePlatoon('A shift', 'Red shift');
+
+    expect(screen.getByLabelText('Sunday, January 10, Storm coverage')).toBeOnTheScreen();
+  });
+
+  it('names the shifts of a later rotation', async () => {
+    await renderShifts();
+    await generateDefaultRotation();
+    await renamePlatoon('A shift', 'Red shift');
+
+    await generateDefaultRotation();
+
+    expect(screen.getByLabelText('Sunday, January 10, Red shift')).toBeOnTheScreen();
+  });
+
+  it("refuses another platoon's name", async () => {
+    await renderShifts();
+    await generateDefaultRotation();
+
+    await renamePlatoon('A shift', 'b SHIFT');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Another shift already has this name.');
+  });
 });
 
 it('shows a member the crews with no way to save', async () => {
