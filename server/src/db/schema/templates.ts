@@ -11,6 +11,8 @@ import {
 
 import { departments } from './departments.js';
 
+export const DEFAULT_REHAB_MIN = 20;
+
 export const templateCategory = pgEnum('template_category', [
   'fire',
   'crash',
@@ -53,6 +55,7 @@ export const templates = pgTable(
     parIntervalMin: integer().notNull(),
     unitTimerWarnMin: integer().notNull(),
     unitTimerAlarmMin: integer().notNull(),
+    rehabMin: integer().notNull().default(DEFAULT_REHAB_MIN),
     isRetired: boolean().notNull().default(false),
   },
   (table) => [index('templates_department_index').on(table.departmentId)],

@@ -17,8 +17,8 @@ function getCoordinates({ lat, lon }: Dispatch): { lat: number; lon: number } | 
 
 function buildTypeFields(callType: string, template: Template | undefined): IncidentFields {
   if (!template) return { type: callType };
-  const { category, parIntervalMin, unitTimerWarnMin, unitTimerAlarmMin } = template;
-  const limits = { parIntervalMin, unitTimerWarnMin, unitTimerAlarmMin };
+  const { category, parIntervalMin, unitTimerWarnMin, unitTimerAlarmMin, rehabMin } = template;
+  const limits = { parIntervalMin, unitTimerWarnMin, unitTimerAlarmMin, rehabMin };
   return { type: template.incidentType, templateId: template.id, category, ...limits };
 }
 

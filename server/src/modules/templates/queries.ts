@@ -48,6 +48,7 @@ export async function listTemplates(
     parIntervalMin: row.parIntervalMin,
     unitTimerWarnMin: row.unitTimerWarnMin,
     unitTimerAlarmMin: row.unitTimerAlarmMin,
+    rehabMin: row.rehabMin,
     isRetired: row.isRetired,
     tasks: (tasks.get(row.id) ?? []).map(({ id, name, riskLevel, isRit }) => ({
       id,

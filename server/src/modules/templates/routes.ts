@@ -18,7 +18,7 @@ export const templateRoutes = [
     method: 'patch',
     path: '/templates/:id',
     operationId: 'updateTemplate',
-    summary: 'Edit, retire or restore a template; a list in the patch replaces the stored list',
+    summary: 'Edit, retire or restore a template',
     access: 'admin',
     params: idParamsSchema,
     body: templatePatchSchema,

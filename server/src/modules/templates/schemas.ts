@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
-import { nerisCode, riskLevel } from '../../db/schema/templates.js';
+import { DEFAULT_REHAB_MIN, nerisCode, riskLevel } from '../../db/schema/templates.js';
 import { createTextSchema, idSchema } from '../../lib/schemas.js';
 import { checklistTriggerSchema } from '../log/records/checklists.js';
 import { incidentCategorySchema } from '../log/records/incident.js';
 import { createRecordListSchema } from '../settings/field-schemas.js';
+
+export const MAX_ELEMENT_COUNTS = { tasks: 60, benchmarks: 30, checklists: 20 };
 
 const minutesSchema = z.int().min(1).max(240);
 
@@ -44,18 +46,27 @@ const templateFields = {
   parIntervalMin: minutesSchema,
   unitTimerWarnMin: minutesSchema,
   unitTimerAlarmMin: minutesSchema,
-  tasks: createRecordListSchema(templateTaskSchema, 60),
-  benchmarks: createRecordListSchema(templateBenchmarkSchema, 30),
-  checklists: createRecordListSchema(templateChecklistSchema, 20),
+  rehabMin: minutesSchema,
+  tasks: createRecordListSchema(templateTaskSchema, MAX_ELEMENT_COUNTS.tasks),
+  benchmarks: createRecordListSchema(templateBenchmarkSchema, MAX_ELEMENT_COUNTS.benchmarks),
+  checklists: createRecordListSchema(templateChecklistSchema, MAX_ELEMENT_COUNTS.checklists),
   isRetired: z.boolean(),
 };
 
 export const templateSchema = z
-  .object({ id: idSchema, ...templateFields })
+  .object({ id: idSchema, ...templateFields, rehabMin: minutesSchema.default(DEFAULT_REHAB_MIN) })
   .meta({ id: 'Template' });
 
 export const templatePatchSchema = z
-  .strictObject(templateFields)
+  .strictObject({
+    ...templateFields,
+    knownElementIds: z
+      .array(idSchema)
+      .max(MAX_ELEMENT_COUNTS.tasks + MAX_ELEMENT_COUNTS.benchmarks + MAX_ELEMENT_COUNTS.checklists)
+      .describe(
+        'The tasks, benchmarks and checklists that the editor had. A list in the patch keeps any other stored element. If absent, the list replaces the stored one.',
+      ),
+  })
   .partial()
   .meta({ id: 'TemplatePatch' });
 

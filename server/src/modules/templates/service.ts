@@ -3,6 +3,7 @@ import { templates } from '../../db/schema/templates.js';
 import { ApiError, httpErrors } from '../../http/errors.js';
 import { hasRecord } from '../settings/ownership.js';
 import type { SettingsWrite } from '../settings/settings-write.js';
+import { applyTemplatePatch } from './apply-patch.js';
 import { buildBuiltInTemplates } from './built-in/index.js';
 import { listTemplates, storeTemplate } from './queries.js';
 import type { Template, TemplatePatch } from './schemas.js';
@@ -39,7 +40,7 @@ export async function updateTemplate(
   ) {
     throw new ApiError(409, 'lastTemplate', `Template ${id} is the last one that is not retired`);
   }
-  const updatedTemplate = { ...template, ...patch };
+  const updatedTemplate = applyTemplatePatch(template, patch);
   assertValidTemplate(updatedTemplate);
   await storeTemplate(transaction, departmentId, updatedTemplate);
 }

@@ -1,6 +1,6 @@
 import { ApiError } from '../../http/errors.js';
 import { isUnique } from '../settings/field-schemas.js';
-import type { Template, TemplateChecklist } from './schemas.js';
+import { MAX_ELEMENT_COUNTS, type Template, type TemplateChecklist } from './schemas.js';
 
 const MAX_TRIGGER_VALUE = 999;
 
@@ -35,6 +35,14 @@ export function assertValidTemplate(template: Template): void {
   if (unitTimerWarnMin >= unitTimerAlarmMin) {
     throw createTemplateError(
       `unitTimerWarnMin must be below unitTimerAlarmMin (${unitTimerAlarmMin}), received ${unitTimerWarnMin}`,
+    );
+  }
+
+  for (const listName of ['tasks', 'benchmarks', 'checklists'] as const) {
+    const elementCount = template[listName].length;
+    if (elementCount <= MAX_ELEMENT_COUNTS[listName]) continue;
+    throw createTemplateError(
+      `${listName} must hold at most ${MAX_ELEMENT_COUNTS[listName]} elements, received ${elementCount}`,
     );
   }
 

@@ -4,6 +4,9 @@ import { defineChange, detailSchema, nameSchema, timestampSchema } from './defin
 
 const headCountSchema = z.int().min(0).max(999);
 const namesSchema = z.array(nameSchema).max(100);
+const removedNamesSchema = namesSchema.describe(
+  'The names that the latest edit took off the list. It had not seen any other name that it lacks.',
+);
 
 /** A crew is a unit or one person with no unit, so exactly one of the two ids is set. */
 const crewFields = {
@@ -34,6 +37,7 @@ export const safetyChanges = [
     presentCount: headCountSchema.nullable(),
     expectedCount: headCountSchema.nullable(),
     missingNames: namesSchema,
+    removedNames: removedNamesSchema,
     resolvedAt: timestampSchema.nullable(),
     resolution: z.enum(['found', 'markedInError']).nullable(),
   }),
@@ -47,6 +51,7 @@ export const safetyChanges = [
     taskName: nameSchema,
     timerStartedAt: timestampSchema.nullable(),
     who: namesSchema,
+    removedNames: removedNamesSchema,
     what: detailSchema,
     where: detailSchema,
     air: z.enum(['full', 'threeQuarters', 'half', 'quarter', 'empty']).nullable(),

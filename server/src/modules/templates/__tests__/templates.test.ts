@@ -7,7 +7,7 @@ import { createTestDepartment, type TestUser } from '../../../testing/test-depar
 import { useTestServer } from '../../../testing/test-server.js';
 import { fetchSettings } from '../../../testing/test-settings.js';
 import { buildBuiltInTemplates } from '../built-in/index.js';
-import { type Template, templateSchema } from '../schemas.js';
+import { type Template, templateSchema, type TemplateTask } from '../schemas.js';
 import { assertValidTemplate } from '../validation.js';
 
 const server = useTestServer();
@@ -73,6 +73,26 @@ describe('templates', () => {
     expect((await fetchSettings(admin)).templates.at(-1)).toEqual(copy);
   });
 
+  it('gives 20 minutes of rehab to a template that is sent without rehabMin', async () => {
+    const { admin } = await createTestDepartment(server);
+    const template = await fetchStructureFire(admin);
+    const copy = { ...template, id: randomUUID(), incidentType: 'Barn', rehabMin: undefined };
+
+    await admin.api.post('/templates').send(copy).expect(204);
+
+    expect((await fetchSettings(admin)).templates.at(-1)?.rehabMin).toBe(20);
+  });
+
+  it('keeps an edited rehabMin through a patch of another field', async () => {
+    const { admin } = await createTestDepartment(server);
+    const { id } = await fetchStructureFire(admin);
+
+    await admin.api.patch(`/templates/${id}`).send({ rehabMin: 30 }).expect(204);
+    await admin.api.patch(`/templates/${id}`).send({ parIntervalMin: 12 }).expect(204);
+
+    expect((await fetchStructureFire(admin)).rehabMin).toBe(30);
+  });
+
   it('reorders tasks and leaves the rest unchanged', async () => {
     const { admin } = await createTestDepartment(server);
     const template = await fetchStructureFire(admin);
@@ -106,5 +126,50 @@ describe('templates', () => {
     }
 
     expect(statuses).toEqual([204, 204, 204, 204, 204, 204, 409]);
+  });
+});
+
+describe('a task list from an editor who has not seen an added task', () => {
+  function buildTask(name: string): TemplateTask {
+    return { id: randomUUID(), name, riskLevel: 'normal', isRit: false };
+  }
+
+  const lighting = buildTask('Lighting');
+
+  /** Both editors start from a list that holds only `lighting`. The first adds Drone. */
+  async function sendSecondEdit(tasks: TemplateTask[]): Promise<[number, string[]]> {
+    const { admin } = await createTestDepartment(server);
+    const path = `/templates/${(await fetchStructureFire(admin)).id}`;
+    await admin.api
+      .patch(path)
+      .send({ tasks: [lighting, buildTask('Drone')] })
+      .expect(204);
+
+    const { status } = await admin.api.patch(path).send({ tasks, knownElementIds: [lighting.id] });
+    return [status, (await fetchStructureFire(admin)).tasks.map(({ name }) => name)];
+  }
+
+  it('keeps both additions', async () => {
+    expect(await sendSecondEdit([lighting, buildTask('Foam')])).toEqual([
+      204,
+      ['Lighting', 'Foam', 'Drone'],
+    ]);
+  });
+
+  it('removes only the task that this editor removed', async () => {
+    expect(await sendSecondEdit([])).toEqual([204, ['Drone']]);
+  });
+
+  it('holds a name that both added once', async () => {
+    expect(await sendSecondEdit([lighting, buildTask('drone')])).toEqual([
+      204,
+      ['Lighting', 'drone'],
+    ]);
+  });
+
+  it('is refused when the two together exceed 60 tasks', async () => {
+    const tasks = Array.from({ length: 60 }, (_, index) => buildTask(`Task ${index}`));
+
+    expect(await sendSecondEdit(tasks)).toEqual([422, ['Lighting', 'Drone']]);
   });
 });

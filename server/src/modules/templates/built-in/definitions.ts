@@ -11,7 +11,7 @@ export interface BenchmarkDefinition {
 /** A template without ids. Each department receives its own editable copy. */
 export interface TemplateDefinition extends Omit<
   Template,
-  'id' | 'isRetired' | 'tasks' | 'benchmarks' | 'checklists'
+  'id' | 'rehabMin' | 'isRetired' | 'tasks' | 'benchmarks' | 'checklists'
 > {
   tasks: TaskDefinition[];
   benchmarks: BenchmarkDefinition[];

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { DEFAULT_REHAB_MIN } from '../../../db/schema/templates.js';
 import type { Template } from '../schemas.js';
 import { COMMERCIAL_FIRE, RURAL_FIRE, STRUCTURE_FIRE } from './building-fires.js';
 import { BLANK, BRUSH_FIRE, HAZMAT, VEHICLE_CRASH } from './other-incidents.js';
@@ -19,6 +20,7 @@ export function buildBuiltInTemplates(): Template[] {
   return DEFINITIONS.map((definition) => ({
     ...definition,
     id: randomUUID(),
+    rehabMin: DEFAULT_REHAB_MIN,
     isRetired: false,
     tasks: definition.tasks.map((task) => ({ ...task, id: randomUUID() })),
     benchmarks: definition.benchmarks.map(({ name, nerisCode }) => ({
