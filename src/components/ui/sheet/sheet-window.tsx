@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import {
   createContext,
   type ReactElement,
@@ -32,7 +33,12 @@ function ModalWindow(baseLayer: Layer): ReactElement | null {
   const isPresented = useModalQueue((state) => state.presentedId === id);
   const [nestedLayers, setNestedLayers] = useState<ReadonlyMap<string, Layer>>(new Map());
 
-  useLayoutEffect(() => requestPresentation(id), [id, requestPresentation]);
+  // A notification or a link can open another screen. The sheet then waits for its own to return.
+  const isFocused = useIsFocused();
+  useLayoutEffect(
+    () => (isFocused ? requestPresentation(id) : undefined),
+    [id, isFocused, requestPresentation],
+  );
 
   const setLayer = useCallback<SetLayer>((layerId, layer) => {
     setNestedLayers((previousLayers) => {
