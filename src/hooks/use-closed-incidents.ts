@@ -1,9 +1,10 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { listIncidents } from '@/api/generated/sdk.gen';
 import type { Incident } from '@/api/generated/types.gen';
 
+import { useDebouncedValue } from './use-debounced-value';
 import { useFeatureStores } from './use-feature-stores';
 import { useServices } from './use-services';
 import { useStoreSelector } from './use-store-selector';
@@ -21,24 +22,13 @@ export interface ClosedIncidents {
   retry: () => void;
 }
 
-function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const timeout = setTimeout(() => setDebouncedValue(value), delayMs);
-    return () => clearTimeout(timeout);
-  }, [value, delayMs]);
-  return debouncedValue;
-}
-
 /** The cached first page of closed incidents, extended by the server's search and later pages. */
 export function useClosedIncidents(searchText: string): ClosedIncidents {
   const { apiClient: client } = useServices();
   const { closedIncidents } = useFeatureStores();
   const { data: firstPage, status } = useStoreSelector(closedIncidents.store, (state) => state);
-  const search = useDebouncedValue(
-    searchText.trim().slice(0, SEARCH_MAX_LENGTH),
-    SEARCH_DEBOUNCE_MS,
-  );
+  const typedSearch = searchText.trim().slice(0, SEARCH_MAX_LENGTH);
+  const search = useDebouncedValue(typedSearch, SEARCH_DEBOUNCE_MS);
   const [isPaging, setIsPaging] = useState(false);
 
   const initialCursor = search ? null : (firstPage?.nextCursor ?? null);
@@ -58,10 +48,7 @@ export function useClosedIncidents(searchText: string): ClosedIncidents {
   const laterPages = isEnabled ? (query.data?.pages ?? []) : [];
   return {
     incidents: [firstPage, ...laterPages].flatMap((page) => page?.incidents ?? []),
-    isLoading:
-      status === 'loading' ||
-      query.isFetching ||
-      search !== searchText.trim().slice(0, SEARCH_MAX_LENGTH),
+    isLoading: status === 'loading' || query.isFetching || search !== typedSearch,
     hasError: status === 'error' || query.isError,
     loadMore() {
       setIsPaging(true);
