@@ -42,7 +42,7 @@ function buildEntry<Input>(
 ): LogEntry | null {
   const { member } = session;
   const at = new Date(time).toISOString();
-  const draft = command(state, input, { at, member, createId: randomUUID });
+  const draft = command(state, input, { at, deviceTime: at, member, createId: randomUUID });
   return (
     draft && {
       id: randomUUID(),

@@ -93,7 +93,7 @@ export function runCommand<Input>(
   input: Input,
   { at = getNextTimestamp(state), member = COMMANDER }: RunOptions = {},
 ): IncidentState {
-  const draft = command(state, input, { at, member, createId: v4 });
+  const draft = command(state, input, { at, deviceTime: at, member, createId: v4 });
   return draft ? applyDraft(state, draft, { at, member }) : state;
 }
 

@@ -2,6 +2,7 @@ import type { Change } from '@/api/generated/types.gen';
 import { createRecord, updateRecord } from '@/domain/log/changes';
 import { deriveId } from '@/domain/log/derive-id';
 import { listRecords } from '@/domain/log/records';
+import { isRepeatedTap } from '@/domain/log/repeated-tap';
 import type {
   Command,
   CommandContext,
@@ -18,9 +19,6 @@ import { getUnitSummary } from '@/domain/units/unit-summary';
 import { getOpenEvacuation, listOpenEvacuations } from './open-evacuation';
 
 export type Strategy = NonNullable<IncidentRecord<'incident'>['strategy']>;
-
-// Two taps this close together are one order.
-const REPEATED_TAP_INTERVAL_MS = 2000;
 
 export const listHazardZoneCrews = memoizeByState((state): readonly Crew[] =>
   listCrews(state).filter(({ group }) => group === 'hazardZone'),
@@ -55,10 +53,9 @@ function buildEvacuationOrder(state: IncidentState, { at, createId }: CommandCon
 
 /** Lists every crew in the hazard zone to be tracked out, and supersedes the open PAR. */
 export const orderEvacuation: Command<void> = (state, _input, context) => {
-  const latestOrderedAt = listRecords(state, 'evacuation').at(-1)?.orderedAt ?? '';
-  const isRepeatedTap =
-    Date.parse(context.at) - Date.parse(latestOrderedAt) < REPEATED_TAP_INTERVAL_MS;
-  return isRepeatedTap || getOpenEvacuation(state) ? null : buildEvacuationOrder(state, context);
+  const latestOrder = listRecords(state, 'evacuation').at(-1);
+  if (isRepeatedTap(state, latestOrder?.createdByEntryId, context.deviceTime)) return null;
+  return getOpenEvacuation(state) ? null : buildEvacuationOrder(state, context);
 };
 
 /** False for a fire that is defensive from the start, and during an evacuation. */

@@ -68,6 +68,8 @@ export interface EntryDraft {
 export interface CommandContext {
   /** The `at` of the entry being built. */
   at: string;
+  /** The device's uncorrected clock. */
+  deviceTime: string;
   member: Pick<Member, 'id' | 'name' | 'rank' | 'role'>;
   createId: () => string;
 }

@@ -1,4 +1,5 @@
 import { createRecord, updateRecord } from '@/domain/log/changes';
+import { isRepeatedTap } from '@/domain/log/repeated-tap';
 import type { Command, IncidentState, RecordFields } from '@/domain/log/types';
 import { buildParStart } from '@/domain/par/start-par';
 import { buildCrewFields, type Crew, findCrew } from '@/domain/safety/crews';
@@ -10,9 +11,6 @@ import { getMaydayChecklistItems } from './mayday-checklist';
 export type AirLevel = NonNullable<Mayday['air']>;
 export type MaydayOutcome = NonNullable<Mayday['outcome']>;
 export type MaydayDetails = Pick<RecordFields<'mayday'>, 'who' | 'what' | 'where' | 'air'>;
-
-// Two taps this close together are one Mayday.
-const REPEATED_TAP_INTERVAL_MS = 2000;
 
 const AIR_LOG_TEXT: Record<AirLevel, string> = {
   full: 'full',
@@ -71,16 +69,16 @@ function pickCrewSnapshot(mayday: Mayday): RecordFields<'mayday'> {
 export const declareMayday: Command<{ crewId?: string; who?: readonly string[] }> = (
   state,
   { crewId, who = [] },
-  { at, createId, member },
+  { at, createId, deviceTime, member },
 ) => {
   const crew = findCrew(state, crewId);
-  const isRepeatedTap = listOpenMaydays(state).some(
+  const isAlreadyDeclared = listOpenMaydays(state).some(
     (mayday) =>
       mayday.createdByMemberId === member.id &&
       getCrewId(mayday) === (crew?.id ?? null) &&
-      Date.parse(at) - Date.parse(mayday.declaredAt) < REPEATED_TAP_INTERVAL_MS,
+      isRepeatedTap(state, mayday.createdByEntryId, deviceTime),
   );
-  if (isRepeatedTap) return null;
+  if (isAlreadyDeclared) return null;
 
   const parChanges = buildParStart(state, { id: createId(), reason: 'mayday', startedAt: at });
   const declaration = crew ? `MAYDAY declared: ${describeCrew(crew)}` : 'MAYDAY declared';
@@ -122,6 +120,7 @@ export const setMaydayCrew: Command<{ maydayId: string; crewId: string }> = (sta
         ...buildCrewSnapshot(crew),
         replacedCrewId,
         who: mayday.who.filter((name) => !mayday.crewMemberNames.includes(name)),
+        removedNames: mayday.crewMemberNames,
         // A resolution that this device has not seen was for the replaced crew.
         resolvedAt: null,
         outcome: null,
@@ -138,10 +137,11 @@ export const updateMayday: Command<{ maydayId: string } & MaydayDetails> = (
   const mayday = findOpenMayday(state, maydayId);
   if (!mayday) return null;
 
-  const fields: MaydayDetails = {};
+  const fields: RecordFields<'mayday'> = {};
   const clauses: string[] = [];
   if (who !== undefined && who.join() !== mayday.who.join()) {
     fields.who = who;
+    fields.removedNames = mayday.who.filter((name) => !who.includes(name));
     clauses.push(`who: ${who.join(', ') || 'unknown'}`);
   }
   if (what !== undefined && what !== mayday.what) {

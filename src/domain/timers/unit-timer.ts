@@ -1,6 +1,8 @@
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import { updateRecord } from '@/domain/log/changes';
+import { getFieldWrite } from '@/domain/log/records';
+import { isRepeatedTap } from '@/domain/log/repeated-tap';
 import type { Command, IncidentRecord } from '@/domain/log/types';
 import type { UnitSummary } from '@/domain/units/types';
 import { getUnitSummary } from '@/domain/units/unit-summary';
@@ -47,15 +49,17 @@ export function getTimerProgress(timer: UnitTimer, now: number): number {
   return Math.min(Math.max((now - timer.startedAt) / (endAt - timer.startedAt), 0), 1);
 }
 
-// Two taps this close together are one cylinder change.
-const REPEATED_RESET_INTERVAL_MS = 2000;
-
 /** "Fresh air": restarts a work timer. For a crew that holds a task it begins the next cycle. */
-export const resetUnitTimer: Command<{ unitOnSceneId: string }> = (state, input, { at }) => {
+export const resetUnitTimer: Command<{ unitOnSceneId: string }> = (
+  state,
+  input,
+  { at, deviceTime },
+) => {
   const unit = getUnitSummary(state, input.unitOnSceneId);
   const timer = unit && getUnitTimer(unit, state.incident);
   if (!unit || timer?.kind !== 'work') return null;
-  if (Date.parse(at) - timer.startedAt < REPEATED_RESET_INTERVAL_MS) return null;
+  const timerStart = getFieldWrite(state, 'unitOnScene', unit.id, 'timerStartedAt');
+  if (isRepeatedTap(state, timerStart?.entryId, deviceTime)) return null;
 
   const workCycleCount = Math.max(unit.workCycleCount, 1) + 1;
   return {

@@ -43,6 +43,8 @@ export function createEntryWriter(dependencies: EntryWriterDependencies): EntryW
   const { cache, clock, incidents, queue, syncPosition, createId, getDeviceTime, getMember } =
     dependencies;
 
+  const getDeviceTimestamp = (): string => new Date(getDeviceTime()).toISOString();
+
   /** An entry must sort after every entry that its author saw, whatever the clocks say. */
   function getNextTimestamp(state: IncidentState): string {
     const latestEntry = state.entries.at(-1);
@@ -61,7 +63,7 @@ export function createEntryWriter(dependencies: EntryWriterDependencies): EntryW
       incidentId,
       text: truncateText(draft.text),
       at: draft.at ?? at,
-      deviceTime: new Date(getDeviceTime()).toISOString(),
+      deviceTime: getDeviceTimestamp(),
       memberId: getMember().id,
       baseSequence: syncPosition.getSequence(),
     };
@@ -75,7 +77,12 @@ export function createEntryWriter(dependencies: EntryWriterDependencies): EntryW
     input: Input,
   ): LogEntry | null {
     const at = getNextTimestamp(state);
-    const draft = command(state, input, { at, member: getMember(), createId });
+    const draft = command(state, input, {
+      at,
+      deviceTime: getDeviceTimestamp(),
+      member: getMember(),
+      createId,
+    });
     return queueDraft(state.incidentId, draft, at);
   }
 
