@@ -1,37 +1,41 @@
+import type { Change } from '@/api/generated/types.gen';
 import { updateRecord } from '@/domain/log/changes';
 import { listRecords } from '@/domain/log/records';
 import { reduceLogEntries } from '@/domain/log/reduce-log-entries';
-import type { EntryDraft, IncidentEntry, IncidentState } from '@/domain/log/types';
-import { findOpenHighRiskAssignment } from '@/domain/tasks/assignments';
+import type { EntryDraft, IncidentState } from '@/domain/log/types';
+import {
+  type Assignment,
+  findOpenHighRiskAssignment,
+  listUnitAssignments,
+} from '@/domain/tasks/assignments';
 import type { UnitOnScene } from '@/domain/units/types';
 
+import { listRecordWrites } from './record-writes';
 import { getRepairIdentity } from './repair-entry';
-
-/** Returns undefined when `entry` does not write the unit's `assignmentId`. */
-function getWrittenAssignmentId(entry: IncidentEntry, unitId: string): string | null | undefined {
-  return entry.changes
-    .map((change) =>
-      change.recordType === 'unitOnScene' && change.recordId === unitId
-        ? change.fields.assignmentId
-        : undefined,
-    )
-    .findLast((assignmentId) => assignmentId !== undefined);
-}
 
 /** Returns the unit as it was just before an entry overwrote `assignmentId`. */
 function findUnitBeforeOverwrite(
-  { incidentId, entries }: IncidentState,
+  state: IncidentState,
   unitId: string,
   assignmentId: string,
 ): UnitOnScene | undefined {
-  const writtenIds = entries.map((entry) => getWrittenAssignmentId(entry, unitId));
-  const assignedIndex = writtenIds.lastIndexOf(assignmentId);
-  const overwriteIndex = writtenIds.findIndex(
-    (id, index) => index > assignedIndex && id !== undefined,
+  const writes = listRecordWrites(state, 'unitOnScene', unitId).filter(
+    ({ fields }) => fields.assignmentId !== undefined,
   );
-  if (assignedIndex === -1 || overwriteIndex === -1) return undefined;
-  const previousState = reduceLogEntries(incidentId, entries.slice(0, overwriteIndex));
-  return previousState.records.unitOnScene.get(unitId);
+  const assignedIndex = writes.findLastIndex(({ fields }) => fields.assignmentId === assignmentId);
+  const overwrite = assignedIndex === -1 ? undefined : writes[assignedIndex + 1];
+  if (!overwrite) return undefined;
+  const earlierEntries = state.entries.slice(0, state.entries.indexOf(overwrite.entry));
+  return reduceLogEntries(state.incidentId, earlierEntries).records.unitOnScene.get(unitId);
+}
+
+/** Ends the unit's later open assignments at their start: the crew never left for them. */
+function buildOverriddenEnds(state: IncidentState, keptAssignment: Assignment): Change[] {
+  const assignments = listUnitAssignments(state, keptAssignment.unitOnSceneId);
+  return assignments
+    .slice(assignments.indexOf(keptAssignment) + 1)
+    .filter(({ endedAt }) => endedAt === null)
+    .map(({ id, assignedAt }) => updateRecord('assignment', id, { endedAt: assignedAt }));
 }
 
 /**
@@ -61,6 +65,7 @@ export function listAssignmentRepairs(state: IncidentState): EntryDraft[] {
           timerStartedAt,
           divisionId,
         }),
+        ...buildOverriddenEnds(state, assignment),
       ],
     };
   });

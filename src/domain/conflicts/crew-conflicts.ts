@@ -1,28 +1,17 @@
 import { updateRecord } from '@/domain/log/changes';
-import { getRecord, listRecords } from '@/domain/log/records';
-import type { EntryDraft, FieldWrite, IncidentEntry, IncidentState } from '@/domain/log/types';
-import { listOpenMaydays, listOpenMissingAlerts } from '@/domain/safety/open-emergencies';
+import type { EntryDraft, IncidentEntry, IncidentState } from '@/domain/log/types';
 import { getUnitEmergency } from '@/domain/safety/unit-emergency';
 import { describePeople } from '@/domain/staffing/describe-people';
-import type { Person, UnitOnScene } from '@/domain/units/types';
+import type { Person } from '@/domain/units/types';
 
+import { listUnitAdditions } from './record-writes';
 import { getRepairIdentity } from './repair-entry';
 
-function isUnitAddition({ changes, undoesEntryId }: IncidentEntry, unitId: string): boolean {
-  return (
-    !undoesEntryId &&
-    changes.some(
-      (change) =>
-        change.recordType === 'unitOnScene' && change.recordId === unitId && change.fields.callSign,
-    )
-  );
-}
-
 /** Returns the undo of the unit's latest addition, unless one of its additions still stands. */
-function findAdditionUndo({ entries }: IncidentState, unitId: string): IncidentEntry | undefined {
-  const undos = entries
-    .filter((entry) => isUnitAddition(entry, unitId))
-    .map(({ id }) => entries.find(({ undoesEntryId }) => undoesEntryId === id));
+function findAdditionUndo(state: IncidentState, unitId: string): IncidentEntry | undefined {
+  const undos = listUnitAdditions(state, unitId).map(({ id }) =>
+    state.entries.find(({ undoesEntryId }) => undoesEntryId === id),
+  );
   return undos.includes(undefined) ? undefined : undos.at(-1);
 }
 
@@ -64,46 +53,7 @@ function listUndonePersonRepairs(state: IncidentState, deletedPeople: Person[]):
   });
 }
 
-function isEarlierWrite(first: FieldWrite | undefined, second: FieldWrite): boolean {
-  return first !== undefined && Date.parse(first.at) < Date.parse(second.at);
-}
-
-/** Neither a device nor CAD writes such a check-out when it holds the whole log. */
-function findCheckOutConflict(
-  state: IncidentState,
-  unit: UnitOnScene,
-  checkOut: FieldWrite,
-): string | undefined {
-  const followsEmergency = [...listOpenMaydays(state), ...listOpenMissingAlerts(state)].some(
-    ({ unitOnSceneId, fieldWrites }) =>
-      unitOnSceneId === unit.id && isEarlierWrite(fieldWrites.unitOnSceneId, checkOut),
-  );
-  if (followsEmergency) return 'another device checked them out during a Mayday or Missing';
-
-  const followsArrival =
-    unit.arrivedAt !== null && isEarlierWrite(unit.fieldWrites.arrivedAt, checkOut);
-  const isRemovedByCad =
-    followsArrival &&
-    state.entries.findLast(({ id }) => id === checkOut.entryId)?.memberId === null;
-  return isRemovedByCad ? 'dispatch removed them after the unit had arrived' : undefined;
-}
-
-function listCheckOutRepairs(state: IncidentState): EntryDraft[] {
-  return listRecords(state, 'crewMembership').flatMap((person) => {
-    const checkOut = person.checkedOutAt === null ? undefined : person.fieldWrites.checkedOutAt;
-    const unit = getRecord(state, 'unitOnScene', person.unitOnSceneId);
-    const conflict = checkOut && unit && findCheckOutConflict(state, unit, checkOut);
-    if (!conflict) return [];
-    return {
-      ...getRepairIdentity(state, person.id, checkOut),
-      kind: 'crewChanged',
-      text: `${describePeople([person])} kept on ${unit.callSign}: ${conflict}`,
-      changes: [updateRecord('crewMembership', person.id, { checkedOutAt: null })],
-    };
-  });
-}
-
-/** Brings back the people whom an undo or a check-out removed on incomplete information. */
+/** Brings back the people whom an undo removed on incomplete information. */
 export function listCrewRepairs(state: IncidentState): EntryDraft[] {
   const deletedPeople = [...state.records.crewMembership.values()].filter(
     ({ deletedAt }) => deletedAt !== null,
@@ -111,6 +61,5 @@ export function listCrewRepairs(state: IncidentState): EntryDraft[] {
   return [
     ...listUndoneUnitRepairs(state, deletedPeople),
     ...listUndonePersonRepairs(state, deletedPeople),
-    ...listCheckOutRepairs(state),
   ];
 }

@@ -3,24 +3,16 @@ import { deriveId } from '@/domain/log/derive-id';
 import type { EntryDraft, IncidentEntry, IncidentState, RecordFields } from '@/domain/log/types';
 import { getCrewId, type Mayday } from '@/domain/safety/open-emergencies';
 
+import { listRecordWrites, type RecordWrite } from './record-writes';
 import { getRepairIdentity } from './repair-entry';
 
-interface MaydayWrite {
-  entry: IncidentEntry;
-  fields: RecordFields<'mayday'>;
-}
+type MaydayWrite = RecordWrite<'mayday'>;
 
 function listMaydayWrites(state: IncidentState, maydayId: string): MaydayWrite[] {
   const undoneIds = new Set(state.entries.map(({ undoesEntryId }) => undoesEntryId));
-  return state.entries
-    .filter(({ id, undoesEntryId }) => !undoesEntryId && !undoneIds.has(id))
-    .flatMap((entry) =>
-      entry.changes.flatMap((change) =>
-        change.recordType === 'mayday' && change.recordId === maydayId
-          ? [{ entry, fields: change.fields }]
-          : [],
-      ),
-    );
+  return listRecordWrites(state, 'mayday', maydayId).filter(
+    ({ entry }) => !entry.undoesEntryId && !undoneIds.has(entry.id),
+  );
 }
 
 /** Maps each named crew to the write that named it, unless it was since replaced or resolved. */

@@ -27,8 +27,12 @@ type EvacuationCrew = IncidentRecord<'evacuationCrew'>;
 
 /** Returns when the unit entered the hazard zone. Changing tasks inside it is not an exit. */
 function getEntryTime(state: IncidentState, unitOnSceneId: string): number {
+  const assignments = listUnitAssignments(state, unitOnSceneId);
+  // After a repair, the current assignment is not the latest one.
+  const currentId = state.records.unitOnScene.get(unitOnSceneId)?.assignmentId;
+  const currentIndex = assignments.findIndex(({ id }) => id === currentId);
   let enteredAt: string | undefined;
-  for (const assignment of [...listUnitAssignments(state, unitOnSceneId)].reverse()) {
+  for (const assignment of assignments.slice(0, currentIndex + 1).reverse()) {
     const isContinuous = enteredAt === undefined || assignment.endedAt === enteredAt;
     if (!isContinuous || !isHighRisk(state, assignment)) break;
     enteredAt = assignment.assignedAt;

@@ -61,6 +61,7 @@ export const updateMissing: Command<{
   const names = missingNames.join(', ');
   if (crew.presentCount === presentCount && crew.missingNames.join(', ') === names) return null;
 
+  const removedNames = crew.missingNames.filter((name) => !missingNames.includes(name));
   const count =
     presentCount === null ? 'count unknown' : `${presentCount} of ${crew.expectedCount} present`;
   return {
@@ -68,7 +69,11 @@ export const updateMissing: Command<{
     text: `${crew.name}: ${count}${names ? `, missing ${names}` : ''}`,
     changes: [
       ...crew.alerts.map(({ id }) =>
-        updateRecord('missingAlert', id, { presentCount, missingNames: [...missingNames] }),
+        updateRecord('missingAlert', id, {
+          presentCount,
+          missingNames: [...missingNames],
+          removedNames,
+        }),
       ),
       ...buildMissingResultChanges(state, crew, { presentCount }),
     ],

@@ -22,8 +22,13 @@ export function isPresent(state: IncidentState, personId: string): boolean {
   return person !== undefined && getPersonLocation(state, person).kind !== 'departed';
 }
 
+/** Also overrides a removal by a device that had not seen the move. */
 export function buildMove(personId: string, unitOnSceneId: string | null): Change {
-  return updateRecord('crewMembership', personId, { unitOnSceneId, checkedOutAt: null });
+  return updateRecord('crewMembership', personId, {
+    unitOnSceneId,
+    checkedOutAt: null,
+    deletedAt: null,
+  });
 }
 
 /** Brings a person who is not present onto the incident, for the first time or again. */

@@ -89,6 +89,7 @@ export const namePerson: Command<{ personId: string; name: string }> = (state, i
   return {
     kind: 'crewChanged',
     text: `${describePeople([person])}${unit ? ` on ${unit.callSign}` : ''} identified as ${name}`,
-    changes: [updateRecord('crewMembership', person.id, { name })],
+    // Another device may have removed this person as an unnamed duplicate.
+    changes: [updateRecord('crewMembership', person.id, { name, deletedAt: null })],
   };
 };

@@ -21,11 +21,12 @@ export function isHighRisk(state: IncidentState, { taskId }: Assignment): boolea
   return state.records.task.get(taskId)?.riskLevel === 'high';
 }
 
-/** Returns the unit's latest assignment if it is high risk and no entry has ended it. */
+/** Returns the latest of the unit's high-risk assignments that no entry has ended. */
 export function findOpenHighRiskAssignment(
   state: IncidentState,
   unitOnSceneId: string,
 ): Assignment | undefined {
-  const assignment = listUnitAssignments(state, unitOnSceneId).at(-1);
-  return assignment?.endedAt === null && isHighRisk(state, assignment) ? assignment : undefined;
+  return listUnitAssignments(state, unitOnSceneId).findLast(
+    (assignment) => assignment.endedAt === null && isHighRisk(state, assignment),
+  );
 }

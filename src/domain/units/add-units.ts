@@ -11,6 +11,7 @@ import {
 } from '@/domain/staffing/person-changes';
 
 import { normalizeCallSign } from './call-sign';
+import { getCrewMemberKey } from './crew-keys';
 import { buildStatusChanges, describeStatus } from './set-unit-status';
 import type { UnitOnScene } from './types';
 import { findActiveUnit, getUnitSummary } from './unit-summary';
@@ -93,11 +94,10 @@ export const addUnits: Command<{ units: readonly UnitInput[]; status: ArrivalSta
     const currentStatus = getUnitSummary(state, id)?.status ?? 'released';
     if (currentStatus !== 'released' || findActiveUnit(state, input.callSign)) continue;
 
-    // Deriving the id from the seat keeps the head count when two devices add the same unit.
     const crew = input.crew
       .map((person, index) => ({
         person,
-        personId: getMembershipId(state, person.id ?? `${id}:${index}`),
+        personId: getMembershipId(state, getCrewMemberKey(id, input.crew, index)),
       }))
       .filter(({ personId }) => !isPresent(state, personId) && !addedPersonIds.has(personId));
     crew.forEach(({ personId }) => addedPersonIds.add(personId));

@@ -25,11 +25,12 @@ export function describeStatus(callSign: string, status: SettableStatus, headCou
 
 /** Also ends an assignment that another device's replaced unseen, at the time it was replaced. */
 export function buildAssignmentEnd(state: IncidentState, unitId: string, at: string): Change[] {
-  return listUnitAssignments(state, unitId).flatMap(({ id, endedAt }, index, assignments) =>
-    endedAt === null
-      ? [updateRecord('assignment', id, { endedAt: assignments[index + 1]?.assignedAt ?? at })]
-      : [],
-  );
+  const currentId = state.records.unitOnScene.get(unitId)?.assignmentId;
+  return listUnitAssignments(state, unitId).flatMap(({ id, endedAt }, index, assignments) => {
+    if (endedAt !== null) return [];
+    const replacedAt = id === currentId ? undefined : assignments[index + 1]?.assignedAt;
+    return updateRecord('assignment', id, { endedAt: replacedAt ?? at });
+  });
 }
 
 /** The fields that put an en route or released unit on scene. */

@@ -3,6 +3,8 @@ import { getTimestamp, runCommand } from '@dev/testing/builders/incident';
 import { withDueEntries } from '@dev/testing/builders/safety';
 import { buildIncidentWithTasks, getUnit, withTask, withUnit } from '@dev/testing/builders/units';
 
+import { orderEvacuation } from '@/domain/evacuation/evacuation-commands';
+import { getOpenEvacuation } from '@/domain/evacuation/open-evacuation';
 import { addTask } from '@/domain/incidents/edit-incident';
 import { listRecords } from '@/domain/log/records';
 import type { IncidentState } from '@/domain/log/types';
@@ -79,8 +81,50 @@ describe('a crew that one device sent into the hazard zone', () => {
   });
 });
 
-it('ends the earlier of two offline assignments at the time of the later one', () => {
-  const synced = syncDevices(attacking, withTask(enroute, 'Engine 1', 'RIT', getTimestamp(4)));
+describe('a crew in the hazard zone that an offline device later gives an outside task', () => {
+  const supplying = withTask(enroute, 'Engine 1', 'Water supply', getTimestamp(4));
+  const synced = syncDevices(attacking, supplying);
+
+  it('keeps its high-risk task and timer', () => {
+    expect(getUnit(synced, 'Engine 1')).toMatchObject({
+      task: { name: 'Fire attack' },
+      timerStartedAt: getTimestamp(3),
+    });
+  });
+
+  it('stays there when that device also releases it', () => {
+    const state = syncDevices(attacking, withStatus(supplying, 'released', 5));
+
+    expect(getUnit(state, 'Engine 1').isInHazardZone).toBe(true);
+  });
+
+  it('is recorded on the high-risk task until it leaves', () => {
+    expect(listRecords(withStatus(synced, 'rehab', 9), 'assignment')).toMatchObject([
+      { assignedAt: getTimestamp(3), endedAt: getTimestamp(9) },
+      { assignedAt: getTimestamp(4), endedAt: getTimestamp(4) },
+    ]);
+  });
+
+  it('takes the outside task from a device that shows it inside', () => {
+    const state = withDueEntries(withTask(synced, 'Engine 1', 'Water supply', getTimestamp(9)), 9);
+
+    expect(getUnit(state, 'Engine 1').task?.name).toBe('Water supply');
+  });
+
+  it('keeps open an evacuation whose device never saw it go in', () => {
+    const ordered = runCommand(enroute, orderEvacuation, undefined, { at: getTimestamp(5) });
+
+    expect(getOpenEvacuation(syncDevices(synced, ordered))?.rows).toMatchObject([
+      { name: 'Engine 1', outAt: null },
+    ]);
+  });
+});
+
+it('ends the earlier of two offline high-risk assignments at the time of the later one', () => {
+  const synced = syncDevices(
+    attacking,
+    withTask(enroute, 'Engine 1', 'Backup line', getTimestamp(4)),
+  );
 
   expect(listRecords(withStatus(synced, 'released', 9), 'assignment')).toMatchObject([
     { endedAt: getTimestamp(4) },
