@@ -59,7 +59,10 @@ export function createSettingsRoutes(): FakeRoute[] {
         action: 'update',
         collection,
         id,
-        fields: body,
+        // knownElementIds describes a template patch, and is no field of the template.
+        fields: Object.fromEntries(
+          Object.entries(body).filter(([key]) => key !== 'knownElementIds'),
+        ),
       })),
       defineEditRoute('DELETE', `${url}/{id}`, ({ path: { id } }) => ({
         action: 'delete',

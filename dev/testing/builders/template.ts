@@ -11,6 +11,7 @@ export function buildTemplate(overrides: Partial<Template> = {}): Template {
     parIntervalMin: 12,
     unitTimerWarnMin: 8,
     unitTimerAlarmMin: 16,
+    rehabMin: 25,
     tasks: [
       { id: v4(), name: 'Fire attack', riskLevel: 'high', isRit: false },
       { id: v4(), name: 'RIT', riskLevel: 'normal', isRit: true },

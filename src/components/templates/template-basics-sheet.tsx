@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Template } from '@/api/generated';
-import { zIncidentCategory, zTemplate } from '@/api/generated/zod.gen';
+import { zIncidentCategory, zTemplate, zTemplatePatch } from '@/api/generated/zod.gen';
 import { CATEGORY_ICONS } from '@/components/incidents/category-icons';
 import { FormSheet } from '@/components/settings/form-sheet';
 import {
@@ -13,11 +13,14 @@ import {
   withTrim,
 } from '@/components/settings/form-validation';
 import { ChoiceField, NumberField, TextField } from '@/components/ui/form';
+import { getRehabMin } from '@/domain/incidents/template-changes';
 import { pickChangedFields } from '@/domain/settings/changed-fields';
 import { isSameName } from '@/domain/settings/search-records';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useQueueSettingsEdit } from '@/hooks/use-queue-settings-edit';
 import { useSettings } from '@/hooks/use-settings';
+
+const rehabMinSchema = zTemplatePatch.shape.rehabMin.unwrap();
 
 interface TemplateBasicsSheetProps {
   title: string;
@@ -37,7 +40,11 @@ export function TemplateBasicsSheet({
   const { ids } = useAdapters();
   const queueEdit = useQueueSettingsEdit();
   const templates = useSettings((settings) => settings.templates);
-  const [initialTemplate] = useState(() => ({ ...template, id: template.id ?? ids.createId() }));
+  const [initialTemplate] = useState(() => ({
+    ...template,
+    id: template.id ?? ids.createId(),
+    rehabMin: getRehabMin(template),
+  }));
   const { id } = initialTemplate;
 
   const isNameFree = (name: string): boolean =>
@@ -45,6 +52,7 @@ export function TemplateBasicsSheet({
   const schema = zTemplate
     .pick({ category: true, parIntervalMin: true, unitTimerWarnMin: true, unitTimerAlarmMin: true })
     .extend({
+      rehabMin: rehabMinSchema,
       incidentType: withTrim(
         zTemplate.shape.incidentType.refine(isNameFree, t('templates.form.nameInUse')),
       ),
@@ -59,6 +67,7 @@ export function TemplateBasicsSheet({
       parIntervalMin: formatRangeError(t, zTemplate.shape.parIntervalMin),
       unitTimerWarnMin: formatRangeError(t, zTemplate.shape.unitTimerWarnMin),
       unitTimerAlarmMin: formatRangeError(t, zTemplate.shape.unitTimerAlarmMin),
+      rehabMin: formatRangeError(t, rehabMinSchema),
     }),
     defaultValues: initialTemplate,
   });
@@ -95,12 +104,22 @@ export function TemplateBasicsSheet({
           icon: CATEGORY_ICONS[value],
         }))}
       />
-      <NumberField
-        control={control}
-        name="parIntervalMin"
-        label={t('templates.limits.par')}
-        unit={unit}
-      />
+      <View className="flex-row gap-3">
+        <NumberField
+          control={control}
+          name="parIntervalMin"
+          label={t('templates.limits.par')}
+          unit={unit}
+          className="flex-1"
+        />
+        <NumberField
+          control={control}
+          name="rehabMin"
+          label={t('templates.limits.rehab')}
+          unit={unit}
+          className="flex-1"
+        />
+      </View>
       <View className="flex-row gap-3">
         <NumberField
           control={control}

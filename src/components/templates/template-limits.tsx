@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Template } from '@/api/generated';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { getRehabMin } from '@/domain/incidents/template-changes';
 
 interface TemplateLimitsProps {
   template: Template;
@@ -16,6 +17,7 @@ export function TemplateLimits({ template }: TemplateLimitsProps): ReactElement 
     { key: 'par', minutes: template.parIntervalMin, tone: 'default' },
     { key: 'warning', minutes: template.unitTimerWarnMin, tone: 'warning' },
     { key: 'alarm', minutes: template.unitTimerAlarmMin, tone: 'danger' },
+    { key: 'rehab', minutes: getRehabMin(template), tone: 'default' },
   ] as const;
 
   return (

@@ -4,7 +4,6 @@ export type AlertLevel = 'notice' | 'alarm' | 'emergency';
 export type AlertKind =
   | 'timerWarning'
   | 'timerAlarm'
-  | 'restComplete'
   | 'checklist'
   | 'parDue'
   | 'parUnanswered'

@@ -4,14 +4,11 @@ import { deriveId } from '@/domain/log/derive-id';
 import { getFieldWrite, listRecords } from '@/domain/log/records';
 import type { EntryDraft, IncidentState } from '@/domain/log/types';
 import { listCrews } from '@/domain/safety/crews';
+import { normalizeName } from '@/lib/normalize-name';
 
 import { type ChecklistSummary, listChecklists, listPromptedChecklists } from './checklists';
 
 type Trigger = ChecklistSummary['trigger'];
-
-function normalizeName(name: string): string {
-  return name.trim().toLowerCase();
-}
 
 function getBenchmarkTime(state: IncidentState, kind: string): number {
   const reachedAt = listRecords(state, 'benchmark').find(

@@ -4,6 +4,7 @@ import { getRecord, listRecords } from '@/domain/log/records';
 import type { Command, IncidentState } from '@/domain/log/types';
 import type { Division } from '@/domain/units/types';
 import { getUnitSummary } from '@/domain/units/unit-summary';
+import { normalizeName } from '@/lib/normalize-name';
 
 export interface Supervisor {
   /** Null for a supervisor who is not on the roster. */
@@ -11,19 +12,19 @@ export interface Supervisor {
   name: string;
 }
 
-function normalizeName(name: string): string {
-  return name.trim().replace(/\s+/g, ' ').toLowerCase();
+function getDivisionKey(name: string): string {
+  return normalizeName(name).replace(/\s+/g, ' ');
 }
 
 export function findDivision(state: IncidentState, name: string): Division | undefined {
   return listRecords(state, 'division').find(
-    (division) => normalizeName(division.name) === normalizeName(name),
+    (division) => getDivisionKey(division.name) === getDivisionKey(name),
   );
 }
 
 /** Two devices that create "Floor 2" get the same id. A renamed or removed one keeps its own. */
 function deriveDivisionId(state: IncidentState, name: string, attempt = 0): string {
-  const id = deriveId(state.incidentId, 'division', normalizeName(name), attempt);
+  const id = deriveId(state.incidentId, 'division', getDivisionKey(name), attempt);
   return state.records.division.has(id) ? deriveDivisionId(state, name, attempt + 1) : id;
 }
 

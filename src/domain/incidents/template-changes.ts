@@ -1,14 +1,12 @@
 import type { Change, Template } from '@/api/generated/types.gen';
 import { createRecord } from '@/domain/log/changes';
+import { RECORD_DEFAULTS } from '@/domain/log/defaults';
 import { deriveId } from '@/domain/log/derive-id';
 import { listRecords } from '@/domain/log/records';
 import type { IncidentState, RecordFields } from '@/domain/log/types';
+import { normalizeName } from '@/lib/normalize-name';
 
 type CopiedRecordType = 'task' | 'benchmark' | 'checklist';
-
-function normalizeName(name: string): string {
-  return name.trim().toLowerCase();
-}
 
 function getRecordName(fields: { name?: string; kind?: string }): string {
   return normalizeName(fields.name ?? fields.kind ?? '');
@@ -56,7 +54,20 @@ export function buildTemplateRecords(state: IncidentState, template: Template): 
   ];
 }
 
+/** A template from before `rehabMin` existed can still be in the cache or the queue. */
+export function getRehabMin({ rehabMin }: Pick<Template, 'rehabMin'>): number {
+  return rehabMin ?? RECORD_DEFAULTS.incident.rehabMin;
+}
+
 export function buildTemplateFields(template: Template): RecordFields<'incident'> {
   const { id, category, parIntervalMin, unitTimerWarnMin, unitTimerAlarmMin } = template;
-  return { templateId: id, category, parIntervalMin, unitTimerWarnMin, unitTimerAlarmMin };
+  const rehabMin = getRehabMin(template);
+  return {
+    templateId: id,
+    category,
+    parIntervalMin,
+    unitTimerWarnMin,
+    unitTimerAlarmMin,
+    rehabMin,
+  };
 }

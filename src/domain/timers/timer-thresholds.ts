@@ -10,16 +10,16 @@ import { getUnitTimer } from './unit-timer';
 
 interface Threshold {
   id: string;
-  kind: 'timerWarning' | 'timerAlarm' | 'restComplete';
+  kind: 'timerWarning' | 'timerAlarm';
   at: number;
   minutes: number;
   unit: UnitSummary;
 }
 
 function listUnitThresholds(state: IncidentState, unit: UnitSummary): Threshold[] {
-  const { unitTimerWarnMin, unitTimerAlarmMin, rehabMin } = state.incident;
+  const { unitTimerWarnMin, unitTimerAlarmMin } = state.incident;
   const timer = getUnitTimer(unit, state.incident);
-  if (timer === null || timer.kind === 'staged') return [];
+  if (timer?.kind !== 'work') return [];
 
   // The start time identifies the entry that started the timer, and survives an undone restart.
   const buildThreshold = (kind: Threshold['kind'], at: number, minutes: number): Threshold => {
@@ -31,12 +31,10 @@ function listUnitThresholds(state: IncidentState, unit: UnitSummary): Threshold[
       unit,
     };
   };
-  return timer.kind === 'rest'
-    ? [buildThreshold('restComplete', timer.readyAt, rehabMin)]
-    : [
-        buildThreshold('timerWarning', timer.warningAt, unitTimerWarnMin),
-        buildThreshold('timerAlarm', timer.alarmAt, unitTimerAlarmMin),
-      ];
+  return [
+    buildThreshold('timerWarning', timer.warningAt, unitTimerWarnMin),
+    buildThreshold('timerAlarm', timer.alarmAt, unitTimerAlarmMin),
+  ];
 }
 
 /** A split crew inherits a running timer, whose earlier thresholds belong to its source unit. */
@@ -58,7 +56,7 @@ const getEntryIds = memoizeByState((state) => new Set(state.entries.map(({ id })
 /** Returns an entry for each color change up to `now` that the log does not hold yet. */
 export function listTimerEntries(state: IncidentState, now: number): EntryDraft[] {
   return listThresholds(state).flatMap(({ id, kind, at, minutes, unit }) => {
-    if (kind === 'restComplete' || at > now || getEntryIds(state).has(id)) return [];
+    if (at > now || getEntryIds(state).has(id)) return [];
     const text = `${unit.callSign} timer reached ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}`;
     return [{ id, kind, at: new Date(at).toISOString(), text, changes: [] }];
   });
@@ -67,6 +65,6 @@ export function listTimerEntries(state: IncidentState, now: number): EntryDraft[
 /** A work timer sounds only for a unit that holds a task. */
 export function planTimerAlerts(state: IncidentState): PlannedAlert[] {
   return listThresholds(state)
-    .filter(({ kind, unit }) => kind === 'restComplete' || unit.task !== null)
+    .filter(({ unit }) => unit.task !== null)
     .map(({ id, kind, at, unit }) => ({ id, kind, at, subject: unit.callSign }));
 }

@@ -25,7 +25,6 @@ const POLICIES: Record<AlertKind, AlertPolicy> = {
   parUnanswered: { level: 'alarm', tab: 'par', isRoutine: true },
   parDue: { level: 'alarm', tab: 'par', isRoutine: true },
   timerWarning: { level: 'notice', tab: 'tasks', isRoutine: true },
-  restComplete: { level: 'notice', tab: 'tasks', isRoutine: true },
   checklist: { level: 'notice', tab: 'checklists', isRoutine: true },
 };
 

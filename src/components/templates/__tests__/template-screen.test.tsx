@@ -63,7 +63,39 @@ it('restores a removed task on Undo', async () => {
   expect(server.database.settings.templates).toEqual([TEMPLATE]);
 });
 
+it('tells the server which elements the admin saw', async () => {
+  const app = await renderScreen(TestTemplateScreen, { settings: { templates: [TEMPLATE] } });
+  await app.setConnected(false);
+
+  await pressControl('Reorder');
+  await pressControl('Move Water supply up');
+
+  const { departmentServices } = app.runtime.services.session.store.getState();
+  expect(departmentServices?.queue.store.getState().requests[0]?.body).toMatchObject({
+    knownElementIds: expect.arrayContaining(TEMPLATE.tasks.map(({ id }) => id)),
+  });
+});
+
+it('shows 20 minutes of rehab for a template that has no rehab time', async () => {
+  await renderTemplate();
+
+  await pressControl('Name and limits');
+
+  expect(screen.getByLabelText('Rehab')).toHaveDisplayValue('20');
+});
+
+it('saves the rehab time', async () => {
+  const listTemplates = await renderTemplate();
+
+  await pressControl('Name and limits');
+  await enterText('Rehab', '30');
+  await pressControl('Save');
+
+  expect(listTemplates()[0]?.rehabMin).toBe(30);
+});
+
 it.each([
+  ['Rehab', '', 'Enter a whole number from 1 to 240.'],
   ['Timer warning', '20', 'Set the alarm later than the warning.'],
   ['PAR every', '0', 'Enter a whole number from 1 to 240.'],
   ['PAR every', '', 'Enter a whole number from 1 to 240.'],

@@ -51,6 +51,7 @@ describe('startIncident', () => {
       parIntervalMin: 12,
       unitTimerWarnMin: 8,
       unitTimerAlarmMin: 16,
+      rehabMin: 25,
     });
   });
 

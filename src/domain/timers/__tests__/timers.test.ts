@@ -127,8 +127,8 @@ describe('planned alerts', () => {
     expect(planTimerAlerts(withUnit(buildIncidentWithTasks(), 'Engine 1'))).toEqual([]);
   });
 
-  it('cover the end of a rest', () => {
-    expect(planTimerAlerts(resting)).toMatchObject([{ kind: 'restComplete', at: getTime(25) }]);
+  it('leave out a unit in rehab', () => {
+    expect(planTimerAlerts(resting)).toEqual([]);
   });
 });
 
