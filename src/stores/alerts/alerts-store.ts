@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { addAbortListener } from '@/lib/async';
+import { createAlertHistory } from '@/services/alerts/alert-history';
 import { createAlertScheduler } from '@/services/alerts/alert-scheduler';
 import { listIncidentAlerts } from '@/services/alerts/incident-alerts';
 import { createIncidentInvolvement } from '@/services/alerts/incident-involvement';
@@ -41,20 +42,22 @@ export function createAlertStores(context: FeatureStoreContext): AlertStores {
   const channelNames = translator.t('alerts.channels', { returnObjects: true });
   const scheduler = createAlertScheduler({ ...adapters, channelNames });
   const involvement = createIncidentInvolvement(departmentServices);
+  const history = createAlertHistory(departmentServices.storage);
   const alertPreferences = createAlertPreferencesStore(context);
   const immediateAlerts = new Map<string, Alert>();
   let incidentAlerts: Alert[] = [];
   let plannedIncidentCount = 0;
-  let silencedAlertIds: readonly string[] = [];
 
   const store = createStore<AlertsState>((_set, get) => ({
     soundingAlertIds: [],
     offscreenAlert: null,
     silence() {
-      silencedAlertIds = [...silencedAlertIds, ...get().soundingAlertIds];
+      history.setSilencedIds([...history.listSilencedIds(), ...get().soundingAlertIds]);
       planAlerts();
     },
     showAlert({ incidentId, level = 'notice', ...alert }) {
+      if (history.wasAnnouncedEarlier(alert.id)) return;
+      history.addAnnouncedId(alert.id);
       const at = services.clock.getTime();
       const policy = { level, isMandatory: false, isInAppOnly: false };
       immediateAlerts.set(alert.id, { ...alert, ...policy, at, target: { incidentId } });
@@ -75,7 +78,7 @@ export function createAlertStores(context: FeatureStoreContext): AlertStores {
       isForeground: adapters.appState.isForeground(),
       openIncidentId: involvement.store.getState().openIncidentId,
       isSoundEnabled: alertPreferences.getState().isSoundEnabled,
-      silencedAlertIds,
+      silencedAlertIds: history.listSilencedIds(),
     });
   }
 
@@ -88,7 +91,8 @@ export function createAlertStores(context: FeatureStoreContext): AlertStores {
       .filter(({ level }) => level === 'emergency')
       .map(({ id }) => id);
     // A Mayday that an undo reopens sounds again.
-    silencedAlertIds = silencedAlertIds.filter((id) => emergencyIds.includes(id));
+    const silencedAlertIds = history.listSilencedIds().filter((id) => emergencyIds.includes(id));
+    history.setSilencedIds(silencedAlertIds);
     store.setState({
       soundingAlertIds: emergencyIds.filter((id) => !silencedAlertIds.includes(id)),
       offscreenAlert:
