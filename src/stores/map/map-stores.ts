@@ -9,6 +9,7 @@ import type { FeatureStoreContext } from '@/stores/feature-store-context';
 
 import { createPlanPromptStore, type PlanPromptState } from './plan-prompt-store';
 import { createPreplanFileStore, type PreplanFileState } from './preplan-file-store';
+import { createResolvedAddressStore, type ResolvedAddressState } from './resolved-address-store';
 import { createTileStore, type TileState } from './tile-store';
 
 export interface MapStores {
@@ -16,6 +17,7 @@ export interface MapStores {
   preplans: CachedResource<PreplanList>;
   preplanFiles: ReadonlyStore<PreplanFileState>;
   planPrompts: StoreApi<PlanPromptState>;
+  resolvedAddresses: StoreApi<ResolvedAddressState>;
   tiles: StoreApi<TileState>;
 }
 
@@ -35,6 +37,7 @@ export function createMapStores(context: FeatureStoreContext): MapStores {
     preplans,
     preplanFiles: createPreplanFileStore(context, preplans),
     planPrompts: createPlanPromptStore(context),
+    resolvedAddresses: createResolvedAddressStore(context),
     tiles: createTileStore(context),
   };
 }
