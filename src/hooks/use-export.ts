@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { getResponseBytes } from '@/api/download';
 import { exportIncident } from '@/api/generated/sdk.gen';
 import type { ExportFormat } from '@/api/generated/types.gen';
 
@@ -28,9 +29,7 @@ export function useExport(incidentId: string): UseMutationResult<void, Error, Ex
       if (!fileName)
         throw new Error(`Content-Disposition must hold a filename, received ${disposition}`);
       const [mimeType = ''] = String(response.headers['content-type']).split(';');
-      // The generated type says Blob, but responseType makes axios return an ArrayBuffer.
-      const bytes = new Uint8Array(response.data as unknown as ArrayBuffer);
-      await sharing.shareFile({ fileName, mimeType, bytes });
+      await sharing.shareFile({ fileName, mimeType, bytes: getResponseBytes(response) });
     },
   });
 }

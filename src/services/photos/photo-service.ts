@@ -1,5 +1,6 @@
 import type { FilesAdapter } from '@/adapters/files/types';
 import type { ApiClient } from '@/api/client';
+import { getResponseBytes } from '@/api/download';
 import { getPermanentError } from '@/api/errors';
 import { getPhotoImage, uploadPhotoImage } from '@/api/generated/sdk.gen';
 import type { LogEntry } from '@/api/generated/types.gen';
@@ -68,8 +69,7 @@ export function startPhotoService(
     try {
       const options = { client, path, signal: loadSignal, timeout: TRANSFER_TIMEOUT_MS };
       const response = await getPhotoImage({ ...options, responseType: 'arraybuffer' });
-      // The generated type names a Blob, whatever responseType is.
-      const bytes = new Uint8Array(response.data as unknown as ArrayBuffer);
+      const bytes = getResponseBytes(response);
       await files.save(path.photoId, { incidentId: path.incidentId, status: 'downloaded' }, bytes);
     } catch (error) {
       if (getPermanentError(error)?.status !== 404) throw error;

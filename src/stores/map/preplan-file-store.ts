@@ -2,6 +2,7 @@ import { isAxiosError } from 'axios';
 import type { FeatureCollection } from 'geojson';
 import { createStore } from 'zustand/vanilla';
 
+import { getResponseBytes } from '@/api/download';
 import { getPreplanFile } from '@/api/generated/sdk.gen';
 import type { Preplan, PreplanList } from '@/api/generated/types.gen';
 import { waitForEvent } from '@/lib/async';
@@ -60,11 +61,7 @@ export function createPreplanFileStore(
       timeout: DOWNLOAD_TIMEOUT_MS,
       signal: stepSignal,
     });
-    // The generated type says Blob, whatever the responseType.
-    await files.write(
-      getFileName(preplan),
-      new Uint8Array(response.data as unknown as ArrayBuffer),
-    );
+    await files.write(getFileName(preplan), getResponseBytes(response));
     await loadStoredFile(preplan);
   }
 
