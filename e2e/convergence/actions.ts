@@ -25,7 +25,7 @@ import { addVictim, updateVictim } from '@/domain/victims/victim-commands';
 import { listVictims } from '@/domain/victims/victims';
 
 // Few units with overlapping crews, so that devices often write to the same records.
-const UNITS = [
+export const UNITS = [
   buildUnit('Engine 1', ['Ana Ortiz', 'Jo Kim']),
   buildUnit('Engine 2', ['Jo Kim', 'Max Hale']),
   buildUnit('Ladder 1', ['Eli Reyes', 'Ana Ortiz']),
@@ -56,6 +56,12 @@ function pickId(records: readonly { id: string }[], choice: number): string {
 
 function pickUnitId(state: IncidentState, choice: number): string {
   return pickId(listActiveUnits(state), choice);
+}
+
+/** Picks from two high-risk tasks and one normal task. */
+function pickTaskId(state: IncidentState, choice: number): string {
+  const name = pickItem(['Fire attack', 'Primary search', 'Water supply'], choice);
+  return listTasks(state).find((task) => task.name === name)?.id ?? '';
 }
 
 function defineAction<Input>(
@@ -90,7 +96,7 @@ export const ACTIONS = {
   })),
   assignTask: defineAction(assignTask, (state, [first, second]) => ({
     unitOnSceneId: pickUnitId(state, first),
-    taskId: pickId(listTasks(state).slice(0, 3), second),
+    taskId: pickTaskId(state, second),
     isShared: true,
   })),
   checkInPerson: defineAction(checkInPerson, (_state, [first]) => ({

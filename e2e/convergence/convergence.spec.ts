@@ -3,13 +3,16 @@ import { fetchIncidentState, startSeededIncident } from '@dev/seed/incident-writ
 import { type NodeDevice, startNodeDevice } from '@dev/testing/node-device';
 import fc from 'fast-check';
 
+import { listDueEntries } from '@/domain/automatic-entries';
 import { closeIncident } from '@/domain/closing/close-incident';
+import { addUnits } from '@/domain/units/add-units';
 
 import { expect, test } from '../support/fixtures';
-import { ACTIONS, type Choices } from './actions';
+import { ACTIONS, type Choices, UNITS } from './actions';
 import { clearFaults, FAULTS } from './faults';
 import {
   expectConvergence,
+  expectNoHiddenHazard,
   expectNoLoss,
   expectOneCommander,
   expectOneLocationEach,
@@ -32,9 +35,11 @@ interface Step {
 
 /** Relative frequencies. Every other step has DEFAULT_WEIGHT. */
 const WEIGHTS: Partial<Record<string, number>> = {
-  pause: 30,
-  addUnit: 10,
-  movePerson: 8,
+  advanceRequests: 30,
+  movePerson: 16,
+  setUnitStatus: 16,
+  assignTask: 16,
+  disconnect: 12,
   reconnect: 8,
   switchMember: 1,
   closeIncident: 1,
@@ -83,6 +88,15 @@ async function waitUntilSettled(
   await expect.poll(isSettled, { intervals: [10, 25, 50], timeout: HISTORY_TIMEOUT_MS }).toBe(true);
 }
 
+/** Each device writes what is due, repairs included, as the app does once a second. */
+function writeDueEntries(devices: NodeDevice[], incidentId: string): void {
+  for (const { department, services } of devices) {
+    const state = department.incidents.open(incidentId);
+    const drafts = state ? listDueEntries(state, services.clock.getTime()) : [];
+    drafts.forEach((draft) => department.writer.writeAutomaticEntry(incidentId, draft));
+  }
+}
+
 async function runHistory(
   sessions: Sessions,
   steps: Step[],
@@ -93,6 +107,10 @@ async function runHistory(
   const devices = await Promise.all(sessions.map((session) => startNodeDevice(session)));
   const writtenIds = new Map(devices.map((device): [NodeDevice, string[]] => [device, []]));
   try {
+    await waitUntilSettled(devices, admin, incident.id);
+    // Units that every device holds from the start make conflicting edits likely.
+    const arrival = { units: UNITS.slice(0, 2), status: 'onScene' } as const;
+    devices[0]?.department.writer.runCommand(incident.id, addUnits, arrival);
     await waitUntilSettled(devices, admin, incident.id);
     for (const { name, deviceIndex, choices } of steps) {
       const device = devices[deviceIndex];
@@ -109,10 +127,13 @@ async function runHistory(
 
     devices.forEach(clearFaults);
     await waitUntilSettled(devices, admin, incident.id);
+    writeDueEntries(devices, incident.id);
+    await waitUntilSettled(devices, admin, incident.id);
     const serverState = await fetchIncidentState(admin, incident.id);
     expectConvergence(devices, serverState);
     expectNoLoss(writtenIds, serverState);
     expectOneLocationEach(serverState);
+    expectNoHiddenHazard(serverState);
     await expectOneCommander(serverState, sessions);
 
     // What the devices hold on disk must agree too.

@@ -24,7 +24,7 @@ export const FAULTS = {
   setClock: ({ device, choices: [first] }) =>
     (device.adapters.clock.skewMs = ((first % 3) - 1) * TEN_MINUTES_MS),
   /** Lets requests in flight get part of the way, with the disk full one time in four. */
-  async pause({ device: { adapters, services }, choices: [first, second] }) {
+  async advanceRequests({ device: { adapters, services }, choices: [first, second] }) {
     adapters.storage.isFull = second % 4 === 0;
     services.connection.requestRetry();
     await sleep(first % MAXIMUM_PAUSE_MS);

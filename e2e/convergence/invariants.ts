@@ -58,6 +58,19 @@ export function expectOneLocationEach(state: IncidentState): void {
   expect(unaccountedPeople).toEqual([]);
 }
 
+/** A unit is shown in the hazard zone for as long as nobody has ended its high-risk assignment. */
+export function expectNoHiddenHazard(state: IncidentState): void {
+  if (state.incident.status === 'closed') return;
+  const expectedUnitIds = listRecords(state, 'assignment')
+    .filter(({ endedAt }) => endedAt === null)
+    .filter(({ taskId }) => state.records.task.get(taskId)?.riskLevel === 'high')
+    .map(({ unitOnSceneId }) => unitOnSceneId);
+  const shownUnitIds = listActiveUnits(state)
+    .filter(({ isInHazardZone }) => isInHazardZone)
+    .map(({ id }) => id);
+  expect(new Set(shownUnitIds)).toEqual(new Set(expectedUnitIds));
+}
+
 /** The IC's id and name belong to one person, and the server's incident row agrees. */
 export async function expectOneCommander(
   state: IncidentState,
