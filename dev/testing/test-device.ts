@@ -2,6 +2,7 @@ import type { Member } from '@/api/generated/types.gen';
 import type { IncidentState } from '@/domain/log/types';
 import type { DepartmentServices } from '@/services/create-department-services';
 import { createServices, type Services } from '@/services/create-services';
+import type { SessionState } from '@/services/session/session-service';
 
 import { FAKE_API_URL, type FakeServer } from '../fake-server';
 import { FAKE_PASSWORD } from '../fake-server/routes/auth';
@@ -16,6 +17,7 @@ export interface TestDevice {
   /** @throws When nobody is signed in. */
   readonly department: DepartmentServices;
   getIncident(incidentId?: string): IncidentState | undefined;
+  getSessionStatus(): SessionState['status'];
   listTexts(incidentId?: string): string[];
   signIn(member: Member): Promise<void>;
   /** Ends the process and starts another on the same storage. */
@@ -45,6 +47,7 @@ export async function startTestDevice(
       return departmentServices;
     },
     getIncident: (incidentId = INCIDENT_ID) => device.department.incidents.open(incidentId),
+    getSessionStatus: () => device.services.session.store.getState().status,
     listTexts: (incidentId) =>
       device.getIncident(incidentId)?.entries.map(({ text }) => text) ?? [],
     async signIn({ email }) {
