@@ -20,6 +20,15 @@ test.describe.configure({ timeout: 300_000 });
 for (const layout of LAYOUTS) {
   test(`dispatch and EOC requests on a ${layout}`, async ({ demo, server, openDevice }) => {
     const { admin, alderFire } = demo;
+    for (const request of [
+      { resourceType: 'Engine', qty: 8 },
+      { resourceType: 'Water tender', qty: 2 },
+    ]) {
+      await saveResourceRequest({
+        client: admin.client,
+        body: { incidentId: alderFire.id, deliveryLocation: 'Staging, Alder and 5th', ...request },
+      });
+    }
     const page = await openDevice({ session: admin, layout });
     await sendDispatch(server.url, admin.department.id, buildSampleDispatch({ type: '69D05' }));
     await expect(page.getByText(/^Dispatch: 69D05/)).toBeVisible();
@@ -36,15 +45,6 @@ for (const layout of LAYOUTS) {
     await pressButton(page, 'Close');
     await pressButton(page, 'Take command');
 
-    for (const request of [
-      { resourceType: 'Engine', qty: 8 },
-      { resourceType: 'Water tender', qty: 2 },
-    ]) {
-      await saveResourceRequest({
-        client: admin.client,
-        body: { incidentId: alderFire.id, deliveryLocation: 'Staging, Alder and 5th', ...request },
-      });
-    }
     await openRequests(page, alderFire.id);
     await expect(page.getByText('Filled', { exact: true })).toBeVisible();
     await page.context().setOffline(true);

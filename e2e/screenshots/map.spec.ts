@@ -25,6 +25,7 @@ for (const layout of LAYOUTS) {
 
     await toggleMeasure(page);
     await dragByTouch(page, getIncidentPin(page), getPin(page, /^Hydrant H-41 /));
+    await expect(page.getByText('At least 3 lengths')).toBeVisible();
     await captureScreen(page, 'map-measure');
     await toggleMeasure(page);
 

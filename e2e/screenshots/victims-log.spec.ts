@@ -16,7 +16,7 @@ const LONG_CALL_SIGN = 'Fairview Township Ambulance 12';
 
 /** Adds 24 victims of every color and status, the first of them with long details. */
 async function seedBusCrash(incident: IncidentWriter): Promise<void> {
-  seedUnit(incident, LONG_CALL_SIGN);
+  seedUnit(incident, LONG_CALL_SIGN, { minute: 12 });
   incident.run(addVictim, {
     tag: 'FAIRVIEW-0041872',
     triage: 'immediate',
@@ -67,6 +67,7 @@ for (const layout of LAYOUTS) {
     const incident = await startSeededIncident(admin, {
       incidentType: 'Vehicle crash',
       address: 'County Road 12 at the Fairview Township line',
+      minutesAgo: 20,
     });
     const pathname = `/incidents/${incident.id}`;
     const page = await openDevice({ layout, session: admin, path: `${pathname}?tab=victims` });
@@ -77,7 +78,7 @@ for (const layout of LAYOUTS) {
     await expect(page.getByText('FAIRVIEW-0041872').first()).toBeVisible();
     await captureScreen(page, 'victims-many');
 
-    incident.run(closeIncident, undefined);
+    incident.run(closeIncident, undefined, 19);
     await incident.upload();
     await expect(page.getByRole('button', { name: 'Replay' })).toBeVisible();
     await captureScreen(page, 'victims-closed');

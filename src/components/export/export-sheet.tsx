@@ -1,4 +1,5 @@
 import { isAxiosError } from 'axios';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -74,7 +75,12 @@ export function ExportSheet({ onClose }: ExportSheetProps): ReactElement {
         />
       )}
       {isOnline && error && (
-        <Banner tone="danger" title={t('export.failed')} description={describeError(error)} />
+        <Banner
+          tone="danger"
+          icon={CircleAlert}
+          title={t('export.failed')}
+          description={describeError(error)}
+        />
       )}
       <Card className="p-0">
         {FORMATS.map(({ format, icon }, index) => {
@@ -87,10 +93,11 @@ export function ExportSheet({ onClose }: ExportSheetProps): ReactElement {
                 isPreparing ? t('export.preparing') : t(`export.formats.${format}.description`)
               }
               leading={<IconTile icon={icon} tone="accent" />}
-              trailing={isPreparing ? <Spinner /> : <Icon as={Share} tone="muted" />}
+              trailing={isPreparing ? <Spinner tone="accent" /> : <Icon as={Share} tone="muted" />}
               hasDivider={index > 0}
-              isDisabled={!isOnline || isPending}
-              onPress={() => mutate(format)}
+              isSelected={isPreparing}
+              isDisabled={!isPreparing && (!isOnline || isPending)}
+              onPress={isPreparing ? undefined : () => mutate(format)}
             />
           );
         })}

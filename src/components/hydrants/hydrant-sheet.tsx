@@ -17,6 +17,7 @@ import { NumberField, SwitchField, TextField } from '@/components/ui/form';
 import { pickChangedFields } from '@/domain/settings/changed-fields';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFeatureStores } from '@/hooks/use-feature-stores';
+import { COMPACT_FONT_SCALE, useFontScale } from '@/hooks/use-font-scale';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useServices } from '@/hooks/use-services';
 
@@ -36,6 +37,9 @@ export function HydrantSheet({ hydrant, onClose }: HydrantSheetProps): ReactElem
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const isStacked = useFontScale() > COMPACT_FONT_SCALE;
+  const pairClassName = isStacked ? 'gap-4' : 'flex-row gap-3';
+  const halfClassName = isStacked ? undefined : 'flex-1';
   const path = { hydrantId: hydrant.id };
   const title = formatHydrantLabel(t, hydrant);
   const { control, handleSubmit, formState } = useForm<HydrantForm>({
@@ -84,12 +88,12 @@ export function HydrantSheet({ hydrant, onClose }: HydrantSheetProps): ReactElem
         label={t('hydrants.fields.status')}
         hint={t('hydrants.form.statusHint')}
       />
-      <View className="flex-row gap-3">
+      <View className={pairClassName}>
         <TextField
           control={control}
           name="label"
           label={t('hydrants.fields.label')}
-          className="flex-1"
+          className={halfClassName}
         />
         <NumberField
           control={control}
@@ -97,7 +101,7 @@ export function HydrantSheet({ hydrant, onClose }: HydrantSheetProps): ReactElem
           label={t('hydrants.fields.gpm')}
           unit={t('hydrants.form.gpmUnit')}
           placeholder={t('map.hydrant.untested')}
-          className="flex-1"
+          className={halfClassName}
         />
       </View>
       <TextField control={control} name="address" label={t('hydrants.fields.address')} />
@@ -107,20 +111,20 @@ export function HydrantSheet({ hydrant, onClose }: HydrantSheetProps): ReactElem
         label={t('hydrants.fields.comments')}
         hint={t('hydrants.form.commentHint')}
       />
-      <View className="flex-row gap-3">
+      <View className={pairClassName}>
         <NumberField
           control={control}
           name="lat"
           label={t('hydrants.fields.lat')}
           keyboardType="numbers-and-punctuation"
-          className="flex-1"
+          className={halfClassName}
         />
         <NumberField
           control={control}
           name="lon"
           label={t('hydrants.fields.lon')}
           keyboardType="numbers-and-punctuation"
-          className="flex-1"
+          className={halfClassName}
         />
       </View>
       <ConfirmSheet

@@ -3,7 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -106,6 +106,14 @@ export function LocationField({ value, error, onChange }: LocationFieldProps): R
           className="max-w-full grow px-2"
           onPress={() => void input.locateDevice()}
         />
+        {input.problem === 'denied' && (
+          <Button
+            variant="secondary"
+            label={t('map.location.openSettings')}
+            className="grow px-2"
+            onPress={() => void Linking.openSettings()}
+          />
+        )}
         {isMapAvailable && (
           <Button
             variant="secondary"

@@ -113,13 +113,8 @@ export function LogTab(): ReactElement {
           data={visibleItems}
           keyExtractor={({ entry }) => entry.id}
           renderItem={renderItem}
-          ListEmptyComponent={
-            <EmptyState
-              icon={ListFilter}
-              title={t('log.filter.empty')}
-              action={{ label: t('log.filter.clear'), onPress: () => showGroup(null) }}
-            />
-          }
+          contentContainerStyle={{ flexGrow: 1 }}
+          ListEmptyComponent={<EmptyState icon={ListFilter} title={t('log.filter.empty')} />}
           maintainVisibleContentPosition={{ disabled: isAtTop }}
           onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y < TOP_THRESHOLD)}
         />

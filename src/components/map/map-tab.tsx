@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { useDashboard } from '@/components/dashboard/dashboard-context';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '@/hooks/use-font-scale';
 import { useIsMapAvailable } from '@/hooks/use-map-data';
 import { useScenePosition } from '@/hooks/use-scene-position';
 
@@ -17,5 +18,10 @@ export function MapTab(): ReactElement {
   if (isActive && !hasBeenActive) setHasBeenActive(true);
 
   if (!hasBeenActive) return <View className="flex-1" />;
-  return isMapAvailable ? <SceneMap scene={scene} /> : <MapFallback scene={scene} />;
+  if (!isMapAvailable) return <MapFallback scene={scene} />;
+  return (
+    <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+      <SceneMap scene={scene} />
+    </MaxFontScaleContext>
+  );
 }

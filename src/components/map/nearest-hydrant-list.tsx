@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { listNearestHydrants } from '@/domain/map/hydrant-index';
+import { COMPACT_FONT_SCALE } from '@/hooks/use-font-scale';
 import { useHydrants } from '@/hooks/use-map-data';
 import { getCompassPoint, toRoundedFeet } from '@/lib/geo/distance';
 import type { Position } from '@/lib/geo/position';
@@ -39,10 +40,15 @@ export function NearestHydrantList({ scene, onSelect }: NearestHydrantListProps)
           tone={hydrant.isInService ? 'default' : 'danger'}
           trailing={
             <View className="items-end">
-              <Text variant="subheading" isTabular className="font-bold">
+              <Text
+                variant="subheading"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                isTabular
+                className="font-bold"
+              >
                 {t('map.feet', { feet: toRoundedFeet(meters) })}
               </Text>
-              <Text variant="detail" tone="muted">
+              <Text variant="detail" maxFontSizeMultiplier={COMPACT_FONT_SCALE} tone="muted">
                 {t(`map.directions.${getCompassPoint(scene, hydrant)}`)}
               </Text>
             </View>

@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/text';
 import { deletePhoto, type Photo } from '@/domain/photos/photos';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useDepartmentServices } from '@/hooks/use-department-services';
+import { COMPACT_FONT_SCALE } from '@/hooks/use-font-scale';
 import { useRunCommand } from '@/hooks/use-run-command';
 import { useSession } from '@/hooks/use-session';
 import { useToastStore } from '@/hooks/use-toast-store';
@@ -87,7 +88,7 @@ export function PhotoViewer({ photos, photo, onSelect }: PhotoViewerProps): Reac
       <Text
         tone="muted"
         isTabular
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         className="min-w-12 shrink text-center"
       >
         {t('photos.position', { number: index + 1, total: photos.length })}

@@ -30,7 +30,7 @@ export function PhotosTab(): ReactElement {
         keyExtractor={({ id }) => id}
         // New photos go first, and FlashList would otherwise scroll to keep the old ones in place.
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ padding: isTablet ? 10 : 6 }}
+        contentContainerStyle={{ flexGrow: 1, padding: isTablet ? 10 : 6 }}
         ListHeaderComponent={<PhotosHeader photoCount={photos.length} />}
         ListEmptyComponent={
           <EmptyState

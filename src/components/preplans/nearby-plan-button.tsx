@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import type { NearbyPlan } from '@/domain/map/nearby-plans';
+import { useLayout } from '@/hooks/use-layout';
 
 import { PlanViewer } from './plan-viewer';
 import { formatNearbyPlan } from './use-nearby-plans';
@@ -21,6 +22,7 @@ interface NearbyPlanButtonProps {
 /** Names a plan and its hazards, and opens it. */
 export function NearbyPlanButton({ nearbyPlan, isCompact }: NearbyPlanButtonProps): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
   const { title, detail } = formatNearbyPlan(t, nearbyPlan);
   const openPlan = (): void => setIsOpen(true);
@@ -51,7 +53,7 @@ export function NearbyPlanButton({ nearbyPlan, isCompact }: NearbyPlanButtonProp
               {detail}
             </Text>
           </View>
-          <Icon as={ChevronRight} />
+          {isTablet && <Icon as={ChevronRight} />}
         </Pressable>
       )}
       {isOpen && <PlanViewer plan={nearbyPlan.plan} onClose={() => setIsOpen(false)} />}

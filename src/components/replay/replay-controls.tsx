@@ -91,7 +91,7 @@ export function ReplayControls({
         />
         {isTablet && <View className="flex-1">{scrubber}</View>}
         <View className={isTablet ? 'items-end px-2' : 'flex-1 items-center'}>
-          <Text variant="subheading" isTabular>
+          <Text variant="subheading" isTabular numberOfLines={1} adjustsFontSizeToFit>
             {formatTimeWithSeconds(time, timezone)}
           </Text>
           <Text variant="caption" tone="muted" isTabular className="text-center">

@@ -7,6 +7,7 @@ import { Screen } from '@/components/common/screen';
 import { Dashboard } from '@/components/dashboard/dashboard';
 import { countEntriesUntil, reduceFirstEntries } from '@/domain/replay/replay';
 import { IncidentSnapshotProvider } from '@/hooks/incident-snapshot-provider';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { usePlayback } from '@/hooks/use-playback';
 import { useSession } from '@/hooks/use-session';
@@ -46,11 +47,13 @@ export function ReplayScreen({ initialTime, onBack }: ReplayScreenProps): ReactE
         timezone={timezone}
         onBack={onBack}
         footer={
-          <ReplayControls
-            state={state}
-            playback={playback}
-            latestEntry={replayedState.entries.at(-1)}
-          />
+          <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+            <ReplayControls
+              state={state}
+              playback={playback}
+              latestEntry={replayedState.entries.at(-1)}
+            />
+          </MaxFontScaleContext>
         }
       />
     </IncidentSnapshotProvider>

@@ -41,16 +41,15 @@ export function LinkSection({ title, links, onOpen }: LinkSectionProps): ReactEl
         {links.map(
           ({ token, type, address, startedAt, closedAt, icName, departmentName }, index) => {
             const isLive = closedAt === null;
-            const details = [
-              address && type,
+            const detailLines = [
+              joinDetails(address && type, icName ?? departmentName),
               formatDateTime(startedAt, timezone),
-              icName ?? departmentName,
-            ];
+            ].filter(Boolean);
             return (
               <ListRow
                 key={token}
                 title={address || type}
-                subtitle={joinDetails(...details)}
+                subtitle={detailLines.join('\n')}
                 leading={<IconTile icon={Share2} tone={isLive ? 'accent' : 'neutral'} />}
                 trailing={
                   closedAt === undefined ? undefined : (

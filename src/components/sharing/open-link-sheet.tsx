@@ -28,7 +28,7 @@ export function OpenLinkSheet({ onOpen, onClose }: OpenLinkSheetProps): ReactEle
     resolver: zodResolver(schema),
     defaultValues: { link: '' },
   });
-  const submit = handleSubmit(({ token }) => {
+  const submitLink = handleSubmit(({ token }) => {
     onClose();
     onOpen(token);
   });
@@ -42,7 +42,7 @@ export function OpenLinkSheet({ onOpen, onClose }: OpenLinkSheetProps): ReactEle
         <Button
           label={t('sharing.openLink.submit')}
           className="flex-1"
-          onPress={() => void submit()}
+          onPress={() => void submitLink()}
         />
       }
     >
@@ -56,7 +56,7 @@ export function OpenLinkSheet({ onOpen, onClose }: OpenLinkSheetProps): ReactEle
         autoCorrect={false}
         keyboardType="url"
         returnKeyType="go"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitLink()}
       />
     </Sheet>
   );

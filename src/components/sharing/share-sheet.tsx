@@ -6,7 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextStyle, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getApiError } from '@/api/errors';
 import { Banner } from '@/components/ui/banner';
@@ -14,12 +14,12 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
-import { useAdapters } from '@/hooks/use-adapters';
+import { LITERAL_TEXT_STYLE, Text } from '@/components/ui/text';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { useSetSharing } from '@/hooks/use-set-sharing';
+import { useShareText } from '@/hooks/use-share-text';
 import { useSharedIncidents } from '@/hooks/use-shared-incidents';
 import { useToastStore } from '@/hooks/use-toast-store';
 
@@ -31,9 +31,6 @@ const TERMS = [
   { key: 'lifetime', icon: Timer },
 ] as const;
 
-/** Inter otherwise draws an x between two digits as a multiplication sign. */
-const LITERAL_TEXT_STYLE: TextStyle = { fontVariant: ['no-contextual'] };
-
 interface ShareSheetProps {
   sharing: ReturnType<typeof useSetSharing>;
   canChange: boolean;
@@ -42,7 +39,7 @@ interface ShareSheetProps {
 
 export function ShareSheet({ sharing, canChange, onClose }: ShareSheetProps): ReactElement {
   const { t } = useTranslation();
-  const adapters = useAdapters();
+  const shareText = useShareText();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
   const showToast = useToastStore((state) => state.showToast);
@@ -55,9 +52,7 @@ export function ShareSheet({ sharing, canChange, onClose }: ShareSheetProps): Re
   const failedChange = sharing.variables ? 'start' : 'stop';
 
   function sendLink(): void {
-    adapters.sharing
-      .shareText(t('sharing.sheet.message', { name: incident.address || incident.type, url }))
-      .catch(() => showToast({ message: t('sharing.sheet.sendFailed'), tone: 'danger' }));
+    shareText(t('sharing.sheet.message', { name: incident.address || incident.type, url }));
   }
 
   function stopSharing(): void {

@@ -1,14 +1,13 @@
 import { useFocusEffect, useIsFocused, useRouter } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Link from 'lucide-react-native/icons/link';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/empty-state';
+import { LoadFallback } from '@/components/common/load-fallback';
 import { Screen } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
-import { SkeletonList } from '@/components/ui/skeleton';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -38,26 +37,18 @@ export function SharedListScreen(): ReactElement {
   );
 
   function renderContent(): ReactElement {
-    if (!isOnline) {
+    if (!isOnline || !departmentLinks) {
       return (
-        <EmptyState
-          icon={CloudOff}
-          title={t('sharing.list.offlineTitle')}
-          description={t('sharing.list.offlineDescription')}
+        <LoadFallback
+          offlineMessage={{
+            title: t('sharing.list.offlineTitle'),
+            description: t('sharing.list.offlineDescription'),
+          }}
+          errorMessage={
+            error && { title: t('sharing.list.failedTitle'), description: getErrorMessage(error) }
+          }
+          onRetry={refetch}
         />
-      );
-    }
-    if (!departmentLinks) {
-      const action = { label: t('common.retry'), onPress: () => void refetch() };
-      return error ? (
-        <EmptyState
-          isError
-          title={t('sharing.list.failedTitle')}
-          description={getErrorMessage(error)}
-          action={action}
-        />
-      ) : (
-        <SkeletonList rowCount={2} />
       );
     }
     if (departmentLinks.length + otherLinks.length === 0) {

@@ -8,6 +8,8 @@ import { View } from 'react-native';
 import type { SharedDashboard, VictimCounts } from '@/api/generated/types.gen';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '@/hooks/use-font-scale';
+import { useLayout } from '@/hooks/use-layout';
 import { useNow } from '@/hooks/use-now';
 import { formatElapsed, formatTime } from '@/lib/time';
 
@@ -41,6 +43,7 @@ interface ViewerBannerProps {
 /** Says whose dashboard this is, how old its data is and how many victims there are. */
 export function ViewerBanner({ dashboard, closedAt }: ViewerBannerProps): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const { departmentName, timezone, generatedAt, changedAt, victimCounts } = dashboard;
   const ageMs = useNow((now) => Math.max(0, now - Date.parse(generatedAt)));
   const isStale = ageMs >= STALE_AFTER_MS;
@@ -54,22 +57,31 @@ export function ViewerBanner({ dashboard, closedAt }: ViewerBannerProps): ReactE
       : t('sharing.viewer.lastChange', { time: formatTime(changedAt, timezone) }),
   ];
 
+  const freshnessLine = (
+    <View className={`shrink flex-row flex-wrap gap-x-3 ${isTablet ? 'grow' : 'w-full'}`}>
+      {freshness.map((text, index) => (
+        <Text key={index} variant="detail" tone={tone} isTabular>
+          {text}
+        </Text>
+      ))}
+    </View>
+  );
+
   return (
-    <View
-      className={`flex-row flex-wrap items-center justify-between gap-x-6 gap-y-1 border-b border-outline px-4 py-2.5 ${isStale ? 'bg-warning-soft' : 'bg-accent-soft'}`}
-    >
-      <View className="shrink flex-row items-center gap-2">
-        <Icon as={isStale ? CloudOff : Eye} size={18} tone={tone} />
-        <View className="shrink flex-row flex-wrap gap-x-3">
-          <Text variant="detail" tone={tone} className="font-semibold">
+    <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+      <View
+        className={`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 border-b border-outline px-4 py-2.5 ${isStale ? 'bg-warning-soft' : 'bg-accent-soft'}`}
+      >
+        <View className="shrink flex-row items-center gap-2">
+          <Icon as={isStale ? CloudOff : Eye} size={18} tone={tone} />
+          <Text variant="detail" tone={tone} className="shrink font-semibold">
             {t('sharing.viewer.readOnly', { department: departmentName })}
           </Text>
-          <Text variant="detail" tone={tone} isTabular>
-            {freshness.join(' · ')}
-          </Text>
         </View>
+        {isTablet && freshnessLine}
+        <VictimSummary counts={victimCounts} />
+        {!isTablet && freshnessLine}
       </View>
-      <VictimSummary counts={victimCounts} />
-    </View>
+    </MaxFontScaleContext>
   );
 }

@@ -63,7 +63,7 @@ export function TransferOfferSheet({
       variant={action === 'accept' ? 'primary' : 'secondary'}
       isDisabled={!isOnline || (answer.isPending && answer.variables !== action)}
       isLoading={answer.isPending && answer.variables === action}
-      className={action === 'accept' ? 'flex-[2]' : 'flex-1'}
+      className={action === 'accept' ? 'flex-1' : 'min-w-[33%]'}
       onPress={() => answer.mutate(action)}
     />
   ));

@@ -30,7 +30,7 @@ export function TriagePicker({ value, onChange }: TriagePickerProps): ReactEleme
         role="radio"
         aria-label={label}
         aria-checked={isSelected}
-        className={`min-h-13 flex-row items-center gap-1.5 rounded-control border pl-2.5 pr-3.5 ${isSelected ? tileClassName : 'border-outline bg-surface-raised'}`}
+        className={`min-h-13 grow flex-row items-center justify-center gap-1 rounded-control border pl-1 pr-2 ${isSelected ? tileClassName : 'border-outline bg-surface-raised'}`}
         onPress={() => onChange(triage)}
       >
         <View className="w-[18px] items-center">

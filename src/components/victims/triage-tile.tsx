@@ -8,6 +8,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { addVictim } from '@/domain/victims/victim-commands';
 import { countVictims, type Triage } from '@/domain/victims/victims';
+import { COMPACT_FONT_SCALE, useFontScale } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useLayout } from '@/hooks/use-layout';
@@ -23,6 +24,7 @@ interface TriageTileProps {
 export function TriageTile({ triage }: TriageTileProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
+  const isHalfWidth = useFontScale() > COMPACT_FONT_SCALE;
   const runCommand = useRunCommand();
   const isReadOnly = useIsReadOnly();
   const count = useIncidentState((state) => countVictims(state, triage));
@@ -36,7 +38,7 @@ export function TriageTile({ triage }: TriageTileProps): ReactElement {
       accessibilityHint={isReadOnly ? undefined : total}
       disabled={isReadOnly}
       onPress={() => runCommand(addVictim, { triage })}
-      className={`flex-1 rounded-card border ${isTablet ? 'px-4 py-3' : 'px-1.5 py-1.5'} ${tileClassName}`}
+      className={`grow ${isHalfWidth ? 'basis-[45%]' : 'basis-0'} rounded-card border ${isTablet ? 'px-4 py-3' : 'px-1.5 py-1.5'} ${tileClassName}`}
     >
       <View className="flex-row items-center justify-between">
         <Text variant="title" tone={tone} isTabular>

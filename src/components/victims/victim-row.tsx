@@ -49,7 +49,7 @@ export function VictimRow({ victim, onOpen }: VictimRowProps): ReactElement {
     callSign,
     victim.destination && t('victims.destination', { destination: victim.destination }),
   );
-  const phoneButtonClassName = isStacked ? 'mx-2 mb-2' : 'mr-2 w-[104px] px-1';
+  const phoneButtonClassName = isStacked ? 'mx-2 mb-2' : 'mr-2 w-[104px] px-0';
 
   return (
     <Card className={isStacked ? 'p-0' : 'flex-row items-center p-0'}>

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/common/empty-state';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { listVictims, TRIAGE_LEVELS } from '@/domain/victims/victims';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useLayout } from '@/hooks/use-layout';
@@ -25,7 +26,7 @@ const LIST_BOTTOM_PADDING = 72;
 export function VictimsTab(): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useWindowDimensions().height / useFontScale() < SHORT_WINDOW_HEIGHT;
   const isReadOnly = useIsReadOnly();
   const victims = useIncidentState(listVictims);
   const [isAdding, setIsAdding] = useState(false);
@@ -36,9 +37,11 @@ export function VictimsTab(): ReactElement {
   const summary = (
     <View className="min-h-13 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
       <View className="shrink">
-        <Text role="heading" variant="heading">
-          {t('victims.title')}
-        </Text>
+        {!isShortWindow && (
+          <Text role="heading" variant="heading">
+            {t('victims.title')}
+          </Text>
+        )}
         <Text variant="detail" tone="muted">
           {t('victims.summary', { count: victims.length, transportedCount })}
         </Text>
@@ -56,7 +59,7 @@ export function VictimsTab(): ReactElement {
   const header = (
     <View className={isShortWindow ? 'pb-2' : 'gap-3 pb-3'}>
       {!isShortWindow && summary}
-      <View className={isTablet ? 'flex-row gap-3' : 'flex-row gap-2'}>
+      <View className={isTablet ? 'flex-row flex-wrap gap-3' : 'flex-row flex-wrap gap-2'}>
         {TRIAGE_LEVELS.map((triage) => (
           <TriageTile key={triage} triage={triage} />
         ))}
@@ -69,7 +72,11 @@ export function VictimsTab(): ReactElement {
       <FlashList
         data={victims}
         keyExtractor={({ id }) => id}
-        contentContainerStyle={{ padding: isTablet ? 16 : 12, paddingBottom: LIST_BOTTOM_PADDING }}
+        contentContainerStyle={{
+          flexGrow: 1,
+          padding: isTablet ? 16 : 12,
+          ...(victims.length > 0 && { paddingBottom: LIST_BOTTOM_PADDING }),
+        }}
         ListHeaderComponent={header}
         ListFooterComponent={isShortWindow ? summary : null}
         ListEmptyComponent={

@@ -6,6 +6,7 @@ import { enterText, pressControl } from '@dev/testing/interactions';
 import { renderMap } from '@dev/testing/map';
 import { advanceApp } from '@dev/testing/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { closeIncident } from '@/domain/closing/close-incident';
 import { placeMarker } from '@/domain/map/marker-commands';
@@ -91,6 +92,18 @@ describe('the bottom panel', () => {
     await layOutPanel('Move', 100);
 
     expect(app.adapters.map.getCamera().center).toEqual(SCENE);
+  });
+
+  it("closes on Android's Back button", async () => {
+    await renderMap(MARKED_INCIDENT);
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressControl('Roadblock marker');
+
+    await advanceApp(0, () =>
+      addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }),
+    );
+
+    expect(screen.queryByRole('button', { name: 'Move' })).toBeNull();
   });
 
   it('raises the crosshair when it would cover the center', async () => {

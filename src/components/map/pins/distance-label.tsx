@@ -22,7 +22,7 @@ export function DistanceLabel({ feet }: DistanceLabelProps): ReactElement {
           tone="on-accent"
           isTabular
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+
           className="font-bold"
         >
           {t('map.feet', { feet })}
