@@ -45,7 +45,7 @@ export function EmptyState({
           </Text>
         ) : null}
       </View>
-      {action && <Button className="px-6" {...action} />}
+      {action && <Button className={isTablet ? 'px-6' : 'mt-2 px-6'} {...action} />}
       {children}
     </View>
   );

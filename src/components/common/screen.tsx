@@ -3,11 +3,12 @@ import { createContext, type ReactElement, type ReactNode, useContext } from 're
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '@/hooks/use-font-scale';
 import { useLayout } from '@/hooks/use-layout';
+import { useSafeAreaPadding } from '@/hooks/use-safe-area-padding';
 
 const KEYBOARD_GAP = 32;
 
@@ -44,42 +45,42 @@ export function Screen({
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const paddingHorizontal = useScreenPadding();
-  const insets = useSafeAreaInsets();
+  const safeAreaPadding = useSafeAreaPadding();
   const hasSafeArea = useContext(HasSafeAreaContext);
-  const safeAreaStyle = hasSafeArea
-    ? undefined
-    : { paddingTop: insets.top, paddingBottom: insets.bottom };
 
   return (
-    <View className="flex-1 bg-background" style={safeAreaStyle}>
-      <View
-        className={`flex-row items-center gap-2.5 pb-3 ${isTablet ? 'pt-6' : 'pt-3'}`}
-        style={{ paddingHorizontal }}
-      >
-        {onBack && (
-          <IconButton
-            icon={ChevronLeft}
-            label={t('common.back')}
-            className="-ml-3 -mr-2"
-            onPress={onBack}
-          />
-        )}
-        <View className="min-h-13 flex-1 justify-center">
-          <Text
-            role="heading"
-            variant={onBack && !isTablet ? 'heading' : 'title'}
-            numberOfLines={2}
-          >
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="detail" tone="muted" numberOfLines={2}>
-              {subtitle}
+    <View className="flex-1 bg-background" style={hasSafeArea ? undefined : safeAreaPadding}>
+      <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+        {' '}
+        <View
+          className={`flex-row items-center gap-2.5 pb-3 ${isTablet ? 'pt-6' : 'pt-3'}`}
+          style={{ paddingHorizontal }}
+        >
+          {onBack && (
+            <IconButton
+              icon={ChevronLeft}
+              label={t('common.back')}
+              className="-ml-3 -mr-2"
+              onPress={onBack}
+            />
+          )}
+          <View className="min-h-13 flex-1 justify-center">
+            <Text
+              role="heading"
+              variant={onBack && !isTablet ? 'heading' : 'title'}
+              numberOfLines={2}
+            >
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="detail" tone="muted" numberOfLines={3}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {actions}
         </View>
-        {actions}
-      </View>
+      </MaxFontScaleContext>
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={KEYBOARD_GAP}
@@ -98,7 +99,7 @@ export function Screen({
         <View className="flex-1">{children}</View>
       )}
       {footer && (
-        <View className="py-3" style={{ paddingHorizontal }}>
+        <View className="border-t border-outline py-3" style={{ paddingHorizontal }}>
           {footer}
         </View>
       )}

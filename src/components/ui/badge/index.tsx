@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconComponent } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { COMPACT_FONT_SCALE } from '@/hooks/use-font-scale';
 
 import { getTintTone, type Tint, TINT_CLASSES } from './tints';
 
@@ -27,6 +28,7 @@ export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps):
         variant="detail"
         tone={getTintTone(tone)}
         numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         className="shrink font-semibold text-[13px] leading-[18px]"
       >
         {label}

@@ -1,6 +1,7 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Icon, type IconComponent } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
@@ -35,7 +36,6 @@ export function Chip({
   className,
 }: ChipProps): ReactElement {
   const tone = isSelected ? 'accent' : 'default';
-  const leadingIcon = role === 'checkbox' && isSelected ? Check : icon;
   return (
     <Pressable
       role={role}
@@ -45,10 +45,16 @@ export function Chip({
       onPress={onPress}
       className={chipStyle({ isSelected, isDisabled, class: className })}
     >
-      {leadingIcon && <Icon as={leadingIcon} size={18} tone={tone} />}
+      {icon && <Icon as={icon} size={18} tone={tone} />}
       <Text tone={tone} numberOfLines={2} className="shrink font-semibold">
         {label}
       </Text>
+      {/* The mark takes no width, so a selection does not move the chips beside it. */}
+      {role === 'checkbox' && isSelected && (
+        <View className="absolute right-0 top-0 rounded-bl-lg rounded-tr-[11px] bg-accent px-1 py-0.5">
+          <Icon as={Check} size={12} tone="on-accent" />
+        </View>
+      )}
     </Pressable>
   );
 }

@@ -12,6 +12,7 @@ interface ConfirmSheetProps {
   confirmLabel: string;
   isDestructive?: boolean;
   isLoading?: boolean;
+  error?: string | null;
   /** The caller closes the sheet, at once or when its request has succeeded. */
   onConfirm: () => void;
   onClose: () => void;
@@ -36,14 +37,14 @@ export function ConfirmSheet({
           <Button
             label={t('common.cancel')}
             variant="secondary"
-            className="flex-1"
+            className="shrink grow"
             onPress={sheetProps.onClose}
           />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
             isLoading={isLoading}
-            className="flex-1"
+            className="shrink grow"
             onPress={onConfirm}
           />
         </>

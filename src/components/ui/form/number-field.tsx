@@ -44,6 +44,7 @@ export function NumberField<Values extends FieldValues>({
         label={label}
         value={text}
         keyboardType="number-pad"
+        selectTextOnFocus
         isInvalid={fieldState.invalid}
         trailing={
           unit ? (

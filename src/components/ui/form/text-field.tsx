@@ -9,7 +9,10 @@ export type TextFieldProps<Values extends FieldValues> = ControlledFieldProps<
   Values,
   string | null | undefined
 > &
-  Omit<InputProps, 'value' | 'onChangeText' | 'onBlur' | 'ref'>;
+  Omit<InputProps, 'value' | 'onChangeText' | 'onBlur' | 'ref'> & {
+    /** Makes the return key "Next", which keeps the keyboard open. It should focus the next field. */
+    onNext?: () => void;
+  };
 
 export function TextField<Values extends FieldValues>({
   control,
@@ -17,6 +20,7 @@ export function TextField<Values extends FieldValues>({
   label,
   hint,
   className,
+  onNext,
   ...inputProps
 }: TextFieldProps<Values>): ReactElement {
   const {
@@ -32,6 +36,11 @@ export function TextField<Values extends FieldValues>({
         isInvalid={fieldState.invalid}
         onChangeText={onChange}
         onBlur={onBlur}
+        {...(onNext && {
+          returnKeyType: 'next',
+          submitBehavior: 'submit',
+          onSubmitEditing: onNext,
+        })}
         {...inputProps}
       />
     </Field>

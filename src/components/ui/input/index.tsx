@@ -3,11 +3,14 @@ import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { Icon, type IconComponent } from '@/components/ui/icon';
-import { MAX_FONT_SCALE } from '@/components/ui/text';
+import { LITERAL_TEXT_STYLE } from '@/components/ui/text';
+import { MAX_FONT_SCALE } from '@/hooks/use-font-scale';
 
 const containerStyle = tva({
-  base: 'min-h-13 flex-row items-center rounded-control border border-outline bg-surface',
+  base: 'min-h-13 flex-row items-center rounded-control border border-outline-strong bg-surface',
   variants: {
+    // An icon already marks the field, so its border needs less contrast.
+    hasIcon: { true: 'border-outline' },
     isFocused: { true: 'border-accent' },
     isInvalid: { true: 'border-danger-solid' },
     isDisabled: { true: 'bg-surface-raised' },
@@ -16,7 +19,7 @@ const containerStyle = tva({
 
 const textInputStyle = tva({
   base: 'min-w-0 flex-1 self-stretch px-3.5 py-3 font-normal text-[16px] text-text outline-none placeholder:text-text-muted',
-  variants: { hasIcon: { true: 'pl-2.5' }, isMultiline: { true: 'min-h-28' } },
+  variants: { hasIcon: { true: 'pl-2.5' }, isMultiline: { true: 'min-h-28 leading-[23px]' } },
 });
 
 export interface InputProps extends TextInputProps {
@@ -34,14 +37,18 @@ export function Input({
   trailing,
   isInvalid = false,
   className,
+  style,
   onFocus,
   onBlur,
   ...props
 }: InputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const hasIcon = icon !== undefined;
   const isDisabled = props.editable === false;
   return (
-    <View className={containerStyle({ isFocused, isInvalid, isDisabled, class: className })}>
+    <View
+      className={containerStyle({ hasIcon, isFocused, isInvalid, isDisabled, class: className })}
+    >
       {icon && (
         <View className="pl-3.5">
           <Icon as={icon} tone="muted" />
@@ -51,7 +58,8 @@ export function Input({
         aria-label={label}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         textAlignVertical={props.multiline ? 'top' : 'center'}
-        className={textInputStyle({ hasIcon: Boolean(icon), isMultiline: props.multiline })}
+        className={textInputStyle({ hasIcon, isMultiline: props.multiline })}
+        style={[LITERAL_TEXT_STYLE, style]}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

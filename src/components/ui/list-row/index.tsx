@@ -6,13 +6,15 @@ import { View } from 'react-native';
 import { Icon, type IconComponent } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text, type Tone } from '@/components/ui/text';
+import { useFontScale } from '@/hooks/use-font-scale';
+
+const LINE_COUNT = 3;
 
 const rowStyle = tva({
   base: 'min-h-14 flex-row items-center gap-3 px-4 py-2.5',
   variants: {
     hasDivider: { true: 'border-t border-outline' },
     isSelected: { true: 'bg-accent-soft' },
-    isDisabled: { true: 'opacity-50' },
   },
 });
 
@@ -38,24 +40,28 @@ export function ListRow({
   icon,
   leading,
   onPress,
-  trailing = onPress && <Icon as={ChevronRight} tone="muted" />,
+  isDisabled = false,
+  trailing = onPress && !isDisabled && <Icon as={ChevronRight} tone="muted" />,
   isSelected = false,
   tone = isSelected ? 'accent' : 'default',
   hasDivider = false,
-  isDisabled = false,
   className,
 }: ListRowProps): ReactElement {
-  const rowClassName = rowStyle({ hasDivider, isSelected, isDisabled, class: className });
+  const rowClassName = rowStyle({ hasDivider, isSelected, class: className });
+  const lineCount = Math.round(LINE_COUNT * useFontScale());
+  // The subtitle of a disabled row gives the reason, so the row is muted and not faded.
+  const titleTone = isDisabled ? 'muted' : tone;
+  const iconTone = tone === 'default' ? 'muted' : tone;
   const content = (
     <>
       {leading}
-      {icon && <Icon as={icon} size={22} tone={tone === 'default' ? 'muted' : tone} />}
+      {icon && <Icon as={icon} size={22} tone={isDisabled ? 'outline-strong' : iconTone} />}
       <View className="flex-1">
-        <Text variant="subheading" tone={tone} numberOfLines={2}>
+        <Text variant="subheading" tone={titleTone} numberOfLines={lineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" tone="muted" numberOfLines={3}>
+          <Text variant="detail" tone="muted" numberOfLines={lineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon, type IconComponent } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { COMPACT_FONT_SCALE } from '@/hooks/use-font-scale';
 
 const groupStyle = tva({
   base: 'flex-row overflow-hidden rounded-control border border-outline bg-surface-raised',
@@ -55,7 +56,12 @@ export function SegmentedControl<Value extends string>({
             className={segmentStyle({ isSelected })}
           >
             {option.icon && <Icon as={option.icon} size={18} tone={tone} />}
-            <Text tone={tone} numberOfLines={2} className="shrink text-center font-semibold">
+            <Text
+              tone={tone}
+              numberOfLines={2}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              className="shrink text-center font-semibold"
+            >
               {option.label}
             </Text>
           </Pressable>

@@ -1,11 +1,14 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE, MaxFontScaleContext } from '@/hooks/use-font-scale';
 
 import { SheetFrame, type SheetSize } from './sheet-frame';
 import { SheetScrollView } from './sheet-scroll-view';
@@ -48,6 +51,8 @@ interface SheetProps {
   isDirty?: boolean;
   /** Pass false for content that scrolls itself or takes gestures. It then has no padding. */
   isScrollable?: boolean;
+  /** Why the last request failed. It stays visible above the footer, wherever the body is scrolled. */
+  error?: string | null;
   /** A row of buttons that stays visible below the content. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -60,6 +65,7 @@ function OpenSheet({
   size = 'md',
   isDirty = false,
   isScrollable = true,
+  error,
   footer,
   children,
 }: SheetProps): ReactElement {
@@ -75,31 +81,39 @@ function OpenSheet({
   return (
     <SheetWindow title={title} onRequestClose={requestClose}>
       <SheetFrame size={size} onRequestClose={requestClose}>
-        <View className="flex-row items-start gap-2 py-2 pl-5 pr-2">
-          <View className="min-h-13 flex-1 justify-center gap-0.5 py-1.5">
-            <Text role="heading" variant="heading" numberOfLines={3}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="detail" tone="muted">
-                {subtitle}
+        {/* The header and footer do not scroll, so their text must leave room for the body. */}
+        <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+          <View className="flex-row items-start gap-2 py-2 pl-5 pr-2">
+            <View className="min-h-13 flex-1 gap-0.5 pb-1.5 pt-[13px]">
+              <Text role="heading" variant="heading" numberOfLines={3}>
+                {title}
               </Text>
-            ) : null}
+              {subtitle ? (
+                <Text variant="detail" tone="muted">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            <IconButton icon={X} tone="muted" label={t('common.close')} onPress={requestClose} />
           </View>
-          <IconButton icon={X} tone="muted" label={t('common.close')} onPress={requestClose} />
-        </View>
-        {isScrollable ? (
-          <SheetScrollView className={bodyClassName}>{children}</SheetScrollView>
-        ) : (
-          <View className={bodyClassName}>{children}</View>
-        )}
-        {isConfirmingDiscard ? (
-          <DiscardPrompt onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />
-        ) : (
-          footer && (
-            <View className="flex-row gap-3 border-t border-outline px-5 py-4">{footer}</View>
-          )
-        )}
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>
+            {isScrollable ? (
+              <SheetScrollView className={bodyClassName}>{children}</SheetScrollView>
+            ) : (
+              <View className={bodyClassName}>{children}</View>
+            )}
+          </MaxFontScaleContext>
+          {error ? (
+            <Banner tone="danger" icon={CircleAlert} title={error} className="rounded-none px-5" />
+          ) : null}
+          {isConfirmingDiscard ? (
+            <DiscardPrompt onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />
+          ) : (
+            footer && (
+              <View className="flex-row gap-3 border-t border-outline px-5 py-4">{footer}</View>
+            )
+          )}
+        </MaxFontScaleContext>
       </SheetFrame>
     </SheetWindow>
   );

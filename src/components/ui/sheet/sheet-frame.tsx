@@ -10,6 +10,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/use-layout';
+import { useSafeAreaPadding } from '@/hooks/use-safe-area-padding';
 
 const DIALOG_WIDTHS = { sm: 440, md: 560, lg: 760 };
 const SCREEN_MARGIN = 20;
@@ -27,6 +28,7 @@ interface SheetFrameProps {
 export function SheetFrame({ size, onRequestClose, children }: SheetFrameProps): ReactElement {
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
+  const safeAreaPadding = useSafeAreaPadding();
   // The keyboard covers the home bar, so this padding may lie under it.
   const bottomInset = isTablet && size !== 'full' ? 0 : insets.bottom;
   const offset = useSharedValue(isTablet ? 12 : 80);
@@ -45,7 +47,7 @@ export function SheetFrame({ size, onRequestClose, children }: SheetFrameProps):
       >
         <View
           className="flex-1 bg-surface"
-          style={{ paddingTop: insets.top, paddingBottom: bottomInset }}
+          style={safeAreaPadding}
           onAccessibilityEscape={onRequestClose}
         >
           {children}

@@ -39,6 +39,8 @@ export function SheetScrollView({ className, children }: SheetScrollViewProps): 
       onLayout={({ nativeEvent }) => {
         viewportRef.current.height = nativeEvent.layout.height;
       }}
+      // Content that ends exactly at the footer gives no other sign that it scrolls.
+      onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
       onScroll={({ nativeEvent }) => {
         viewportRef.current.offset = nativeEvent.contentOffset.y;
       }}

@@ -1,10 +1,12 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
+
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '@/hooks/use-font-scale';
 
 const VARIANT_CLASSES = {
   clock: 'font-bold text-4xl tracking-tight',
@@ -38,10 +40,11 @@ const textStyle = tva({ variants: { variant: VARIANT_CLASSES, tone: TONE_CLASSES
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
+/** For codes, keys and URLs. Inter otherwise draws an x between digits as a multiplication sign. */
+export const LITERAL_TEXT_STYLE: TextStyle = { fontVariant: ['no-contextual'] };
+
 // Display sizes are already large, so they follow the system text size less far.
 const DISPLAY_VARIANTS: readonly TextVariant[] = ['clock', 'title', 'heading'];
-const DISPLAY_MAX_FONT_SCALE = 1.3;
-export const MAX_FONT_SCALE = 2;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -58,11 +61,10 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        DISPLAY_VARIANTS.includes(variant) ? DISPLAY_MAX_FONT_SCALE : MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={DISPLAY_VARIANTS.includes(variant) ? COMPACT_FONT_SCALE : maxFontScale}
       className={textStyle({ variant, tone, class: className })}
       style={isTabular ? [TABULAR_STYLE, style] : style}
       {...props}

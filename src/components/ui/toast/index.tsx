@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,10 +8,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { COMPACT_FONT_SCALE } from '@/hooks/use-font-scale';
+import { useLayout } from '@/hooks/use-layout';
 import { useToastStore } from '@/hooks/use-toast-store';
 
 const TAB_BAR_CLEARANCE = 78;
 const TOP_MARGIN = 8;
+/** Keeps a toast's action off the Close button of a sheet that fills a phone. */
+const CLOSE_BUTTON_CLEARANCE = 64;
 
 const styles = StyleSheet.create({
   host: { pointerEvents: 'box-none' },
@@ -26,8 +30,13 @@ interface ToastHostProps {
 export function ToastHost({ edge, clearance = 0 }: ToastHostProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const toast = useToastStore((state) => state.toast);
+  const { isTablet } = useLayout();
+  const latestToast = useToastStore((state) => state.toast);
   const dismissToast = useToastStore((state) => state.dismissToast);
+  const [initialToast] = useState(latestToast);
+  // A confirmation from before a sheet opened would cover its title and offer an unrelated Undo.
+  const isStale = edge === 'top' && latestToast === initialToast && latestToast?.tone === 'neutral';
+  const toast = isStale ? null : latestToast;
 
   useEffect(() => {
     if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
@@ -40,7 +49,7 @@ export function ToastHost({ edge, clearance = 0 }: ToastHostProps): ReactElement
   const tone = isDanger ? 'danger' : 'on-primary';
   const position =
     edge === 'top'
-      ? { top: insets.top + TOP_MARGIN }
+      ? { top: insets.top + TOP_MARGIN, marginRight: isTablet ? 0 : CLOSE_BUTTON_CLEARANCE }
       : { bottom: insets.bottom + TAB_BAR_CLEARANCE + clearance };
   return (
     <View className="absolute left-0 right-0 items-center px-3" style={[styles.host, position]}>
@@ -55,7 +64,12 @@ export function ToastHost({ edge, clearance = 0 }: ToastHostProps): ReactElement
           onPress={() => dismissToast(toast.id)}
         >
           {isDanger && <Icon as={CircleAlert} tone={tone} />}
-          <Text tone={tone} numberOfLines={isDanger ? 4 : 2} className="flex-1 font-medium">
+          <Text
+            tone={tone}
+            numberOfLines={isDanger ? 4 : 3}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            className="flex-1 font-medium"
+          >
             {toast.message}
           </Text>
         </Pressable>
@@ -68,7 +82,7 @@ export function ToastHost({ edge, clearance = 0 }: ToastHostProps): ReactElement
             }}
           >
             {action.label === t('common.undo') && <Icon as={Undo2} size={18} tone={tone} />}
-            <Text tone={tone} className="font-bold">
+            <Text tone={tone} maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="font-bold">
               {action.label}
             </Text>
           </Pressable>
