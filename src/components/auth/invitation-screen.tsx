@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
@@ -7,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { getApiError } from '@/api/errors';
+import { zAcceptInvitationRequest } from '@/api/generated/zod.gen';
+import { createFormResolver, withTrim } from '@/components/settings/form-validation';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { PasswordField, TextField } from '@/components/ui/form';
@@ -14,18 +15,20 @@ import { useErrorMessage } from '@/hooks/use-error-message';
 import { useSessionStore } from '@/hooks/use-session-store';
 
 import { AuthFrame } from './auth-frame';
-import { createNewPasswordSchema, PASSWORD_MIN_LENGTH } from './password-schema';
+
+const { code: codeSchema, password: passwordSchema } = zAcceptInvitationRequest.shape;
+const schema = z.object({ code: withTrim(codeSchema), password: passwordSchema });
 
 export function InvitationScreen(): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const acceptInvitation = useSessionStore((state) => state.acceptInvitation);
-  const schema = z.object({
-    code: z.string().trim().min(1, t('auth.invitation.codeRequired')),
-    password: createNewPasswordSchema(t),
-  });
+  const lengthRule = t('auth.passwordRule', { min: passwordSchema.minLength });
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(t, schema, {
+      code: t('auth.invitation.codeRequired'),
+      password: lengthRule,
+    }),
     defaultValues: { code: '', password: '' },
   });
   const submitError = formState.errors.root?.message;
@@ -52,15 +55,13 @@ export function InvitationScreen(): ReactElement {
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="one-time-code"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        onNext={() => setFocus('password')}
       />
       <PasswordField
         control={control}
         name="password"
         label={t('auth.invitation.password')}
-        hint={t('auth.invitation.passwordHint', { count: PASSWORD_MIN_LENGTH })}
+        hint={lengthRule}
         autoComplete="new-password"
         returnKeyType="go"
         onSubmitEditing={() => submitInvitation()}

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { router, useIsFocused } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Flame from 'lucide-react-native/icons/flame';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ import { SkeletonList } from '@/components/ui/skeleton';
 import { Spinner } from '@/components/ui/spinner';
 import type { IncidentState } from '@/domain/log/types';
 import { useIncidentList } from '@/hooks/use-incident-list';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useLayout } from '@/hooks/use-layout';
 
 import { ActiveIncidentCard } from './active-incident-card';
@@ -58,6 +60,7 @@ interface IncidentListProps {
 export function IncidentList({ search }: IncidentListProps): ReactElement {
   const { t } = useTranslation();
   const paddingHorizontal = useScreenPadding();
+  const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const { activeStates, closedIncidents, isLoading, hasError, loadMore, retry } =
     useIncidentList(search);
@@ -66,7 +69,7 @@ export function IncidentList({ search }: IncidentListProps): ReactElement {
   if (activeStates.length === 0 && closedIncidents.length === 0) {
     if (isLoading) {
       return (
-        <View style={{ paddingHorizontal }}>
+        <View className="pt-2" style={{ paddingHorizontal }}>
           <SkeletonList />
         </View>
       );
@@ -75,10 +78,10 @@ export function IncidentList({ search }: IncidentListProps): ReactElement {
       return (
         <EmptyState
           isError
-          icon={CloudOff}
+          icon={isOnline ? undefined : CloudOff}
           title={t('incidents.loadFailed')}
-          description={t('common.errors.unreachable')}
-          action={retryAction}
+          description={t(isOnline ? 'common.errors.server' : 'common.errors.unreachable')}
+          action={{ ...retryAction, icon: RotateCw }}
         />
       );
     }

@@ -8,7 +8,6 @@ import { Screen } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { SearchInput } from '@/components/ui/input/search-input';
-import { useCanStartIncident } from '@/hooks/use-can-start-incident';
 import { useLayout } from '@/hooks/use-layout';
 
 import { IncidentList, openIncident } from './incident-list';
@@ -19,7 +18,6 @@ const SEARCH_MAX_LENGTH = 200;
 export function IncidentsScreen(): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const canStartIncident = useCanStartIncident();
   const [search, setSearch] = useState('');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [isCreating, setIsCreating] = useState(false);
@@ -40,12 +38,7 @@ export function IncidentsScreen(): ReactElement {
     />
   );
   const newIncidentButton = (
-    <Button
-      icon={Plus}
-      label={t('incidents.new.title')}
-      isDisabled={!canStartIncident}
-      onPress={() => setIsCreating(true)}
-    />
+    <Button icon={Plus} label={t('incidents.new.title')} onPress={() => setIsCreating(true)} />
   );
 
   return (

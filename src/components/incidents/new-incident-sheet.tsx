@@ -5,9 +5,11 @@ import type { Template } from '@/api/generated/types.gen';
 import { useNearbyWarning } from '@/components/dispatch/use-nearby-warning';
 import { LocationField } from '@/components/location/location-field';
 import type { LocationValue } from '@/components/location/use-location-input';
+import { WorkOfflinePrompt } from '@/components/sync/work-offline-prompt';
 import { Field } from '@/components/ui/form';
 import { Sheet } from '@/components/ui/sheet';
 import { startIncident } from '@/domain/incidents/start-incident';
+import { useCanStartIncident } from '@/hooks/use-can-start-incident';
 import { useStartIncident } from '@/hooks/use-start-incident';
 
 import { TemplateGrid } from './template-grid';
@@ -26,6 +28,7 @@ interface NewIncidentSheetProps {
 export function NewIncidentSheet({ onOpenIncident, onClose }: NewIncidentSheetProps): ReactElement {
   const { t } = useTranslation();
   const runStartCommand = useStartIncident();
+  const canStart = useCanStartIncident();
   const [location, setLocation] = useState(NO_LOCATION);
   const hasStartedRef = useRef(false);
   const { startUnlessNearby, warningSheet } = useNearbyWarning(openIncident);
@@ -53,11 +56,15 @@ export function NewIncidentSheet({ onOpenIncident, onClose }: NewIncidentSheetPr
       onClose={onClose}
     >
       <LocationField value={location} onChange={setLocation} />
-      <Field label={t('incidents.new.chooseType')}>
-        <TemplateGrid
-          onSelect={(template) => startUnlessNearby(location, () => startWithTemplate(template))}
-        />
-      </Field>
+      {canStart ? (
+        <Field label={t('incidents.new.chooseType')}>
+          <TemplateGrid
+            onSelect={(template) => startUnlessNearby(location, () => startWithTemplate(template))}
+          />
+        </Field>
+      ) : (
+        <WorkOfflinePrompt />
+      )}
       {warningSheet}
     </Sheet>
   );

@@ -2,11 +2,11 @@ import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HasSafeAreaContext } from '@/components/common/screen';
 import { OfflineBanner } from '@/components/sync/offline-banner';
 import { useLayout } from '@/hooks/use-layout';
+import { useSafeAreaPadding } from '@/hooks/use-safe-area-padding';
 
 import { BottomBar } from './bottom-bar';
 import { listNavigationItems } from './navigation-items';
@@ -19,12 +19,10 @@ interface TabSceneProps {
 function TabScene({ children }: TabSceneProps): ReactElement {
   const { isTablet } = useLayout();
   const isFocused = useIsFocused();
-  const insets = useSafeAreaInsets();
+  // The navigation bar pads the remaining edge.
+  const safeAreaPadding = useSafeAreaPadding(['top', 'right', isTablet ? 'bottom' : 'left']);
   return (
-    <View
-      className="flex-1 bg-background"
-      style={{ paddingTop: insets.top, paddingBottom: isTablet ? insets.bottom : 0 }}
-    >
+    <View className="flex-1 bg-background" style={safeAreaPadding}>
       {isFocused && <OfflineBanner />}
       <HasSafeAreaContext value>{children}</HasSafeAreaContext>
     </View>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Scenario } from '@/api/generated/types.gen';
-import { Banner } from '@/components/ui/banner';
+import { WorkOfflinePrompt } from '@/components/sync/work-offline-prompt';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -41,13 +41,14 @@ export function BriefingSheet({ scenario, navigation, onClose }: BriefingSheetPr
       subtitle={scenario.address}
       onClose={onClose}
       footer={
-        <Button
-          label={t('simulator.briefing.start')}
-          icon={Play}
-          isDisabled={!canStart}
-          className="flex-1"
-          onPress={startRun}
-        />
+        canStart && (
+          <Button
+            label={t('simulator.briefing.start')}
+            icon={Play}
+            className="flex-1"
+            onPress={startRun}
+          />
+        )
       }
     >
       <ScenarioBadges scenario={scenario} />
@@ -56,7 +57,7 @@ export function BriefingSheet({ scenario, navigation, onClose }: BriefingSheetPr
       <Text tone="muted">
         {t('simulator.briefing.limits', { parIntervalMin, unitTimerWarnMin, unitTimerAlarmMin })}
       </Text>
-      {!canStart && <Banner tone="warning" title={t('simulator.briefing.readOnly')} />}
+      {!canStart && <WorkOfflinePrompt />}
     </Sheet>
   );
 }

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useRouter } from 'expo-router';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
@@ -10,8 +9,9 @@ import { EmptyState } from '@/components/common/empty-state';
 import { Screen, useScreenPadding } from '@/components/common/screen';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
-import { useAdapters } from '@/hooks/use-adapters';
 import { useDepartmentServices } from '@/hooks/use-department-services';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useShareText } from '@/hooks/use-share-text';
 import { useToastStore } from '@/hooks/use-toast-store';
 
 import { ReviewCard } from './review-card';
@@ -20,18 +20,16 @@ import { formatReviewItem, type ReviewItem, useReviewItems } from './use-review-
 /** Lists the writes that the server refused. Each stays until it is accepted or discarded. */
 export function ReviewScreen(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
+  const goBack = useGoBack('/');
   const paddingHorizontal = useScreenPadding();
-  const { sharing } = useAdapters();
+  const shareText = useShareText();
   const { review } = useDepartmentServices();
   const showToast = useToastStore((state) => state.showToast);
   const items = useReviewItems();
   const [itemToDiscard, setItemToDiscard] = useState<ReviewItem | null>(null);
 
   function shareItems(sharedItems: ReviewItem[]): void {
-    sharing
-      .shareText(sharedItems.map(formatReviewItem).join('\n\n'))
-      .catch(() => showToast({ message: t('common.errors.unexpected'), tone: 'danger' }));
+    shareText(sharedItems.map(formatReviewItem).join('\n\n'));
   }
 
   function retryItem({ writeIds }: ReviewItem): void {
@@ -44,7 +42,7 @@ export function ReviewScreen(): ReactElement {
       title={t('sync.review.title')}
       subtitle={items.length > 0 ? t('sync.review.subtitle') : undefined}
       isScrollable={false}
-      onBack={() => (router.canGoBack() ? router.back() : router.replace('/'))}
+      onBack={goBack}
       actions={
         items.length > 1 && (
           <IconButton

@@ -12,6 +12,7 @@ const EXPLAINED_CODES = [
   'callSignInUse',
   'dependencyRejected',
   'emailInUse',
+  'emergencyOpen',
   'forbidden',
   'incidentClosed',
   'incidentDeleted',
@@ -22,6 +23,9 @@ const EXPLAINED_CODES = [
   'simulationNotSent',
   'subscriptionInactive',
 ] as const;
+
+/** Refusals that no later attempt can change. */
+const FINAL_CODES = ['incidentDeleted', 'requestAlreadyDelivered', 'simulationNotSent'];
 
 /** Refused writes that the user decides on together. */
 export interface ReviewItem {
@@ -69,9 +73,10 @@ export function useReviewItems(): ReviewItem[] {
     const code = EXPLAINED_CODES.find((candidate) => candidate === write.refusal.code);
     const reason = t(`sync.review.reasons.${code ?? 'other'}`);
     const detail = code ? '' : write.refusal.message;
-    const writeIds = writes.map((each) => each.id);
+    const writeIds = writes.map((groupedWrite) => groupedWrite.id);
+    const canRetry = !FINAL_CODES.includes(write.refusal.code);
     const lines = writes.map(toLine);
-    return [{ id, writeIds, title: getTitle(write), reason, detail, lines, canRetry: true }];
+    return [{ id, writeIds, title: getTitle(write), reason, detail, lines, canRetry }];
   });
   const unreadableItems = unreadableWrites.map(({ id, rawText }): ReviewItem => ({
     id,

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { useAdapters } from '@/hooks/use-adapters';
+import { COMPACT_FONT_SCALE } from '@/hooks/use-font-scale';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLessons, useMarkLessonWatched } from '@/hooks/use-lessons';
 
@@ -57,7 +58,10 @@ export function LessonPlayer({ lesson }: LessonPlayerProps): ReactElement {
             <Text variant="heading" tone="on-scrim" className="text-center">
               {t(isOnline ? 'training.player.failed' : 'training.offline.title')}
             </Text>
-            <Text className="text-center text-on-scrim/80">
+            <Text
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              className="text-center text-on-scrim/80"
+            >
               {t('training.player.failedDescription')}
             </Text>
           </View>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Lesson } from '@/api/generated/types.gen';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { COMPACT_FONT_SCALE } from '@/hooks/use-font-scale';
 import { formatElapsed } from '@/lib/time';
 
 export function formatLessonLength({ durationSec }: Lesson): string {
@@ -38,7 +39,7 @@ export function LessonThumbnail({ lesson, className }: LessonThumbnailProps): Re
           variant="caption"
           tone="on-scrim"
           isTabular
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           className="font-semibold"
         >
           {formatLessonLength(lesson)}

@@ -127,6 +127,6 @@ describe('invitation', () => {
 
     await submitInvitation(FAKE_INVITATION_CODE, 'short');
 
-    expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent('Use at least 8 characters.');
   });
 });

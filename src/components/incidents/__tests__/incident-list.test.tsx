@@ -118,6 +118,18 @@ describe('New incident', () => {
     expect(app.server.database.listIncidents()).toHaveLength(1);
   });
 
+  it('offers Work offline, and then the types, after a start with no server', async () => {
+    const app = await renderApp({ settings: SETTINGS });
+    await app.setConnected(false);
+    await app.restart();
+    await pressControl('New incident');
+    expect(screen.queryByText('Structure fire')).not.toBeOnTheScreen();
+
+    await pressControl('Work offline');
+
+    expect(screen.getByRole('button', { name: 'Start Structure fire' })).toBeOnTheScreen();
+  });
+
   it('leaves out a retired template', async () => {
     await renderApp({ settings: SETTINGS });
 

@@ -8,12 +8,12 @@ import { addNote } from '@/domain/notes/notes';
 
 const NOTE = 'Gas meter shut off';
 
-async function openReviewOfRefusedNote(): Promise<RenderedApp> {
+async function openReviewOfRefusedNote(code = 'incidentClosed'): Promise<RenderedApp> {
   const app = await renderApp({
     route: `/incidents/${INCIDENT_ID}?tab=log`,
     incidents: [buildIncident()],
   });
-  app.server.database.getRejection = () => ({ code: 'incidentClosed', message: 'closed' });
+  app.server.database.getRejection = () => ({ code, message: 'refused' });
   await pressControl('Add note');
   await enterText('Note', NOTE);
   await pressControl('Add to log');
@@ -28,6 +28,13 @@ describe('review screen', () => {
 
     expect(screen.getByText(NOTE)).toBeOnTheScreen();
     expect(screen.getByText('The incident was already closed.')).toBeOnTheScreen();
+  });
+
+  it('offers no Retry for a deleted incident', async () => {
+    await openReviewOfRefusedNote('incidentDeleted');
+
+    expect(screen.getByText('The incident was deleted.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
   });
 
   it('uploads the entry on Retry', async () => {
