@@ -13,7 +13,6 @@ import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSession } from '@/hooks/use-session';
-import { joinDetails } from '@/lib/join-details';
 
 import { DeviceList } from './device-list';
 import { PasswordSheet } from './password-sheet';
@@ -29,7 +28,7 @@ export function AccountSection(): ReactElement {
       <Card className="p-0">
         <ListRow
           title={name}
-          subtitle={joinDetails(rank, email)}
+          subtitle={[rank, email].filter(Boolean).join('\n')}
           leading={<Avatar name={name} />}
           trailing={<Badge label={t(`roster.roles.${role}`)} tone="accent" />}
         />

@@ -95,11 +95,10 @@ export function DeviceList(): ReactElement {
           confirmLabel={t('settings.account.devices.signOut')}
           isDestructive
           isLoading={revocation.isPending}
+          error={revocation.error && getErrorMessage(revocation.error)}
           onConfirm={() => revocation.mutate(revokedDevice.id, { onSuccess: closeConfirmation })}
           onClose={closeConfirmation}
-        >
-          {revocation.isError && <Banner tone="danger" title={getErrorMessage(revocation.error)} />}
-        </ConfirmSheet>
+        />
       )}
     </>
   );

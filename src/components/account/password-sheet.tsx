@@ -9,7 +9,6 @@ import { changePassword } from '@/api/generated';
 import { zPasswordChange } from '@/api/generated/zod.gen';
 import { FormSheet } from '@/components/settings/form-sheet';
 import { createFormResolver } from '@/components/settings/form-validation';
-import { Banner } from '@/components/ui/banner';
 import { PasswordField } from '@/components/ui/form';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useServices } from '@/hooks/use-services';
@@ -33,10 +32,10 @@ export function PasswordSheet({ onClose }: PasswordSheetProps): ReactElement {
   const queryClient = useQueryClient();
   const getErrorMessage = useErrorMessage();
   const showToast = useToastStore((store) => store.showToast);
-  const lengthRule = t('settings.account.password.newRule', {
+  const lengthRule = t('auth.passwordRule', {
     min: zPasswordChange.shape.newPassword.minLength,
   });
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: createFormResolver(t, schema, {
       currentPassword: t('settings.account.password.currentRequired'),
       newPassword: lengthRule,
@@ -67,18 +66,17 @@ export function PasswordSheet({ onClose }: PasswordSheetProps): ReactElement {
       size="sm"
       isDirty={formState.isDirty}
       isSubmitting={formState.isSubmitting}
+      error={formState.errors.root?.message}
       onSubmit={savePassword}
       onClose={onClose}
     >
-      {formState.errors.root?.message ? (
-        <Banner tone="danger" title={formState.errors.root.message} />
-      ) : null}
       <PasswordField
         control={control}
         name="currentPassword"
         label={t('settings.account.password.current')}
         autoComplete="current-password"
         autoFocus
+        onNext={() => setFocus('newPassword')}
       />
       <PasswordField
         control={control}
@@ -86,12 +84,15 @@ export function PasswordSheet({ onClose }: PasswordSheetProps): ReactElement {
         label={t('settings.account.password.new')}
         hint={lengthRule}
         autoComplete="new-password"
+        onNext={() => setFocus('confirmation')}
       />
       <PasswordField
         control={control}
         name="confirmation"
         label={t('settings.account.password.confirmation')}
         autoComplete="new-password"
+        returnKeyType="done"
+        onSubmitEditing={() => savePassword()}
       />
     </FormSheet>
   );

@@ -1,5 +1,4 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Handshake from 'lucide-react-native/icons/handshake';
 import History from 'lucide-react-native/icons/history';
 import Plug from 'lucide-react-native/icons/plug';
@@ -10,31 +9,26 @@ import { useTranslation } from 'react-i18next';
 
 import { type AuditEvent, listAuditEvents } from '@/api/generated';
 import { EmptyState } from '@/components/common/empty-state';
+import { LoadFallback } from '@/components/common/load-fallback';
 import { type RecordGroup, RecordList } from '@/components/settings/record-list';
 import { SettingsScreen } from '@/components/settings/settings-screen';
 import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { SkeletonList } from '@/components/ui/skeleton';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useServices } from '@/hooks/use-services';
 import { useSettings } from '@/hooks/use-settings';
+import { groupBy } from '@/lib/group-by';
 import { formatDate, formatTime } from '@/lib/time';
 
 const FILTERS = ['all', 'deletion', 'access', 'partner'] as const;
 const CATEGORY_ICONS = { deletion: Trash2, access: UserCog, partner: Handshake, integration: Plug };
 
 function groupByDate(events: AuditEvent[], timezone: string): RecordGroup<AuditEvent>[] {
-  const groups: { title: string; records: AuditEvent[] }[] = [];
-  for (const event of events) {
-    const title = formatDate(event.at, timezone);
-    const lastGroup = groups.at(-1);
-    if (lastGroup?.title === title) lastGroup.records.push(event);
-    else groups.push({ title, records: [event] });
-  }
-  return groups;
+  const eventsByDate = groupBy(events, ({ at }) => formatDate(at, timezone));
+  return [...eventsByDate].map(([title, records]) => ({ title, records }));
 }
 
 export function AuditSection(): ReactElement {
@@ -58,35 +52,27 @@ export function AuditSection(): ReactElement {
     enabled: isOnline,
   });
 
-  function renderEmptyState(): ReactElement {
-    if (query.data) {
-      return (
-        <EmptyState
-          icon={History}
-          title={t('settings.audit.empty.title')}
-          description={t('settings.audit.empty.description')}
-        />
-      );
-    }
-    if (!isOnline) {
-      return (
-        <EmptyState
-          icon={CloudOff}
-          title={t('settings.audit.offline')}
-          description={t('settings.audit.offlineHint')}
-        />
-      );
-    }
-    if (!query.isError) return <SkeletonList />;
-    return (
-      <EmptyState
-        isError
-        title={t('settings.audit.loadError')}
-        description={getErrorMessage(query.error)}
-        action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
-      />
-    );
-  }
+  const emptyState = query.data ? (
+    <EmptyState
+      icon={History}
+      title={t('settings.audit.empty.title')}
+      description={t('settings.audit.empty.description')}
+    />
+  ) : (
+    <LoadFallback
+      offlineMessage={{
+        title: t('settings.audit.offline'),
+        description: t('settings.audit.offlineHint'),
+      }}
+      errorMessage={
+        query.error && {
+          title: t('settings.audit.loadError'),
+          description: getErrorMessage(query.error),
+        }
+      }
+      onRetry={query.refetch}
+    />
+  );
 
   return (
     <SettingsScreen title={t('settings.audit.title')} isScrollable={false}>
@@ -111,7 +97,7 @@ export function AuditSection(): ReactElement {
             leading={<IconTile icon={CATEGORY_ICONS[category]} />}
           />
         )}
-        emptyState={renderEmptyState()}
+        emptyState={emptyState}
         footer={
           query.hasNextPage ? (
             <Button

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { getApiError } from '@/api/errors';
@@ -12,7 +13,6 @@ import { FormSheet } from '@/components/settings/form-sheet';
 import { createFormResolver, withTrim } from '@/components/settings/form-validation';
 import { SettingsGroup } from '@/components/settings/settings-group';
 import { Badge } from '@/components/ui/badge';
-import { Banner } from '@/components/ui/banner';
 import { TextField } from '@/components/ui/form';
 import { ListRow } from '@/components/ui/list-row';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -46,7 +46,7 @@ export function CadTestSheet({ onClose }: CadTestSheetProps): ReactElement {
   const { t } = useTranslation();
   const { apiClient } = useServices();
   const getErrorMessage = useErrorMessage();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: createFormResolver(t, schema, { type: t('integrations.callTypes.callTypeRequired') }),
     defaultValues: { type: '', callSigns: '' },
   });
@@ -58,15 +58,27 @@ export function CadTestSheet({ onClose }: CadTestSheetProps): ReactElement {
       return (await testCad({ client: apiClient, body: { type, units } })).data;
     },
   });
-  const hasInvalidCallSign = getApiError(preview.error)?.status === 400;
+
+  const runTest = handleSubmit((values) => {
+    // The result appears below the fields, where the keyboard would cover it.
+    Keyboard.dismiss();
+    preview.mutate(values);
+  });
+
+  function describeError(error: Error): string {
+    const hasInvalidCallSign = getApiError(error)?.status === 400;
+    return hasInvalidCallSign ? t('integrations.cadTest.callSignsInvalid') : getErrorMessage(error);
+  }
 
   return (
     <FormSheet
       title={t('integrations.cad.test')}
       subtitle={t('integrations.cadTest.subtitle')}
       submitLabel={t('integrations.cadTest.run')}
+      isDirty={formState.isDirty && !preview.isSuccess}
       isSubmitting={preview.isPending}
-      onSubmit={handleSubmit((values) => preview.mutate(values))}
+      error={preview.error && describeError(preview.error)}
+      onSubmit={runTest}
       onClose={onClose}
     >
       <TextField
@@ -76,6 +88,7 @@ export function CadTestSheet({ onClose }: CadTestSheetProps): ReactElement {
         placeholder={t('integrations.cadTest.callTypePlaceholder')}
         autoCapitalize="characters"
         autoCorrect={false}
+        onNext={() => setFocus('callSigns')}
       />
       <TextField
         control={control}
@@ -85,17 +98,9 @@ export function CadTestSheet({ onClose }: CadTestSheetProps): ReactElement {
         placeholder={t('integrations.cadTest.callSignsPlaceholder')}
         autoCapitalize="characters"
         autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={() => runTest()}
       />
-      {preview.isError && (
-        <Banner
-          tone="danger"
-          title={
-            hasInvalidCallSign
-              ? t('integrations.cadTest.callSignsInvalid')
-              : getErrorMessage(preview.error)
-          }
-        />
-      )}
       {preview.data && (
         <SettingsGroup title={t('integrations.cadTest.result')}>
           <MatchRow

@@ -9,7 +9,6 @@ import { zCallTypeMapping } from '@/api/generated/zod.gen';
 import { useActiveTemplates } from '@/components/incidents/use-active-templates';
 import { FormSheet } from '@/components/settings/form-sheet';
 import { createFormResolver, withTrim } from '@/components/settings/form-validation';
-import { Banner } from '@/components/ui/banner';
 import { ChoiceField, TextField } from '@/components/ui/form';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useServices } from '@/hooks/use-services';
@@ -46,6 +45,7 @@ export function CallTypeSheet({ mapping, onClose }: CallTypeSheetProps): ReactEl
       title={mapping?.callType ?? t('integrations.callTypes.add')}
       isDirty={formState.isDirty}
       isSubmitting={change.isPending}
+      error={change.error && getErrorMessage(change.error)}
       secondaryAction={
         mapping && {
           label: t('common.remove'),
@@ -64,6 +64,7 @@ export function CallTypeSheet({ mapping, onClose }: CallTypeSheetProps): ReactEl
           hint={t('integrations.callTypes.callTypeHint')}
           autoCapitalize="characters"
           autoCorrect={false}
+          autoFocus
         />
       )}
       <ChoiceField
@@ -75,7 +76,6 @@ export function CallTypeSheet({ mapping, onClose }: CallTypeSheetProps): ReactEl
           ...templates.map(({ id, incidentType }) => ({ value: id, label: incidentType })),
         ]}
       />
-      {change.isError && <Banner tone="danger" title={getErrorMessage(change.error)} />}
     </FormSheet>
   );
 }

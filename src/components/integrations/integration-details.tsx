@@ -5,11 +5,10 @@ import { View } from 'react-native';
 
 import type { Integration, IntegrationKind } from '@/api/generated/types.gen';
 import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
+import { LITERAL_TEXT_STYLE, Text } from '@/components/ui/text';
 import { useSession } from '@/hooks/use-session';
+import { useShareText } from '@/hooks/use-share-text';
 import { formatDateTime } from '@/lib/time';
-
-import { useShareText } from './use-share-text';
 
 /** True when nothing has succeeded since the last error. */
 export function isFailing({ lastError, lastMessage }: Integration): boolean {
@@ -72,7 +71,9 @@ export function IntegrationDetails({
       )}
       {url !== null && (
         <DetailRow label={t('integrations.eoc.deliveryAddress')}>
-          <Text selectable>{url}</Text>
+          <Text selectable style={LITERAL_TEXT_STYLE}>
+            {url}
+          </Text>
         </DetailRow>
       )}
       <DetailRow
@@ -87,7 +88,9 @@ export function IntegrationDetails({
           />
         }
       >
-        <Text selectable>{incomingUrl}</Text>
+        <Text selectable style={LITERAL_TEXT_STYLE}>
+          {incomingUrl}
+        </Text>
       </DetailRow>
     </>
   );

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { testEoc } from '@/api/generated/sdk.gen';
 import type { Integrations } from '@/api/generated/types.gen';
-import { EmptyState } from '@/components/common/empty-state';
+import { LoadFallback } from '@/components/common/load-fallback';
 import { SettingsScreen } from '@/components/settings/settings-screen';
 import { Banner } from '@/components/ui/banner';
-import { SkeletonList } from '@/components/ui/skeleton';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useServices } from '@/hooks/use-services';
@@ -72,31 +71,25 @@ function IntegrationCards({ integrations }: IntegrationCardsProps): ReactElement
 
 export function IntegrationsSection(): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
-  const query = useIntegrations();
+  const { data, error, refetch } = useIntegrations();
 
-  function renderContent(): ReactElement {
-    if (query.data) return <IntegrationCards integrations={query.data} />;
-    if (!isOnline) {
-      return (
-        <EmptyState
-          icon={CloudOff}
-          title={t('integrations.offline.title')}
-          description={t('integrations.offline.description')}
+  return (
+    <SettingsScreen title={t('integrations.title')}>
+      {data ? (
+        <IntegrationCards integrations={data} />
+      ) : (
+        <LoadFallback
+          offlineMessage={{
+            title: t('integrations.offline.title'),
+            description: t('integrations.offline.description'),
+          }}
+          errorMessage={
+            error && { title: t('integrations.loadError'), description: getErrorMessage(error) }
+          }
+          onRetry={refetch}
         />
-      );
-    }
-    if (!query.isError) return <SkeletonList />;
-    return (
-      <EmptyState
-        isError
-        title={t('integrations.loadError')}
-        description={getErrorMessage(query.error)}
-        action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
-      />
-    );
-  }
-
-  return <SettingsScreen title={t('integrations.title')}>{renderContent()}</SettingsScreen>;
+      )}
+    </SettingsScreen>
+  );
 }

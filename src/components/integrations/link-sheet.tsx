@@ -18,10 +18,10 @@ import { TextField } from '@/components/ui/form';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useServices } from '@/hooks/use-services';
+import { useShareText } from '@/hooks/use-share-text';
 import { useToastStore } from '@/hooks/use-toast-store';
 
 import { useRefreshIntegrations } from './use-integrations';
-import { useShareText } from './use-share-text';
 
 const SCHEMAS = {
   cad: z.object({ key: withTrim(zCadLink.shape.key), url: z.string() }),
@@ -51,7 +51,7 @@ export function LinkSheet({
   const refreshIntegrations = useRefreshIntegrations();
   const shareText = useShareText();
   const showToast = useToastStore((state) => state.showToast);
-  const { control, handleSubmit, setError, setValue, formState } = useForm({
+  const { control, handleSubmit, setError, setFocus, setValue, formState } = useForm({
     resolver: createFormResolver<{ key: string; url: string }, { key: string; url: string }>(
       t,
       SCHEMAS[kind],
@@ -91,6 +91,7 @@ export function LinkSheet({
       title={t(integration ? `integrations.${kind}.replaceKey` : `integrations.${kind}.link`)}
       isDirty={formState.isDirty}
       isSubmitting={formState.isSubmitting}
+      error={formState.errors.root?.message}
       onSubmit={saveLink}
       onClose={onClose}
     >
@@ -102,6 +103,7 @@ export function LinkSheet({
           label={t('integrations.form.url')}
           hint={t('integrations.form.urlHint')}
           keyboardType="url"
+          onNext={() => setFocus('key')}
           {...VERBATIM_INPUT}
         />
       )}
@@ -131,9 +133,6 @@ export function LinkSheet({
           }
         />
       </View>
-      {formState.errors.root?.message && (
-        <Banner tone="danger" title={formState.errors.root.message} />
-      )}
     </FormSheet>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { unlinkIntegration } from '@/api/generated/sdk.gen';
 import type { IntegrationKind } from '@/api/generated/types.gen';
-import { Banner } from '@/components/ui/banner';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useServices } from '@/hooks/use-services';
@@ -31,10 +30,9 @@ export function UnlinkSheet({ kind, onClose }: UnlinkSheetProps): ReactElement {
       message={t(`integrations.${kind}.unlinkMessage`)}
       confirmLabel={t('integrations.unlink')}
       isLoading={unlink.isPending}
+      error={unlink.error && getErrorMessage(unlink.error)}
       onConfirm={() => unlink.mutate(undefined, { onSuccess: onClose })}
       onClose={onClose}
-    >
-      {unlink.isError && <Banner tone="danger" title={getErrorMessage(unlink.error)} />}
-    </ConfirmSheet>
+    />
   );
 }

@@ -37,7 +37,7 @@ export function InventoryItemSheet({ item, onClose }: InventoryItemSheetProps): 
   );
   const [id] = useState(() => item?.id ?? ids.createId());
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: createFormResolver(t, schema, {
       name: t('inventory.form.nameRequired'),
       qty: formatRangeError(t, schema.shape.qty),
@@ -77,6 +77,7 @@ export function InventoryItemSheet({ item, onClose }: InventoryItemSheetProps): 
         label={t('inventory.form.name')}
         placeholder={t('inventory.form.nameExample')}
         autoFocus={!item}
+        onNext={() => setFocus('qty')}
       />
       <NumberField control={control} name="qty" label={t('inventory.form.quantity')} />
       {partners.length > 0 ? (

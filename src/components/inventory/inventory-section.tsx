@@ -1,3 +1,4 @@
+import Handshake from 'lucide-react-native/icons/handshake';
 import Package from 'lucide-react-native/icons/package';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { EmptyState } from '@/components/common/empty-state';
 import { NoMatches } from '@/components/settings/no-matches';
 import { RecordList } from '@/components/settings/record-list';
 import { SettingsScreen } from '@/components/settings/settings-screen';
+import { IconTile } from '@/components/ui/icon-tile';
 import { SearchInput } from '@/components/ui/input/search-input';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
@@ -44,6 +46,12 @@ export function InventorySection(): ReactElement {
           partnerNames.length > 0
             ? t('inventory.sharedWith', { names: partnerNames.join(', ') })
             : undefined
+        }
+        leading={
+          <IconTile
+            icon={ownItem ? Package : Handshake}
+            tone={partnerNames.length > 0 ? 'accent' : 'neutral'}
+          />
         }
         trailing={
           <Text variant="heading" isTabular tone={item.qty === 0 ? 'muted' : 'default'}>

@@ -62,6 +62,8 @@ export function EnterCodeSheet({ onClose }: EnterCodeSheetProps): ReactElement {
         autoCapitalize="characters"
         autoCorrect={false}
         autoFocus
+        returnKeyType="send"
+        onSubmitEditing={() => sendRequest()}
       />
     </FormSheet>
   );

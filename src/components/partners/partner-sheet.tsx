@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { confirmPartnership, endPartnership, type Partner } from '@/api/generated';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -35,6 +34,7 @@ export function PartnerSheet({
     <Sheet
       title={name}
       size="sm"
+      error={error && getErrorMessage(error)}
       onClose={onClose}
       footer={
         <>
@@ -57,7 +57,6 @@ export function PartnerSheet({
       }
     >
       <Text tone="muted">{t(`inventory.partners.messages.${status}`)}</Text>
-      {error && <Banner tone="danger" title={getErrorMessage(error)} />}
     </Sheet>
   );
 }

@@ -81,6 +81,8 @@ export function InvitationSheet({ member, onClose }: InvitationSheetProps): Reac
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus={member.email === null}
+        returnKeyType="done"
+        onSubmitEditing={() => createCode()}
       />
     </FormSheet>
   );

@@ -90,6 +90,7 @@ export function MemberPickerSheet({
           ListEmptyComponent={NoMatches}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
         />
       </View>
     </Sheet>

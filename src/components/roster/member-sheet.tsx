@@ -49,7 +49,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement
       t('roster.lastAdmin'),
     ),
   });
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, setFocus, setValue, formState } = useForm({
     resolver: createFormResolver(t, schema, { name: t('roster.form.nameRequired') }),
     defaultValues: {
       name: member?.name ?? '',
@@ -95,6 +95,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement
         autoCapitalize="words"
         autoCorrect={false}
         autoFocus={!member}
+        onNext={() => setFocus('rank')}
       />
       <TextField control={control} name="rank" label={t('roster.form.rank')} />
       {!member?.rank && (

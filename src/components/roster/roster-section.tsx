@@ -10,6 +10,7 @@ import { Badge } from '@/components/ui/badge';
 import { SearchInput } from '@/components/ui/input/search-input';
 import { ListRow } from '@/components/ui/list-row';
 import { useIsAdmin } from '@/hooks/use-is-admin';
+import { useLayout } from '@/hooks/use-layout';
 import { joinDetails } from '@/lib/join-details';
 
 import { MemberSheet } from './member-sheet';
@@ -23,7 +24,9 @@ interface MemberRowProps {
 function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const { name, rank, role, email, hasAccount } = member;
-  const accountText = hasAccount ? email : t(email ? 'roster.invited' : 'roster.noAccount');
+  // A phone's row is too narrow for an email address.
+  const visibleEmail = useLayout().isTablet ? email : null;
+  const accountText = hasAccount ? visibleEmail : t(email ? 'roster.invited' : 'roster.noAccount');
   return (
     <ListRow
       title={name}

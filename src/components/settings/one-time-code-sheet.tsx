@@ -5,10 +5,9 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
-import { useAdapters } from '@/hooks/use-adapters';
+import { LITERAL_TEXT_STYLE, Text } from '@/components/ui/text';
 import { useSettings } from '@/hooks/use-settings';
-import { useToastStore } from '@/hooks/use-toast-store';
+import { useShareText } from '@/hooks/use-share-text';
 import { formatDateTime } from '@/lib/time';
 
 interface OneTimeCodeSheetProps {
@@ -29,15 +28,8 @@ export function OneTimeCodeSheet({
   onClose,
 }: OneTimeCodeSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { sharing } = useAdapters();
-  const showToast = useToastStore((store) => store.showToast);
+  const shareText = useShareText();
   const timezone = useSettings(({ department }) => department.timezone);
-
-  function shareCode(): void {
-    sharing
-      .shareText(shareMessage)
-      .catch(() => showToast({ message: t('settings.code.shareError'), tone: 'danger' }));
-  }
 
   return (
     <Sheet
@@ -51,14 +43,20 @@ export function OneTimeCodeSheet({
             icon={Share}
             variant="secondary"
             className="flex-1"
-            onPress={shareCode}
+            onPress={() => shareText(shareMessage)}
           />
           <Button label={t('common.done')} className="flex-1" onPress={onClose} />
         </>
       }
     >
       <View className="items-center gap-1 rounded-card bg-surface-raised px-4 py-6">
-        <Text selectable isTabular variant="title" testID="one-time-code" className="text-center">
+        <Text
+          selectable
+          style={LITERAL_TEXT_STYLE}
+          variant="title"
+          testID="one-time-code"
+          className="text-center"
+        >
           {code}
         </Text>
         <Text variant="detail" tone="muted" className="text-center">

@@ -87,9 +87,10 @@ export function RecordList<Item extends { id: string | number }>({
         }
         ListEmptyComponent={emptyState}
         ListFooterComponent={footer}
-        contentContainerStyle={{ paddingHorizontal, paddingBottom: 8 }}
+        contentContainerStyle={{ flexGrow: 1, paddingHorizontal, paddingBottom: 8 }}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,7 +25,7 @@ function SettingsFallback(): ReactElement {
       isError
       title={t('settings.loadError.title')}
       description={t('settings.loadError.description')}
-      action={{ label: t('common.retry'), onPress: refresh }}
+      action={{ label: t('common.retry'), icon: RotateCw, onPress: refresh }}
     />
   ) : (
     <View style={{ paddingHorizontal }}>

@@ -6,6 +6,7 @@ import type { Shift } from '@/api/generated';
 import { getTintTone, TINT_CLASSES } from '@/components/ui/badge/tints';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { COMPACT_FONT_SCALE } from '@/hooks/use-font-scale';
 import { useLayout } from '@/hooks/use-layout';
 import { useSettings } from '@/hooks/use-settings';
 import { formatCalendarDate } from '@/lib/calendar-date';
@@ -14,7 +15,8 @@ import { getPlatoonTint } from './platoon-tint';
 import { abbreviateShiftLabel } from './shift-label';
 
 const MAX_VISIBLE_SHIFTS = 2;
-const MAX_FONT_SCALE = 1.3;
+/** The longest label that fits a day on the smallest tablet. */
+const MAX_LABEL_LENGTH = 7;
 
 const dayStyle = tva({
   base: 'min-h-14 grow items-center gap-0.5 rounded-control border-2 border-transparent px-0.5 pb-1 pt-0.5',
@@ -59,7 +61,7 @@ export function CalendarDay({
           variant="detail"
           tone={isToday ? 'on-primary' : 'default'}
           isTabular
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           className="font-semibold"
         >
           {formatCalendarDate(date, 'd')}
@@ -73,10 +75,10 @@ export function CalendarDay({
               variant="caption"
               tone={getTintTone(tint)}
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               className="text-center font-bold"
             >
-              {isTablet ? label : abbreviateShiftLabel(label)}
+              {isTablet && label.length <= MAX_LABEL_LENGTH ? label : abbreviateShiftLabel(label)}
             </Text>
           </View>
         );

@@ -15,6 +15,7 @@ import {
 import { listShiftsStartingBetween } from '@/domain/shifts/shift-calendar';
 import { useSettings } from '@/hooks/use-settings';
 
+import { usePlatoonForLetter } from './use-platoon-for-letter';
 import { useQueueRotation } from './use-queue-rotation';
 import { WallClockField } from './wall-clock-field';
 import { DEFAULT_SHIFT_CHANGE_TIME, wallClockSchema } from './wall-clock-schema';
@@ -44,6 +45,7 @@ interface RotationSheetProps {
 export function RotationSheet({ firstDate, onClose }: RotationSheetProps): ReactElement {
   const { t } = useTranslation();
   const queueRotation = useQueueRotation();
+  const firstPlatoon = usePlatoonForLetter()('A');
   const { shifts, department } = useSettings((settings) => settings);
   const shiftChange = { date: firstDate, time: DEFAULT_SHIFT_CHANGE_TIME };
   const { control, handleSubmit, formState } = useForm({
@@ -113,7 +115,11 @@ export function RotationSheet({ firstDate, onClose }: RotationSheetProps): React
         control={control}
         name="start"
         label={t('shifts.rotation.start')}
-        hint={kind === 'custom' ? undefined : t('shifts.rotation.startHint')}
+        hint={
+          kind === 'custom'
+            ? undefined
+            : t('shifts.rotation.startHint', { label: firstPlatoon.label })
+        }
       />
       {kind === 'custom' && (
         <WallClockField

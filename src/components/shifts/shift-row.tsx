@@ -13,6 +13,8 @@ import { formatDateTime, formatDuration, formatTime } from '@/lib/time';
 
 import { useStaffingSummary } from './use-staffing-summary';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface ShiftRowProps {
   shift: Shift;
   hasDivider: boolean;
@@ -26,6 +28,7 @@ export function ShiftRow({ shift, hasDivider, onEdit, onShowCrews }: ShiftRowPro
   const summarizeStaffing = useStaffingSummary();
   const isOnDuty = useNow((now) => listShiftsOnDuty([shift], now).length > 0);
   const { label, start, end, platoonId, assignments } = shift;
+  const duration = formatDuration(Date.parse(end) - Date.parse(start)).replace(' 00 min', '');
 
   return (
     <>
@@ -35,7 +38,7 @@ export function ShiftRow({ shift, hasDivider, onEdit, onShowCrews }: ShiftRowPro
         subtitle={t('shifts.period', {
           start: formatTime(start, department.timezone),
           end: formatDateTime(end, department.timezone),
-          duration: formatDuration(Date.parse(end) - Date.parse(start)).replace(' 00 min', ''),
+          duration: duration.replaceAll(' ', NO_BREAK_SPACE),
         })}
         trailing={isOnDuty ? <Badge label={t('shifts.onDuty')} tone="success" /> : undefined}
         hasDivider={hasDivider}

@@ -113,6 +113,7 @@ export function StaffingSheet({
           }
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
         />
       </View>
       {picker && (

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -16,6 +16,7 @@ import { useQueueSettingsEdit } from '@/hooks/use-queue-settings-edit';
 import { useSettings } from '@/hooks/use-settings';
 
 import { DefaultCrewField } from './default-crew-field';
+import { inferUnitType } from './infer-unit-type';
 
 const DEFAULT_CAPACITY = 4;
 
@@ -47,7 +48,7 @@ export function UnitFormSheet({ unit, onClose }: UnitFormSheetProps): ReactEleme
       path: ['defaultCrewMemberIds'],
       error: t('settings.units.form.crewExceedsCapacity'),
     });
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setValue, formState } = useForm({
     resolver: createFormResolver(t, schema, {
       callSign: t('settings.units.form.callSignRequired'),
     }),
@@ -61,8 +62,15 @@ export function UnitFormSheet({ unit, onClose }: UnitFormSheetProps): ReactEleme
       isRetired: unit?.isRetired ?? false,
     },
   });
-  const capacity = useWatch({ control, name: 'capacity' });
+  const [typedCallSign, capacity] = useWatch({ control, name: ['callSign', 'capacity'] });
   const crew = useController({ control, name: 'defaultCrewMemberIds' });
+
+  // A new unit's type follows its call sign until the user chooses one.
+  const inferredType =
+    unit || formState.dirtyFields.type ? undefined : inferUnitType(typedCallSign);
+  useEffect(() => {
+    if (inferredType) setValue('type', inferredType);
+  }, [inferredType, setValue]);
 
   const saveUnit = handleSubmit((values) => {
     const summary = t('settings.units.editSummary', { callSign: values.callSign });

@@ -10,6 +10,8 @@ import { Text } from '@/components/ui/text';
 import { abbreviateCallSign } from '@/domain/units/call-sign';
 import { getLastName } from '@/lib/member-name';
 
+const TILE_CHARACTER_COUNT = 4;
+
 interface UnitRowProps {
   unit: Unit;
   crew: readonly Member[];
@@ -39,7 +41,7 @@ export function UnitRow({ unit, crew, emptyCrewText, ...rowProps }: UnitRowProps
             allowFontScaling={false}
             className="font-bold"
           >
-            {abbreviateCallSign(callSign)}
+            {abbreviateCallSign(callSign).slice(-TILE_CHARACTER_COUNT)}
           </Text>
         </View>
       }

@@ -30,6 +30,29 @@ it('creates a unit with its type and default crew', async () => {
 });
 
 it.each([
+  ['Truck 3', 'Ladder'],
+  ['Brush truck 2', 'Brush'],
+  ['Battalion 1', 'Chief'],
+])('suggests a type for the call sign %s', async (callSign, expectedType) => {
+  await renderScreen(UnitsSection);
+  await pressControl('Add unit');
+
+  await enterText('Call sign', callSign);
+
+  expect(screen.getByRole('radio', { name: expectedType })).toBeChecked();
+});
+
+it('keeps a chosen type when the call sign names another', async () => {
+  await renderScreen(UnitsSection);
+  await pressControl('Add unit');
+  await pressControl('Other', 'radio');
+
+  await enterText('Call sign', 'Truck 3');
+
+  expect(screen.getByRole('radio', { name: 'Other' })).toBeChecked();
+});
+
+it.each([
   ['   ', 'Enter the unit’s call sign.'],
   ['engine 1', 'Another unit already has this call sign.'],
   ['E'.repeat(41), 'Use 40 characters or fewer.'],
