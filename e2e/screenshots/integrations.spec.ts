@@ -1,75 +1,48 @@
-import type { Page } from '@playwright/test';
-
-import { saveResourceRequest } from '@/api/generated/sdk.gen';
-
 import { buildSampleDispatch, sendDispatch } from '../../dev/integrations/dispatch';
+import { stallRequests } from '../support/conditions';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-
-async function pressLastButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
+import { captureSheets, openSection, pressButton } from '../support/settings';
 
 for (const layout of LAYOUTS) {
-  test(`integrations, dispatch and EOC requests on a ${layout}`, async ({
-    demo,
-    server,
-    openDevice,
-  }) => {
-    test.slow();
-    const { admin, alderFire } = demo;
-    const { incidentId } = await sendDispatch(
-      server.url,
-      admin.department.id,
-      buildSampleDispatch({ type: '69D05' }),
-    );
+  test(`linked integrations on a ${layout}`, async ({ demo: { admin }, server, openDevice }) => {
     await expect(
       sendDispatch(server.url, admin.department.id, buildSampleDispatch({ dispatchedAt: 'noon' })),
     ).rejects.toThrow();
-    for (const request of [
-      { resourceType: 'Engine', qty: 8 },
-      { resourceType: 'Water tender', qty: 2 },
-    ]) {
-      await saveResourceRequest({
-        client: admin.client,
-        body: { incidentId: alderFire.id, deliveryLocation: 'Staging, Alder and 5th', ...request },
-      });
-    }
-
-    const page = await openDevice({ session: admin, layout });
-    await pressLastButton(page, 'New incident');
-    await pressLastButton(page, 'Start Structure fire');
-    await captureScreen(page, 'nearby-incident');
-    await pressLastButton(page, 'Open it');
-    await expect(page).toHaveURL(new RegExp(incidentId));
-    await captureScreen(page, 'dispatch');
-
-    await page.goto('/settings/integrations');
+    const page = await openDevice({ session: admin, layout, path: '/settings/integrations' });
     await expect(page.getByText('Failing')).toBeVisible();
     await captureScreen(page, 'integrations');
-    await pressLastButton(page, 'Test CAD');
+
+    await pressButton(page, 'Test CAD');
     await page.getByLabel('Call type', { exact: true }).fill('F RES STRUC');
     await page.getByLabel('Call signs').fill('E01, BATT1, B1');
-    await pressLastButton(page, 'Run test');
+    await pressButton(page, 'Run test');
     await expect(page.getByText('Mutual aid')).toBeAttached();
     await captureScreen(page, 'cad-test');
-    await pressLastButton(page, 'Close');
+    await pressButton(page, 'Close');
+
     await page.getByText('New call types appear here').scrollIntoViewIfNeeded();
     await captureScreen(page, 'call-types');
-    await pressLastButton(page, 'Replace key');
-    await pressLastButton(page, 'Generate a key');
-    await captureScreen(page, 'link-eoc');
+    await captureSheets(page, { 'call-type-form': ['Add call type'], unlink: ['Unlink CAD'] });
 
-    await page.goto(`/incidents/${alderFire.id}`);
-    await pressLastButton(page, 'Incident menu');
-    await pressLastButton(page, 'EOC requests');
-    await expect(page.getByText('Filled', { exact: true })).toBeVisible();
+    await page.getByRole('button', { name: 'Replace key' }).last().click();
+    await pressButton(page, 'Generate a key');
+    const failRequests = await stallRequests(page, `${server.url}/integrations/eoc`);
+    failRequests();
+    await pressButton(page, 'Save');
+    await expect(page.getByText('The server had a problem.')).toBeVisible();
+    await captureScreen(page, 'link-eoc');
+  });
+
+  test(`unlinked integrations on a ${layout}`, async ({ admin, openDevice }) => {
+    const page = await openDevice({ session: admin, layout, path: '/settings' });
+    await openSection(page, 'Integrations');
+    await expect(page.getByRole('button', { name: 'Link CAD' })).toBeVisible();
+    await captureScreen(page, 'integrations-unlinked');
+
     await page.context().setOffline(true);
-    await pressLastButton(page, 'New request');
-    await page.getByRole('radio', { name: 'Ambulance' }).click();
-    await captureScreen(page, 'eoc-form');
-    await pressLastButton(page, 'Send');
-    await captureScreen(page, 'eoc-requests');
+    await expect(page.getByText('Integrations need a connection')).toBeVisible();
+    await captureScreen(page, 'integrations-offline');
   });
 }

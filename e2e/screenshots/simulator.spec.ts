@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { getTaskChip, getUnitCard } from '../support/board';
-import { LAYOUTS } from '../support/devices';
+import { stallRequests } from '../support/conditions';
+import { LAYOUTS, signIn } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -26,6 +27,10 @@ for (const layout of LAYOUTS) {
     await skipEvents(page, 3);
     await captureScreen(page, 'simulator-guide');
 
+    await page.getByRole('button', { name: /^Simulation/ }).click();
+    await captureScreen(page, 'simulator-radio');
+    await page.getByRole('button', { name: 'Close', exact: true }).click();
+
     await page.getByRole('button', { name: 'Back', exact: true }).click();
     await page.getByRole('button', { name: /House fire with a Mayday/ }).click();
     await page.getByRole('button', { name: 'Start simulation' }).click();
@@ -37,11 +42,28 @@ for (const layout of LAYOUTS) {
 
     await page.getByRole('button', { name: 'Incident menu' }).click();
     await page.getByRole('button', { name: 'End simulation' }).click();
+    await captureScreen(page, 'simulator-end');
     await page.getByRole('button', { name: 'End and debrief' }).click();
     await expect(page.getByRole('heading', { name: 'Debrief' })).toBeVisible();
     await captureScreen(page, 'simulator-debrief');
 
     await page.getByRole('button', { name: 'Back', exact: true }).click();
     await captureScreen(page, 'simulator');
+  });
+
+  test(`simulator with no scenarios on a ${layout}`, async ({ server, admin, openDevice }) => {
+    const page = await openDevice({ layout });
+    const failRequests = await stallRequests(page, `${server.url}/scenarios`);
+    await signIn(page, admin);
+    await page.getByRole('tab', { name: 'Simulator' }).click();
+    await captureScreen(page, 'simulator-loading');
+
+    failRequests();
+    await expect(page.getByText('Couldn’t load the scenarios')).toBeVisible();
+    await captureScreen(page, 'simulator-error');
+
+    await page.context().setOffline(true);
+    await expect(page.getByText('Connect once to get the scenarios')).toBeVisible();
+    await captureScreen(page, 'simulator-offline');
   });
 }

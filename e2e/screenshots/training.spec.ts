@@ -1,5 +1,6 @@
 import { markLessonWatched } from '@/api/generated/sdk.gen';
 
+import { stallRequests } from '../support/conditions';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
@@ -19,5 +20,27 @@ for (const layout of LAYOUTS) {
     await page.getByRole('button', { name: /PAR and Mayday/ }).click();
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
     await captureScreen(page, 'lesson-offline');
+  });
+
+  test(`training with no lessons on a ${layout}`, async ({ server, admin, openDevice }) => {
+    const lessonsUrl = `${server.url}/lessons`;
+    const page = await openDevice({ layout, session: admin });
+    const failRequests = await stallRequests(page, lessonsUrl);
+    await page.getByRole('tab', { name: 'Training' }).click();
+    await captureScreen(page, 'training-loading');
+
+    failRequests();
+    await expect(page.getByText('Couldn’t load the lessons')).toBeVisible();
+    await captureScreen(page, 'training-error');
+
+    await page.context().setOffline(true);
+    await expect(page.getByText('Lessons need a connection')).toBeVisible();
+    await captureScreen(page, 'training-offline');
+
+    await page.context().setOffline(false);
+    await page.route(lessonsUrl, (route) => route.fulfill({ json: { lessons: [] } }));
+    await page.reload();
+    await expect(page.getByText('No lessons yet')).toBeVisible();
+    await captureScreen(page, 'training-empty');
   });
 }

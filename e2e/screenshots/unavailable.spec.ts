@@ -26,4 +26,15 @@ for (const layout of LAYOUTS) {
     await expect(page.getByText('This link no longer works')).toBeVisible();
     await captureScreen(page, 'shared-link-ended');
   });
+
+  test(`crash on a ${layout}`, async ({ server, admin, openDevice }) => {
+    const page = await openDevice({ session: admin, layout, expectedErrorPattern: /isWatched/ });
+    // The training screen throws while it renders a lesson that is null.
+    await page.route(`${server.url}/lessons`, (route) =>
+      route.fulfill({ json: { lessons: [null] } }),
+    );
+    await page.goto('/training');
+    await expect(page.getByText('This screen stopped working')).toBeVisible();
+    await captureScreen(page, 'crash');
+  });
 }

@@ -18,6 +18,8 @@ interface DeviceOptions {
   layout?: Layout;
   /** The route to open, after signing in. */
   path?: string;
+  /** Matches the console errors that the test causes on purpose. */
+  expectedErrorPattern?: RegExp;
 }
 
 interface TestFixtures {
@@ -61,13 +63,14 @@ export const test = base.extend<TestFixtures, { server: TemporaryServer }>({
   openDevice: async ({ browser, server }, use) => {
     const pages: Page[] = [];
     const errors: string[] = [];
-    await use(async ({ session, layout = 'tablet', path } = {}) => {
+    await use(async ({ session, layout = 'tablet', path, expectedErrorPattern } = {}) => {
       const page = await createDevicePage(browser, server.url, layout);
       pages.push(page);
       page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
       page.on('console', (message) => {
-        if (message.type() === 'error' && !NETWORK_FAILURE_PATTERN.test(message.text()))
-          errors.push(message.text());
+        const text = message.text();
+        const isExpected = NETWORK_FAILURE_PATTERN.test(text) || expectedErrorPattern?.test(text);
+        if (message.type() === 'error' && !isExpected) errors.push(text);
       });
       if (session) {
         await page.goto('/');

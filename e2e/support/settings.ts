@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { captureScreen } from './screenshots';
+
 /** The sheet on top. */
 export function getSheet(page: Page): Locator {
   return page.getByRole('dialog').last();
@@ -7,6 +9,18 @@ export function getSheet(page: Page): Locator {
 
 export function pressButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
   return scope.getByRole('button', { name, exact: true }).click();
+}
+
+/** The buttons that open a sheet, in order, by the name of its capture. */
+export type SheetPaths = Record<string, (string | RegExp)[]>;
+
+/** Opens, captures and closes each sheet of the current settings section. */
+export async function captureSheets(page: Page, sheets: SheetPaths): Promise<void> {
+  for (const [name, buttonNames] of Object.entries(sheets)) {
+    for (const buttonName of buttonNames) await pressButton(page, buttonName);
+    await captureScreen(page, `settings-${name}`);
+    while (await getSheet(page).isVisible()) await pressButton(getSheet(page), 'Close');
+  }
 }
 
 /** From the settings list, which a tablet always shows. */
