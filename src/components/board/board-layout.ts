@@ -1,3 +1,5 @@
+import { CARD_MAX_FONT_SCALE } from './unit-card-style';
+
 /** `dense` is a compact card too narrow for a full call sign. */
 export type CardSize = 'regular' | 'compact' | 'dense';
 
@@ -26,9 +28,9 @@ interface GroupCell {
 
 export const MAX_REGULAR_UNIT_COUNT = 16;
 const MIN_CARD_WIDTHS: Record<CardSize, number> = { regular: 186, compact: 160, dense: 140 };
-const REGULAR_GAP = 10;
-const COMPACT_GAP = 7;
-const MAX_FONT_SCALE = 1.5;
+const GAPS = { regular: 10, compact: 7, crowded: 5 };
+// Three regular cards. An emergency's panel leaves less, and compact cards then show more units.
+const MIN_REGULAR_BOARD_WIDTH = 578;
 const HEADING_HEIGHT_IN_CARDS = 0.5;
 // The smallest tablet shows this many rows. Past it, narrower cards are better than scrolling.
 const MAX_VISIBLE_ROW_COUNT = 7;
@@ -86,9 +88,10 @@ export function computeBoardLayout({
   fontScale,
 }: BoardLayoutInput): BoardLayout {
   const isCrowded = isTablet && unitCount > MAX_REGULAR_UNIT_COUNT;
-  const isRegular = isTablet && !isCrowded;
-  const gap = isRegular ? REGULAR_GAP : COMPACT_GAP;
-  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const isRegular = isTablet && !isCrowded && width >= MIN_REGULAR_BOARD_WIDTH;
+  const usualGap = isRegular ? GAPS.regular : GAPS.compact;
+  const gap = isCrowded ? GAPS.crowded : usualGap;
+  const scale = Math.min(Math.max(fontScale, 1), CARD_MAX_FONT_SCALE);
   const countColumns = (minWidth: number): number =>
     Math.max(Math.floor((width + gap) / (minWidth * scale + gap)), 1);
   const maxColumnCount = countColumns(MIN_CARD_WIDTHS[isRegular ? 'regular' : 'dense']);

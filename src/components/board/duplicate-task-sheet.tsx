@@ -27,7 +27,7 @@ export function DuplicateTaskSheet({ input, onClose }: DuplicateTaskSheetProps):
   );
   const count = holders.length;
 
-  function confirm(confirmation: Partial<AssignTaskInput>): void {
+  function confirmAssignment(confirmation: Partial<AssignTaskInput>): void {
     runCommand(assignTask, { ...input, ...confirmation });
     onClose();
   }
@@ -46,14 +46,14 @@ export function DuplicateTaskSheet({ input, onClose }: DuplicateTaskSheetProps):
       <View className="gap-2.5">
         <Button
           label={t('board.duplicate.share', { count })}
-          onPress={() => confirm({ isShared: true })}
+          onPress={() => confirmAssignment({ isShared: true })}
         />
         {holders.map((holder) => (
           <Button
             key={holder.id}
             variant="secondary"
             label={t('board.duplicate.relieve', { callSign: holder.callSign })}
-            onPress={() => confirm({ relievedUnitId: holder.id })}
+            onPress={() => confirmAssignment({ relievedUnitId: holder.id })}
           />
         ))}
         <Button variant="ghost" label={t('common.cancel')} onPress={onClose} />

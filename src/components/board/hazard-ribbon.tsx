@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { listUnitsAtRisk } from '@/domain/divisions/unit-groups';
-import { abbreviateCallSign } from '@/domain/units/call-sign';
+import { getShortCallSign } from '@/domain/units/short-call-signs';
 import type { UnitSummary } from '@/domain/units/types';
 import { useIncidentState } from '@/hooks/use-incident-state';
 
@@ -14,7 +14,7 @@ import { UnitTimerText } from './unit-timer-text';
 import { useUnitTimer } from './use-unit-timer';
 
 const tagStyle = tva({
-  base: 'min-w-20 max-w-40 rounded-lg border border-danger-solid bg-surface px-1.5 py-0.5',
+  base: 'min-w-20 max-w-52 rounded-lg border border-danger-solid bg-surface px-1.5 py-0.5',
   variants: {
     level: {
       normal: '',
@@ -34,6 +34,7 @@ interface HazardTagProps {
 function HazardTag({ unit }: HazardTagProps): ReactElement {
   const { t } = useTranslation();
   const { timer, level } = useUnitTimer(unit);
+  const shortCallSign = useIncidentState((state) => getShortCallSign(state, unit.callSign));
   const tone = unit.emergency ? 'on-danger' : undefined;
   return (
     <View
@@ -42,8 +43,14 @@ function HazardTag({ unit }: HazardTagProps): ReactElement {
       className={tagStyle({ level, hasEmergency: unit.emergency !== null })}
     >
       <View className="flex-row items-center justify-between gap-1.5">
-        <Text variant="heading" tone={tone} numberOfLines={1} className="shrink text-sm">
-          {abbreviateCallSign(unit.callSign)}
+        <Text
+          variant="heading"
+          tone={tone}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          className="shrink text-sm"
+        >
+          {shortCallSign}
         </Text>
         {timer && (
           <UnitTimerText

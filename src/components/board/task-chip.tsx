@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { listTaskHolders } from '@/domain/tasks/tasks';
-import { abbreviateCallSign } from '@/domain/units/call-sign';
+import { getShortCallSign } from '@/domain/units/short-call-signs';
 import type { Task } from '@/domain/units/types';
 import { useIncidentState } from '@/hooks/use-incident-state';
 
@@ -29,7 +29,8 @@ export function TaskChip({ task, isSelected, hasGrip, onPress }: TaskChipProps):
   const holders = useIncidentState((state) =>
     listTaskHolders(state, task.id).map((unit) => unit.callSign),
   );
-  const [firstHolder] = holders;
+  const [firstHolder = ''] = holders;
+  const shortCallSign = useIncidentState((state) => getShortCallSign(state, firstHolder));
   const isHighRisk = task.riskLevel === 'high';
   const tone = isSelected ? 'on-accent' : undefined;
   const label = [
@@ -62,7 +63,7 @@ export function TaskChip({ task, isSelected, hasGrip, onPress }: TaskChipProps):
           maxFontSizeMultiplier={1.2}
           className="max-w-16 shrink-0 font-semibold text-[13px]"
         >
-          {holders.length > 1 ? `×${holders.length}` : abbreviateCallSign(firstHolder)}
+          {holders.length > 1 ? `×${holders.length}` : shortCallSign}
         </Text>
       ) : null}
       {isHighRisk && <Icon as={TriangleAlert} size={17} tone={tone ?? 'danger'} />}

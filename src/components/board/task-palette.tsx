@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -57,7 +58,7 @@ export function TaskPalette({ onAssign, footer }: TaskPaletteProps): ReactElemen
       ))}
       <AddTile
         label={t('board.palette.addTask')}
-        className="rounded-control"
+        icon={Plus}
         onPress={() => setIsAddingTask(true)}
       />
       {isAddingTask && <AddTaskSheet onClose={() => setIsAddingTask(false)} />}

@@ -1,16 +1,12 @@
-import Plus from 'lucide-react-native/icons/plus';
-import Truck from 'lucide-react-native/icons/truck';
 import { type ReactElement, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
-import { EmptyState } from '@/components/common/empty-state';
 import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { PromptDock } from '@/components/dashboard/prompt-dock';
 import { DropZoneProvider } from '@/components/drag/drag-provider';
 import { LatestEntries } from '@/components/log/latest-entries';
 import { GuideHighlight } from '@/components/simulator/guide-highlight';
-import { Button } from '@/components/ui/button';
+import { CheckInSheet } from '@/components/staffing/check-in-sheet';
 import { listPeopleWithoutUnit } from '@/domain/staffing/people';
 import { listActiveUnits, listReleasedUnits } from '@/domain/units/unit-summary';
 import { useIncidentState } from '@/hooks/use-incident-state';
@@ -18,20 +14,21 @@ import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useLayout } from '@/hooks/use-layout';
 
 import { AddUnitsSheet } from './add-units-sheet';
+import { type ArrivalActions, ArrivalTiles } from './arrival-tiles';
 import { MAX_REGULAR_UNIT_COUNT } from './board-layout';
 import { DuplicateTaskSheet } from './duplicate-task-sheet';
+import { EmptyBoard } from './empty-board';
 import { ReleasedUnits } from './released-units';
 import { TaskPalette } from './task-palette';
 import { UnitBoard } from './unit-board';
 import { useTaskAssignment } from './use-task-assignment';
 
 export function TasksTab(): ReactElement {
-  const { t } = useTranslation();
   const { isTablet } = useLayout();
   const { mode, activeTabId, selectedTaskId, openUnit } = useDashboard();
   const isReadOnly = useIsReadOnly();
   const { requestAssignment, unconfirmedInput, dismissConfirmation } = useTaskAssignment();
-  const [isAdding, setIsAdding] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'addUnits' | 'checkIn' | null>(null);
   const { isEmpty, isCrowded, hasOnlyReleasedUnits } = useIncidentState((state) => {
     const unitCount = listActiveUnits(state).length;
     const isBoardEmpty = unitCount + listPeopleWithoutUnit(state).length === 0;
@@ -50,32 +47,22 @@ export function TasksTab(): ReactElement {
     [selectedTaskId, isReadOnly, openUnit, requestAssignment],
   );
 
-  const addAction = { label: t('board.add.title'), icon: Plus, onPress: () => setIsAdding(true) };
-  // A crowded tablet board needs every cell and row for units, so Add moves under the tasks.
-  const hasAddFooter = isTablet && isCrowded && !isReadOnly;
+  const closeSheet = (): void => setOpenSheet(null);
+  const arrivalActions: ArrivalActions | undefined = isReadOnly
+    ? undefined
+    : { onAddUnits: () => setOpenSheet('addUnits'), onCheckIn: () => setOpenSheet('checkIn') };
+  // A crowded tablet board needs every cell and row for units, so its tiles move under the tasks.
+  const hasArrivalFooter = isTablet && isCrowded;
+  // An empty board has nothing to assign a task to, and a phone needs the height.
+  const hasPalette = !isReadOnly && (isTablet || !isEmpty);
 
   function renderUnits(): ReactElement {
     if (hasOnlyReleasedUnits && isReadOnly) return <ReleasedUnits />;
-    if (isEmpty) {
-      return (
-        <ScrollView contentContainerClassName="grow">
-          {isReadOnly ? (
-            <EmptyState icon={Truck} title={t('board.empty.readOnlyTitle')} />
-          ) : (
-            <EmptyState
-              icon={Truck}
-              title={t('board.empty.title')}
-              description={t('board.empty.description')}
-              action={addAction}
-            />
-          )}
-        </ScrollView>
-      );
-    }
+    if (isEmpty) return <EmptyBoard actions={arrivalActions} />;
     return (
       <UnitBoard
         onUnitPress={pressUnit}
-        onAddPress={isReadOnly || hasAddFooter ? undefined : addAction.onPress}
+        arrivalActions={hasArrivalFooter ? undefined : arrivalActions}
         footer={isTablet && !isCrowded && mode !== 'shared' && <LatestEntries />}
       />
     );
@@ -91,20 +78,22 @@ export function TasksTab(): ReactElement {
           </View>
           {activeTabId === 'tasks' && <PromptDock />}
         </View>
-        {!isReadOnly && (
+        {hasPalette && (
           <TaskPalette
             onAssign={requestAssignment}
             footer={
-              hasAddFooter && (
-                <View className="border-t border-outline px-3 py-2">
-                  <Button label={addAction.label} className="px-2" onPress={addAction.onPress} />
-                </View>
+              hasArrivalFooter &&
+              arrivalActions && (
+                <ArrivalTiles {...arrivalActions} className="border-t border-outline px-3 py-2" />
               )
             }
           />
         )}
       </View>
-      {isAdding && <AddUnitsSheet onClose={() => setIsAdding(false)} />}
+      {openSheet === 'addUnits' && <AddUnitsSheet onClose={closeSheet} />}
+      {openSheet === 'checkIn' && (
+        <CheckInSheet unit={null} onDone={closeSheet} onClose={closeSheet} />
+      )}
       {unconfirmedInput && (
         <DuplicateTaskSheet input={unconfirmedInput} onClose={dismissConfirmation} />
       )}

@@ -12,7 +12,7 @@ import { useIncidentState } from '@/hooks/use-incident-state';
 import { useLayout } from '@/hooks/use-layout';
 import { joinDetails } from '@/lib/join-details';
 
-import { AddTile } from './add-tile';
+import { type ArrivalActions, ArrivalTiles } from './arrival-tiles';
 import { computeBoardLayout, getSpanWidth } from './board-layout';
 import { GroupHeading } from './group-heading';
 import { UnitCard } from './unit-card';
@@ -20,14 +20,14 @@ import { describeGroupCounts } from './unit-text';
 
 interface UnitBoardProps {
   onUnitPress: (unitOnSceneId: string) => void;
-  /** Adds a tile after the last unit. */
-  onAddPress?: () => void;
+  /** Adds their tiles after the last unit. */
+  arrivalActions?: ArrivalActions;
   /** Rests at the bottom of the pane, and scrolls away when the units need the room. */
   footer?: ReactNode;
 }
 
 /** Every unit's card, grouped by division. */
-export function UnitBoard({ onUnitPress, onAddPress, footer }: UnitBoardProps): ReactElement {
+export function UnitBoard({ onUnitPress, arrivalActions, footer }: UnitBoardProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const dimensions = useWindowDimensions();
@@ -35,7 +35,7 @@ export function UnitBoard({ onUnitPress, onAddPress, footer }: UnitBoardProps): 
   const allGroups = useIncidentState(listUnitGroups);
   const hasPeopleWithoutUnit = useIncidentState((state) => listPeopleWithoutUnit(state).length > 0);
 
-  const extraCellCount = Number(hasPeopleWithoutUnit) + Number(onAddPress !== undefined);
+  const extraCellCount = Number(hasPeopleWithoutUnit) + Number(arrivalActions !== undefined);
   const countCells = (group: UnitGroup): number =>
     group.units.length + (group.division ? 0 : extraCellCount);
   const groups = allGroups.filter((group) => countCells(group) > 0);
@@ -50,7 +50,7 @@ export function UnitBoard({ onUnitPress, onAddPress, footer }: UnitBoardProps): 
 
   return (
     <DropScrollView
-      contentClassName={isTablet ? 'grow justify-between gap-4 px-4 pb-3.5 pt-3' : 'px-3 pb-3 pt-2'}
+      contentClassName={`grow justify-between gap-4 ${isTablet ? 'px-4' : 'px-3'} ${cardSize === 'regular' ? 'py-3' : 'py-2'}`}
       onWidthChange={setPaneWidth}
     >
       <View className="flex-row flex-wrap" style={{ columnGap: gap, rowGap: gap * 1.5 }}>
@@ -66,7 +66,7 @@ export function UnitBoard({ onUnitPress, onAddPress, footer }: UnitBoardProps): 
                 t(groups.length > 1 ? 'board.group.unassigned' : 'board.group.units')
               }
               details={joinDetails(group.division?.supervisorName, describeGroupCounts(group, t))}
-              hasRule={isTablet && cardSize !== 'regular'}
+              isColumn={isTablet && cardSize !== 'regular'}
               excessiveUnitCount={exceedsSpanOfControl(group) ? group.units.length : undefined}
             />
             <View className="flex-row flex-wrap" style={{ gap }}>
@@ -88,12 +88,11 @@ export function UnitBoard({ onUnitPress, onAddPress, footer }: UnitBoardProps): 
                   <NoUnitCard size={cardSize} />
                 </View>
               )}
-              {!group.division && onAddPress && (
+              {!group.division && arrivalActions && (
                 <View style={{ width: cardWidth }}>
-                  <AddTile
-                    label={t('board.add.title')}
+                  <ArrivalTiles
+                    {...arrivalActions}
                     className={cardSize === 'regular' ? 'min-h-24 grow' : 'min-h-14 grow'}
-                    onPress={onAddPress}
                   />
                 </View>
               )}

@@ -6,8 +6,9 @@ export const unitCardStyle = tva({
   variants: {
     size: {
       regular: 'min-h-24 gap-0.5 px-3 pb-3 pt-2',
-      compact: 'min-h-14 px-2 pb-2 pt-1',
-      dense: 'min-h-13 px-1.5 pb-1.5 pt-0.5',
+      // These two fit a task name of two lines, so that assigning a task moves no card.
+      compact: 'min-h-[60px] px-2 pb-1 pt-0.5',
+      dense: 'min-h-[58px] px-1.5 pb-1 pt-0.5',
     },
     level: {
       normal: '',

@@ -6,8 +6,10 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { abbreviateCallSign } from '@/domain/units/call-sign';
+import { getShortCallSign } from '@/domain/units/short-call-signs';
 import type { UnitSummary } from '@/domain/units/types';
+import { useFontScale } from '@/hooks/use-font-scale';
+import { useIncidentState } from '@/hooks/use-incident-state';
 import { joinDetails } from '@/lib/join-details';
 
 import type { CardSize } from './board-layout';
@@ -22,8 +24,14 @@ import { useUnitTimer } from './use-unit-timer';
 const HEADINGS = {
   large: { className: 'text-xl', iconSize: 19, reservedWidth: 114, letterWidth: 10.5 },
   medium: { className: 'text-[18px]', iconSize: 16, reservedWidth: 102, letterWidth: 9.3 },
-  small: { className: 'text-lg', iconSize: 15, reservedWidth: 86, letterWidth: 8.3 },
+  small: { className: 'text-lg leading-[20px]', iconSize: 15, reservedWidth: 86, letterWidth: 8.3 },
 };
+const ACTIVITY_CLASSES: Record<CardSize, string> = {
+  regular: 'text-lg',
+  compact: 'text-sm leading-[15px]',
+  dense: 'text-[13px] leading-[14px]',
+};
+const HEADING_MAX_FONT_SCALE = 1.3;
 const LARGE_HEADING_MIN_WIDTH = 210;
 const SMALL_TIMER_MAX_WIDTH = 140;
 // A timer of an hour or more is this many letters wider.
@@ -52,6 +60,8 @@ export const UnitCard = memo(function UnitCard({
   const { t } = useTranslation();
   const { timer, level, hasHours } = useUnitTimer(unit);
   const { callSign, isInHazardZone, headCount, workCycleCount } = unit;
+  const shortCallSign = useIncidentState((state) => getShortCallSign(state, callSign));
+  const fontScale = Math.min(useFontScale(), HEADING_MAX_FONT_SCALE);
   const isRegular = size === 'regular';
   const hasEmergency = unit.emergency !== null;
   const tone = hasEmergency ? 'on-danger' : undefined;
@@ -59,7 +69,8 @@ export const UnitCard = memo(function UnitCard({
   const letterCount = callSign.length + (hasHours ? HOUR_LETTER_COUNT : 0);
   // Truncation would cut off the number, which is the part that tells units apart.
   const isAbbreviated =
-    size === 'dense' || letterCount * heading.letterWidth > width - heading.reservedWidth;
+    size === 'dense' ||
+    letterCount * heading.letterWidth > width / fontScale - heading.reservedWidth;
 
   return (
     <Pressable
@@ -72,11 +83,17 @@ export const UnitCard = memo(function UnitCard({
           variant="heading"
           tone={tone}
           numberOfLines={1}
+          ellipsizeMode="middle"
           className={`flex-1 ${heading.className}`}
         >
-          {isAbbreviated ? abbreviateCallSign(callSign) : callSign}
+          {isAbbreviated ? shortCallSign : callSign}
           {size === 'dense' && (
-            <Text variant="detail" tone={tone ?? 'muted'} className="font-medium">
+            <Text
+              variant="detail"
+              tone={tone ?? 'muted'}
+              maxFontSizeMultiplier={HEADING_MAX_FONT_SCALE}
+              className="font-medium"
+            >
               {` · ${headCount}`}
             </Text>
           )}
@@ -95,16 +112,15 @@ export const UnitCard = memo(function UnitCard({
           />
         )}
       </View>
-      <View className={`flex-row items-center ${isRegular ? 'gap-1.5' : 'gap-1'}`}>
+      <View className={`flex-row items-center ${isRegular ? 'gap-1.5' : 'grow gap-1'}`}>
         {(isInHazardZone || hasEmergency) && (
           <Icon as={TriangleAlert} size={isRegular ? 17 : 14} tone={tone ?? 'danger'} />
         )}
         <Text
-          variant={isRegular ? 'subheading' : 'detail'}
           tone={tone ?? (unit.task ? 'default' : 'muted')}
-          numberOfLines={1}
+          numberOfLines={isRegular ? 1 : 2}
           maxFontSizeMultiplier={CARD_MAX_FONT_SCALE}
-          className={`flex-1 ${isRegular && unit.task ? 'font-semibold' : 'font-medium'}`}
+          className={`flex-1 ${ACTIVITY_CLASSES[size]} ${isRegular && unit.task ? 'font-semibold' : 'font-medium'}`}
         >
           {describeActivity(unit, level, t)}
         </Text>

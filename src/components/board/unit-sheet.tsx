@@ -26,7 +26,6 @@ interface UnitSheetProps {
 /** Everything about one unit. A change of task, status or timer closes it; a crew edit does not. */
 export function UnitSheet({ unitOnSceneId, onClose }: UnitSheetProps): ReactElement | null {
   const { t } = useTranslation();
-
   const runCommand = useRunCommand();
   const isReadOnly = useIsReadOnly();
   const unit = useIncidentState((state) => getUnitSummary(state, unitOnSceneId));
@@ -35,7 +34,7 @@ export function UnitSheet({ unitOnSceneId, onClose }: UnitSheetProps): ReactElem
 
   const isEditable = !isReadOnly && unit.status !== 'released';
 
-  function release(): void {
+  function releaseUnit(): void {
     runCommand(setUnitStatus, { unitOnSceneId, status: 'released' });
     onClose();
   }
@@ -54,7 +53,7 @@ export function UnitSheet({ unitOnSceneId, onClose }: UnitSheetProps): ReactElem
               variant="secondary"
               isDisabled={!canSetStatus(unit, 'released')}
               className="flex-1"
-              onPress={release}
+              onPress={releaseUnit}
             />
             <Button
               label={t(unit.task ? 'board.sheet.changeTask' : 'board.sheet.assignTask')}

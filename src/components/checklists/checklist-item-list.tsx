@@ -43,7 +43,7 @@ export function ChecklistItemList({
           }
           trailing={
             checkedAt !== null && (
-              <Text variant="detail" tone="muted" isTabular>
+              <Text variant="detail" tone="muted" isTabular maxFontSizeMultiplier={1.3}>
                 {formatTimeWithSeconds(checkedAt, timezone)}
               </Text>
             )

@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { CardGrid } from '@/components/common/card-grid';
-import { EmptyState } from '@/components/common/empty-state';
 import { useDashboard } from '@/components/dashboard/dashboard-context';
+import { TemplateEmptyState } from '@/components/dashboard/template-empty-state';
 import type { TabBadge } from '@/components/dashboard/types';
+import { Text } from '@/components/ui/text';
 import { type ChecklistSummary, listChecklists } from '@/domain/checklists/checklists';
 import type { IncidentState } from '@/domain/log/types';
 import { useColumnCount } from '@/hooks/use-column-count';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
-import { useIsReadOnly } from '@/hooks/use-is-read-only';
 
 import { ChecklistCard } from './checklist-card';
 
@@ -53,20 +54,23 @@ function ChecklistCards({ columnCount }: ChecklistCardsProps): ReactElement {
 export function ChecklistsTab(): ReactElement {
   const { t } = useTranslation();
   const { activeTabId } = useDashboard();
-  const isReadOnly = useIsReadOnly();
-  const { columnCount, onLayout } = useColumnCount(MIN_COLUMN_WIDTH);
-  const hasChecklists = useIncidentState((state) => listChecklists(state).length > 0);
+  const { columnCount, onLayout } = useColumnCount(MIN_COLUMN_WIDTH * useFontScale());
+  const checklists = useIncidentState(listChecklists);
+  const doneCount = checklists.filter(
+    ({ checkedCount, items }) => checkedCount === items.length,
+  ).length;
   return (
-    <ScrollView contentContainerClassName="grow p-3 pb-20" onLayout={onLayout}>
-      {hasChecklists ? (
-        // The key sorts the cards again each time the tab is opened.
-        <ChecklistCards key={activeTabId} columnCount={columnCount} />
+    <ScrollView contentContainerClassName="grow gap-3 p-3 pb-20" onLayout={onLayout}>
+      {checklists.length > 0 ? (
+        <>
+          <Text role="heading" variant="heading" isTabular>
+            {t('checklists.title', { done: doneCount, count: checklists.length })}
+          </Text>
+          {/* The key sorts the cards again each time the tab is opened. */}
+          <ChecklistCards key={activeTabId} columnCount={columnCount} />
+        </>
       ) : (
-        <EmptyState
-          icon={ListChecks}
-          title={t('checklists.empty')}
-          description={isReadOnly ? undefined : t('checklists.emptyDetail')}
-        />
+        <TemplateEmptyState icon={ListChecks} title={t('checklists.empty')} />
       )}
     </ScrollView>
   );

@@ -54,9 +54,11 @@ function IncidentTitle({ onBack }: IncidentTitleProps): ReactElement {
   const { isTablet } = useLayout();
   const { timezone } = useDashboard();
   const { address, type, startedAt, icName } = useIncidentState((state) => state.incident);
+  // Without an address, the title already shows the type.
+  const subtitle = address ? type : t('dashboard.noAddress');
   const details = isTablet
-    ? [address && type, t('dashboard.startedAt', { time: formatTime(startedAt, timezone) })]
-    : [icName ?? t('dashboard.noCommander'), address && type];
+    ? [subtitle, t('dashboard.startedAt', { time: formatTime(startedAt, timezone) })]
+    : [icName ?? t('dashboard.noCommander'), subtitle];
 
   return (
     <View className="flex-1 flex-row items-center">
@@ -85,6 +87,21 @@ function CommandReadout(): ReactElement {
     <HeaderReadout label={t('dashboard.command')}>
       <Text variant="heading" tone={icName ? 'default' : 'warning'} numberOfLines={1}>
         {icName ?? t('dashboard.noCommander')}
+      </Text>
+    </HeaderReadout>
+  );
+}
+
+/** Takes the place of the PAR countdown on a phone, whose title has no room for the start time. */
+function StartReadout(): ReactElement | null {
+  const { t } = useTranslation();
+  const { timezone } = useDashboard();
+  const { status, startedAt } = useIncidentState((state) => state.incident);
+  if (status === 'active') return null;
+  return (
+    <HeaderReadout label={t('dashboard.started')}>
+      <Text variant="subheading" isTabular maxFontSizeMultiplier={1.3} className="font-bold">
+        {formatTime(startedAt, timezone)}
       </Text>
     </HeaderReadout>
   );
@@ -133,6 +150,7 @@ export function DashboardHeader({ onBack }: DashboardHeaderProps): ReactElement 
         <View className="flex-1 flex-row items-center gap-2">
           <IncidentClock />
           <SlotList slots={registry.headerReadouts} />
+          <StartReadout />
         </View>
         <HeaderActions />
       </View>

@@ -26,7 +26,15 @@ function MenuRow({ item, onPress }: MenuRowProps): ReactElement | null {
   const { useIsVisible = (): boolean => true } = item;
   const isVisible = useIsVisible();
   if (!isVisible) return null;
-  return <ListRow title={t(item.labelKey)} icon={item.icon} hasDivider onPress={onPress} />;
+  return (
+    <ListRow
+      title={t(item.labelKey)}
+      icon={item.icon}
+      tone={item.tone}
+      hasDivider
+      onPress={onPress}
+    />
+  );
 }
 
 export function DashboardMenu(): ReactElement {

@@ -8,6 +8,7 @@ import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { useLayout } from '@/hooks/use-layout';
 
 import { ClosedBanner } from './closed-banner';
+import { DashboardFooter } from './dashboard-footer';
 import { DashboardHeader } from './dashboard-header';
 import { DashboardPager } from './dashboard-pager';
 import { DashboardProvider } from './dashboard-provider';
@@ -65,8 +66,7 @@ export function Dashboard({
               <DashboardPager />
               {isTablet && <SlotList slots={registry.sidePanels} />}
             </View>
-            <SlotList slots={registry.footers} />
-            {footer}
+            <DashboardFooter>{footer}</DashboardFooter>
             <TabBar />
           </View>
         </DashboardProvider>

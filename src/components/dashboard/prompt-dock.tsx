@@ -1,27 +1,64 @@
-import { type ReactElement, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { useToastClearance } from '@/components/ui/toast/toast-provider';
 import { useLayout } from '@/hooks/use-layout';
 
 import { useDashboard } from './dashboard-context';
-import { SlotList } from './slot-list';
+import { getPromptWidth, PROMPT_GAP } from './prompt-width';
 
-/** Takes its height from the bottom of a tab, so a prompt neither covers nor moves a unit. */
+/**
+ * One row of prompts that scrolls sideways. It takes its height from the bottom of a tab, so a
+ * prompt neither covers nor moves a unit.
+ */
 export function PromptDock(): ReactElement {
   const { isTablet } = useLayout();
   const { registry } = useDashboard();
-  const [height, setHeight] = useState(0);
-  useToastClearance(height);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  // A prompt with nothing to say renders null, which only its measured height reveals.
+  const [heightsById, setHeightsById] = useState<Record<string, number>>({});
+  useToastClearance(size.height);
+
+  const promptCount = Object.values(heightsById).filter((height) => height > 0).length;
+  const padding = isTablet ? 16 : 12;
+  const width = getPromptWidth(size.width - 2 * padding, promptCount);
+
+  function recordHeight(id: string, { nativeEvent }: LayoutChangeEvent): void {
+    const { height } = nativeEvent.layout;
+    setHeightsById((previous) => ({ ...previous, [id]: height }));
+  }
 
   return (
-    <ScrollView
-      className="max-h-[45%] shrink-0 grow-0"
-      contentContainerClassName={isTablet ? 'px-4' : 'px-3'}
-      keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    <View
+      className={`border-outline ${promptCount > 0 ? 'border-t' : 'border-t-0'}`}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
-      <SlotList slots={registry.prompts} />
-    </ScrollView>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        scrollEnabled={promptCount > 1}
+        snapToInterval={width + PROMPT_GAP}
+        decelerationRate="fast"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          alignItems: 'center',
+          gap: PROMPT_GAP,
+          paddingHorizontal: padding,
+        }}
+        onContentSizeChange={() => scrollViewRef.current?.scrollTo({ x: 0 })}
+      >
+        {registry.prompts.map(({ id, Component }) => (
+          <View
+            key={id}
+            style={{ width, position: heightsById[id] === 0 ? 'absolute' : 'relative' }}
+            onLayout={(event) => recordHeight(id, event)}
+          >
+            <Component />
+          </View>
+        ))}
+      </ScrollView>
+    </View>
   );
 }

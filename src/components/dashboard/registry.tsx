@@ -102,10 +102,10 @@ export const DASHBOARD_REGISTRY: DashboardRegistry = {
   prompts: [
     { id: 'transfer', Component: TransferPrompt },
     { id: 'par', Component: ParPrompt },
-    { id: 'checklist', Component: ChecklistPrompt },
-    { id: 'nearbyPlan', Component: NearbyPlanPrompt },
-    { id: 'template', Component: TemplatePrompt },
     { id: 'eoc', Component: RequestsPrompt },
+    { id: 'template', Component: TemplatePrompt },
+    { id: 'nearbyPlan', Component: NearbyPlanPrompt },
+    { id: 'checklist', Component: ChecklistPrompt },
   ],
   sidePanels: [{ id: 'emergency', Component: EmergencyPanel }],
   footers: [{ id: 'afterAction', Component: AfterActionBar }],
@@ -117,6 +117,6 @@ export const DASHBOARD_REGISTRY: DashboardRegistry = {
     EXPORT_ITEM,
     END_SIMULATION_ITEM,
     CLOSE_INCIDENT_ITEM,
-    DELETE_INCIDENT_ITEM,
+    { ...DELETE_INCIDENT_ITEM, tone: 'danger' },
   ],
 };

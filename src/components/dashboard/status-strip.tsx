@@ -7,8 +7,8 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { getRitTask, isRitMissing, listRitUnits } from '@/domain/tasks/rit';
-import { abbreviateCallSign } from '@/domain/units/call-sign';
 import { getSceneCounts } from '@/domain/units/scene-counts';
+import { getShortCallSign } from '@/domain/units/short-call-signs';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useLayout } from '@/hooks/use-layout';
@@ -21,18 +21,19 @@ const MAX_FONT_SCALE = 1.2;
 interface StatProps {
   value: string;
   label: string;
-  isLabelFirst?: boolean;
+  /** A name follows its label, and is truncated before any count is. */
+  isName?: boolean;
 }
 
 /** One line on a tablet. On a phone the value sits above its label, to leave room for three. */
-function Stat({ value, label, isLabelFirst = false }: StatProps): ReactElement {
+function Stat({ value, label, isName = false }: StatProps): ReactElement {
   const { isTablet } = useLayout();
-  const rowClassName = isLabelFirst ? 'flex-row-reverse gap-1' : 'flex-row gap-1';
+  const rowClassName = isName ? 'flex-row-reverse gap-1' : 'flex-row gap-1';
   return (
     <View
       accessible
-      aria-label={isLabelFirst ? `${label} ${value}` : `${value} ${label}`}
-      className={isTablet ? rowClassName : 'shrink'}
+      aria-label={isName ? `${label} ${value}` : `${value} ${label}`}
+      className={`${isTablet ? rowClassName : ''} ${isName ? 'shrink' : ''}`}
     >
       <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} className="max-w-40 font-bold">
         {value}
@@ -56,7 +57,11 @@ function RitStatus(): ReactElement | null {
   const isReadOnly = useIsReadOnly();
   const ritTask = useIncidentState(getRitTask);
   const isMissing = useIncidentState(isRitMissing);
-  const callSigns = useIncidentState((state) => listRitUnits(state).map((unit) => unit.callSign));
+  const names = useIncidentState((state) =>
+    listRitUnits(state).map(({ callSign }, _index, units) =>
+      isTablet && units.length === 1 ? callSign : getShortCallSign(state, callSign),
+    ),
+  );
   if (!ritTask) return null;
 
   if (isMissing) {
@@ -83,13 +88,8 @@ function RitStatus(): ReactElement | null {
     );
   }
 
-  const names = isTablet && callSigns.length === 1 ? callSigns : callSigns.map(abbreviateCallSign);
   return (
-    <Stat
-      isLabelFirst
-      label={t('board.rit.label')}
-      value={names.join(', ') || t('board.rit.none')}
-    />
+    <Stat isName label={t('board.rit.label')} value={names.join(', ') || t('board.rit.none')} />
   );
 }
 
@@ -101,7 +101,7 @@ export function StatusStrip(): ReactElement {
 
   return (
     <View
-      className={`min-h-13 flex-row items-center border-b border-outline ${isTablet ? 'gap-5 px-4' : 'justify-between gap-2 px-3'}`}
+      className={`min-h-13 flex-row items-center border-b border-outline ${isTablet ? 'gap-5 px-4' : 'justify-between gap-2.5 px-3'}`}
     >
       <SlotList slots={registry.statusLeading} />
       <Stat value={String(hazardZoneCount)} label={t('dashboard.inHazardZone')} />

@@ -45,6 +45,7 @@ export type MenuItem = Registration & {
   id: string;
   labelKey: ParseKeys;
   icon: IconComponent;
+  tone?: 'danger';
   useIsVisible?: () => boolean;
 } & ({ Sheet: ComponentType<{ onClose: () => void }> } | { getHref: (incidentId: string) => Href });
 
@@ -65,7 +66,7 @@ export interface DashboardRegistry {
   alerts: readonly Slot[];
   /** Full width, under the status strip. */
   banners: readonly Slot[];
-  /** Cards under the tab's content, where they move no unit. */
+  /** A row of cards under the tab's content, the most urgent first. */
   prompts: readonly Slot[];
   /** To the right of every tab, on a tablet only. Each sets its own width. */
   sidePanels: readonly Slot[];

@@ -37,7 +37,7 @@ export function DivisionNameSheet({ division, onClose }: DivisionNameSheetProps)
     defaultValues: { name: division?.name ?? '' },
   });
 
-  const submit = handleSubmit(({ name }) => {
+  const submitForm = handleSubmit(({ name }) => {
     const entry = division
       ? runCommand(renameDivision, { divisionId: division.id, name })
       : runCommand(createDivision, { name });
@@ -54,7 +54,7 @@ export function DivisionNameSheet({ division, onClose }: DivisionNameSheetProps)
         <Button
           label={t(division ? 'common.save' : 'divisions.create')}
           className="flex-1"
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >
@@ -66,7 +66,7 @@ export function DivisionNameSheet({ division, onClose }: DivisionNameSheetProps)
         autoFocus
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </Sheet>
   );

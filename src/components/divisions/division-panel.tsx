@@ -12,6 +12,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { exceedsSpanOfControl } from '@/domain/divisions/unit-groups';
 import type { Division, UnitGroup } from '@/domain/units/types';
+import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 
 import { DivisionSheet } from './division-sheet';
@@ -42,10 +43,12 @@ export function DivisionPanel({
 }: DivisionPanelProps): ReactElement {
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
+  const isClosed = useIncidentState((state) => state.incident.status === 'closed');
   const [isEditing, setIsEditing] = useState(false);
   const { name, supervisorName } = division;
   const { selectedUnit } = move;
   const isDestination = selectedUnit !== undefined && selectedUnit.division?.id !== division.id;
+  const emptyText = isClosed ? t('divisions.released') : t('board.people', { count: 0 });
 
   function pressPanel(): void {
     if (isDestination) move.moveUnit(selectedUnit.id, division.id);
@@ -65,7 +68,7 @@ export function DivisionPanel({
         onPress={pressPanel}
       >
         <View className="flex-row items-center gap-2">
-          <Text variant="heading" numberOfLines={1} className="flex-1 text-lg">
+          <Text variant="heading" numberOfLines={2} className="flex-1 text-lg">
             {name}
           </Text>
           {!isReadOnly && (
@@ -85,15 +88,13 @@ export function DivisionPanel({
           {supervisorName ?? t('divisions.noSupervisor')}
         </Text>
         <Text variant="detail" tone={isDestination ? 'accent' : 'muted'} numberOfLines={1}>
-          {isDestination
-            ? t('divisions.moveHere')
-            : describeGroupCounts(group, t) || t('board.people', { count: 0 })}
+          {isDestination ? t('divisions.moveHere') : describeGroupCounts(group, t) || emptyText}
         </Text>
       </Pressable>
       {group.units.map((unit) => (
         <DivisionUnitChip key={unit.id} unit={unit} axis="horizontal" move={move} />
       ))}
-      {group.units.length === 0 && (
+      {group.units.length === 0 && !isReadOnly && (
         <Pressable
           role="none"
           disabled={!isDestination}

@@ -50,7 +50,7 @@ export function DivisionSheet({ division, onClose }: DivisionSheetProps): ReactE
     onClose();
   }
 
-  function remove(): void {
+  function removeAndClose(): void {
     runCommand(removeDivision, { divisionId });
     onClose();
   }
@@ -71,7 +71,7 @@ export function DivisionSheet({ division, onClose }: DivisionSheetProps): ReactE
             icon={Trash}
             variant="destructive"
             className="flex-1"
-            onPress={remove}
+            onPress={removeAndClose}
           />
           <Button
             label={t('divisions.rename')}

@@ -18,6 +18,10 @@ export function DivisionSuggestions(): ReactElement {
   const { t } = useTranslation();
   const runCommand = useRunCommand();
   const suggestions = useIncidentState(listDivisionSuggestions);
+  // A name created later stays as a disabled chip, so that no chip moves under a finger.
+  const [omittedNames] = useState(() =>
+    suggestions.filter(({ isCreated }) => isCreated).map(({ name }) => name),
+  );
   const [isNaming, setIsNaming] = useState(false);
 
   return (
@@ -28,16 +32,18 @@ export function DivisionSuggestions(): ReactElement {
         contentContainerClassName="gap-2 px-3"
       >
         <Button label={t('divisions.byName')} icon={Pencil} onPress={() => setIsNaming(true)} />
-        {suggestions.map(({ name, isCreated }) => (
-          <Chip
-            key={name}
-            label={name}
-            icon={isCreated ? Check : Plus}
-            isDisabled={isCreated}
-            className="bg-surface"
-            onPress={() => runCommand(createDivision, { name })}
-          />
-        ))}
+        {suggestions
+          .filter(({ name, isCreated }) => !isCreated || !omittedNames.includes(name))
+          .map(({ name, isCreated }) => (
+            <Chip
+              key={name}
+              label={name}
+              icon={isCreated ? Check : Plus}
+              isDisabled={isCreated}
+              className="bg-surface"
+              onPress={() => runCommand(createDivision, { name })}
+            />
+          ))}
       </ScrollView>
       {isNaming && <DivisionNameSheet division={null} onClose={() => setIsNaming(false)} />}
     </View>

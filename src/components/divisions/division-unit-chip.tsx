@@ -52,7 +52,7 @@ export function DivisionUnitChip({ unit, axis, move }: DivisionUnitChipProps): R
           <Text tone={tone} className="font-bold">
             {callSign}
             <Text variant="detail" tone={tone ?? 'muted'} className="font-medium">
-              {` · ${unit.headCount}`}
+              {`\u00a0·\u00a0${unit.headCount}`}
             </Text>
           </Text>
           <View className="flex-row items-center gap-1">
@@ -60,8 +60,8 @@ export function DivisionUnitChip({ unit, axis, move }: DivisionUnitChipProps): R
             <Text
               variant="detail"
               tone={tone ?? (unit.emergency ? 'danger' : 'muted')}
-              numberOfLines={1}
-              className="shrink"
+              numberOfLines={2}
+              className="shrink leading-[16px]"
             >
               {describeActivity(unit, 'neutral', t)}
             </Text>

@@ -8,6 +8,7 @@ import { DropZoneProvider } from '@/components/drag/drag-provider';
 import { DropScrollView } from '@/components/drag/drop-scroll-view';
 import { DropTarget } from '@/components/drag/drop-target';
 import { listUnitGroups } from '@/domain/divisions/unit-groups';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useLayout } from '@/hooks/use-layout';
@@ -35,8 +36,7 @@ export function DivisionsTab(): ReactElement {
   const groups = useIncidentState(listUnitGroups);
   const move = useUnitMove();
   const [paneWidth, setPaneWidth] = useState(dimensions.width);
-  const minWidth =
-    MIN_PANEL_WIDTHS[isTablet ? 'tablet' : 'phone'] * Math.max(dimensions.fontScale, 1);
+  const minWidth = MIN_PANEL_WIDTHS[isTablet ? 'tablet' : 'phone'] * useFontScale();
   const hasDivisions = groups.some((group) => group.division);
 
   return (

@@ -33,7 +33,7 @@ export function UnassignedTray({ move }: UnassignedTrayProps): ReactElement | nu
   return (
     <DragTray
       title={t('board.group.unassigned')}
-      hint={isReadOnly ? undefined : t('board.palette.hint')}
+      hint={isReadOnly || units.length === 0 ? undefined : t('board.palette.hint')}
       instruction={selectedUnit && t('divisions.tapDivision', { callSign: selectedUnit.callSign })}
       isActive={activeTabId === 'divisions'}
     >

@@ -53,13 +53,14 @@ export function DragTray({
             variant="caption"
             tone="accent"
             numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
             className="shrink font-semibold text-[13px]"
           >
             {instruction}
           </Text>
         ) : (
           <>
-            <SectionLabel numberOfLines={1} className="shrink">
+            <SectionLabel numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink">
               {title}
             </SectionLabel>
             <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>

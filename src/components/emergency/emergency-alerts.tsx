@@ -34,7 +34,7 @@ export function EmergencyAlerts(): ReactElement {
         {hasMayday && <SilenceButton variant="onDanger" />}
         {hasMayday && !isReadOnly && <EvacuateButton />}
       </MaydayBar>
-      <EvacuationBar onShowPanel={showPanel}>
+      <EvacuationBar shownId={shownId} onShowPanel={showPanel}>
         {!hasMayday && <SilenceButton variant="outline" />}
       </EvacuationBar>
       <UnresolvedBanner />

@@ -2,7 +2,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { getOpenEvacuation } from '@/domain/evacuation/open-evacuation';
@@ -85,7 +85,13 @@ export function MaydayBar({
           <Icon as={Siren} size={26} tone="on-danger" />
         </View>
       )}
-      <View className="flex-1 flex-row flex-wrap gap-x-2">
+      {/* Many Missing alerts would otherwise push the board and the tabs off the screen. */}
+      <ScrollView
+        nestedScrollEnabled
+        alwaysBounceVertical={false}
+        className="max-h-[136px] flex-1"
+        contentContainerClassName="flex-row flex-wrap gap-x-2"
+      >
         {maydays.map(({ id, declaredAt, crewName, where, lastLocation, taskName }) => (
           <EmergencySegment
             key={id}
@@ -98,7 +104,8 @@ export function MaydayBar({
             )}
             tone="on-danger"
             isCompact={isCompact}
-            isSelected={isTablet && segmentCount > 1 && id === shownId}
+            isShown={id === shownId}
+            isSelected={segmentCount > 1 && id === shownId}
             onPress={onShowPanel && (() => onShowPanel(id))}
           />
         ))}
@@ -110,14 +117,14 @@ export function MaydayBar({
             onPress={onOpenMissing && (() => onOpenMissing(crew.crewId))}
           />
         ))}
-      </View>
+      </ScrollView>
       {children}
     </View>
   );
 }
 
 /** The amber bar of an evacuation, which names the crews that are still inside. */
-export function EvacuationBar({ onShowPanel, children }: BarProps): ReactElement | null {
+export function EvacuationBar({ shownId, onShowPanel, children }: BarProps): ReactElement | null {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const evacuation = useIncidentState(getOpenEvacuation);
@@ -149,6 +156,7 @@ export function EvacuationBar({ onShowPanel, children }: BarProps): ReactElement
           )}
           tone="on-warning"
           isCompact={!isTablet}
+          isShown={id === shownId}
           onPress={onShowPanel && (() => onShowPanel(id))}
         />
       </View>

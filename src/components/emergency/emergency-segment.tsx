@@ -15,6 +15,9 @@ export interface EmergencySegmentProps {
   tone: 'on-danger' | 'on-warning';
   /** Puts the description under the label, to leave room for other segments. */
   isCompact: boolean;
+  /** True while its panel is showing. */
+  isShown?: boolean;
+  /** Marks it among several segments. */
   isSelected?: boolean;
   /** Absent on a dashboard that only displays. */
   onPress?: () => void;
@@ -27,6 +30,7 @@ export function EmergencySegment({
   description,
   tone,
   isCompact,
+  isShown = false,
   isSelected = false,
   onPress,
 }: EmergencySegmentProps): ReactElement {
@@ -59,7 +63,7 @@ export function EmergencySegment({
           {description}
         </Text>
       </View>
-      {onPress && <Icon as={ChevronRight} tone={tone} />}
+      {onPress && !isShown && <Icon as={ChevronRight} tone={tone} />}
     </Pressable>
   );
 }

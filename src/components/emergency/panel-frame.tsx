@@ -1,5 +1,5 @@
 import PanelRightClose from 'lucide-react-native/icons/panel-right-close';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { useEmergencyPanel } from '@/hooks/use-emergency-panel';
 import { useLayout } from '@/hooks/use-layout';
 
 import { EvacuationBar, MaydayBar } from './emergency-bars';
+import { useShownEmergency } from './use-shown-emergency';
 
 interface PanelFrameProps {
   /** The accessible name of the panel. */
@@ -35,6 +36,13 @@ export function PanelFrame({
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const showPanel = useEmergencyPanel((state) => state.showPanel);
+  const { shownId } = useShownEmergency();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // A crew picked far down the list must not leave its location and the RIT out of view.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [title]);
 
   if (!isTablet) {
     const sheetFooter = (
@@ -44,15 +52,26 @@ export function PanelFrame({
       </>
     );
     return (
-      <Sheet title={title} subtitle={subtitle} footer={sheetFooter} onClose={onClose}>
-        <View className="gap-2.5">
+      <Sheet
+        title={title}
+        subtitle={subtitle}
+        footer={sheetFooter}
+        isScrollable={false}
+        onClose={onClose}
+      >
+        <ScrollView
+          ref={scrollViewRef}
+          className="shrink grow-0"
+          contentContainerClassName="gap-2.5 px-5 pb-5"
+          keyboardShouldPersistTaps="handled"
+        >
           {/* The sheet covers the dashboard's bars, so it repeats them with their clocks. */}
           <View className="overflow-hidden rounded-control">
-            <MaydayBar onShowPanel={showPanel} />
-            <EvacuationBar onShowPanel={showPanel} />
+            <MaydayBar shownId={shownId} onShowPanel={showPanel} />
+            <EvacuationBar shownId={shownId} onShowPanel={showPanel} />
           </View>
           {children}
-        </View>
+        </ScrollView>
       </Sheet>
     );
   }
@@ -82,7 +101,11 @@ export function PanelFrame({
         />
       </View>
       {/* Touches in a sheet bubble through this view, which would spend one on the keyboard. */}
-      <ScrollView contentContainerClassName="gap-2.5 px-4 pb-2" keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={scrollViewRef}
+        contentContainerClassName="gap-2.5 px-4 pb-2"
+        keyboardShouldPersistTaps="handled"
+      >
         {children}
       </ScrollView>
       <View className="border-t border-outline px-4 py-2">{footer}</View>

@@ -45,7 +45,7 @@ function CrewRow({ row }: CrewRowProps): ReactElement {
       {outAt ? (
         <>
           <Icon as={CircleCheck} tone="success" />
-          <Text tone="success" isTabular className="pr-1.5 font-bold">
+          <Text tone="success" isTabular maxFontSizeMultiplier={1.2} className="pr-1.5 font-bold">
             {t('mayday.evacuation.outAt', { time: formatTimeWithSeconds(outAt, timezone) })}
           </Text>
         </>

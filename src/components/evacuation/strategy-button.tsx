@@ -16,7 +16,7 @@ import { StrategySheet } from './strategy-sheet';
 const chipStyle = tva({
   base: 'flex-row items-center gap-1 rounded-lg border px-2.5 py-1.5',
   variants: {
-    isTablet: { false: 'gap-0 pl-2 pr-1' },
+    isTablet: { false: 'gap-0.5 px-1.5' },
     strategy: {
       undeclared: 'border-outline-strong',
       offensive: 'border-primary bg-primary',

@@ -13,8 +13,14 @@ interface FactProps {
 
 function Fact({ label, children }: FactProps): ReactElement {
   return (
-    <View accessible className="shrink grow rounded-control bg-surface-raised px-3 py-2">
-      <Text variant="label" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+    <View accessible className="shrink grow rounded-control bg-surface-raised px-2.5 py-2">
+      <Text
+        variant="label"
+        tone="muted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        className="tracking-normal"
+      >
         {label}
       </Text>
       <Text variant="heading" numberOfLines={2}>
@@ -34,7 +40,7 @@ export function MaydayFacts({
 }: MaydayFactsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-1.5">
       <Fact label={t('mayday.lastSeen')}>{lastLocation || t('mayday.unknown')}</Fact>
       <Fact label={t('mayday.working')}>
         {timerStartedAt ? (

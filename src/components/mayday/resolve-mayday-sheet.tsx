@@ -29,7 +29,7 @@ export function ResolveMaydaySheet({ mayday, onClose }: ResolveMaydaySheetProps)
   const hasOtherMayday = useIncidentState((state) => listOpenMaydays(state).length > 1);
   const outcomes: readonly MaydayOutcome[] = hasOtherMayday ? [...OUTCOMES, 'duplicate'] : OUTCOMES;
 
-  function resolve(): void {
+  function saveOutcome(): void {
     if (outcome && runCommand(resolveMayday, { maydayId: mayday.id, outcome })) onClose();
   }
 
@@ -51,7 +51,7 @@ export function ResolveMaydaySheet({ mayday, onClose }: ResolveMaydaySheetProps)
             label={t('mayday.resolve.confirm')}
             isDisabled={outcome === null}
             className="flex-1"
-            onPress={resolve}
+            onPress={saveOutcome}
           />
         </>
       }

@@ -54,7 +54,7 @@ export function MissingSheet({ missingCrew, onClose }: MissingSheetProps): React
     });
   }
 
-  function resolve(resolution: MissingResolution): void {
+  function resolveAlert(resolution: MissingResolution): void {
     onClose();
     runCommand(resolveMissing, { crewId, resolution });
   }
@@ -126,12 +126,12 @@ export function MissingSheet({ missingCrew, onClose }: MissingSheetProps): React
             label={t('par.missingSheet.found')}
             icon={CircleCheck}
             variant="outline"
-            onPress={() => resolve('found')}
+            onPress={() => resolveAlert('found')}
           />
           <Button
             label={t('par.missingSheet.markedInError')}
             variant="outline"
-            onPress={() => resolve('markedInError')}
+            onPress={() => resolveAlert('markedInError')}
           />
         </View>
       </View>

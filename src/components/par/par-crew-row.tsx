@@ -1,9 +1,7 @@
-import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { Button } from '@/components/ui/button';
@@ -15,46 +13,12 @@ import { useLayout } from '@/hooks/use-layout';
 import { joinDetails } from '@/lib/join-details';
 import { formatTimeWithSeconds } from '@/lib/time';
 
-const rowStyle = tva({
-  base: 'min-h-[72px] grow flex-row items-center gap-2 rounded-card border border-outline bg-surface py-2 pl-3.5 pr-2.5',
-  variants: {
-    isOverdue: { true: 'border-warning-solid bg-warning-soft' },
-    isMissing: { true: 'border-danger-solid bg-danger-soft' },
-  },
-});
+import { ParRowFrame } from './par-row-frame';
 
 export interface ParRowActions {
   markAccounted(crewId: string): void;
   markMissing(crewId: string): void;
   openAnswer(row: ParRow): void;
-}
-
-interface CrewLabelProps {
-  row: ParRow;
-  detail: string;
-}
-
-function CrewLabel({ row: { crew, state, hasMayday }, detail }: CrewLabelProps): ReactElement {
-  const { t } = useTranslation();
-  const hasCount = state === 'pending' && crew.group !== 'noUnit' && crew.headCount > 0;
-  return (
-    <View className="flex-1">
-      <Text variant="subheading" numberOfLines={2} className="font-bold text-[18px]">
-        {crew.name}
-        {hasCount && <Text variant="subheading" tone="muted">{` · ${crew.headCount}`}</Text>}
-      </Text>
-      {(hasMayday || detail !== '') && (
-        <Text variant="detail" tone="muted" numberOfLines={1}>
-          {hasMayday && (
-            <Text variant="detail" tone="danger" className="font-bold">
-              {detail ? `${t('mayday.label')} · ` : t('mayday.label')}
-            </Text>
-          )}
-          {detail}
-        </Text>
-      )}
-    </View>
-  );
 }
 
 interface PendingRowProps {
@@ -69,32 +33,27 @@ export function PendingRow({ row, isOverdue, actions }: PendingRowProps): ReactE
   const { isTablet } = useLayout();
   const { id: crewId, name, division, group, lastNames } = row.crew;
   const hasNames = group !== 'noUnit' && (isTablet || !division);
-  const detail = joinDetails(
-    isOverdue && t('par.noAnswer'),
-    division?.name,
-    hasNames && lastNames.join(', '),
-  );
+  const detail = joinDetails(division?.name, hasNames && lastNames.join(', '));
   return (
-    <View className={rowStyle({ isOverdue })}>
-      <CrewLabel row={row} detail={detail} />
+    <ParRowFrame row={row} detail={detail} isOverdue={isOverdue}>
       {actions && (
         <>
           <Button
             label={t('par.missing')}
             aria-label={t('par.markMissing', { name })}
             variant="destructive"
-            className="max-w-[30%] px-3"
+            className="shrink grow px-2.5"
             onPress={() => actions.markMissing(crewId)}
           />
           <Button
             label={t('par.accounted')}
             aria-label={t('par.markAccounted', { name })}
-            className="max-w-[38%] px-3"
+            className="shrink grow px-2.5"
             onPress={() => actions.markAccounted(crewId)}
           />
         </>
       )}
-    </View>
+    </ParRowFrame>
   );
 }
 
@@ -134,14 +93,15 @@ export function AnsweredRow({ row, actions }: AnsweredRowProps): ReactElement {
     <Pressable
       aria-label={[crew.name, getStatus(), detail].filter(Boolean).join(', ')}
       disabled={!actions}
-      className={rowStyle({ isMissing: missing !== undefined })}
+      className="grow"
       onPress={() => actions?.openAnswer(row)}
     >
-      <CrewLabel row={row} detail={detail} />
-      <Icon as={missing ? CircleAlert : CircleCheck} tone={tone} />
-      <Text tone={tone} isTabular className="max-w-[45%] pr-1 font-bold">
-        {getStatus()}
-      </Text>
+      <ParRowFrame row={row} detail={detail}>
+        <Icon as={missing ? CircleAlert : CircleCheck} tone={tone} />
+        <Text tone={tone} isTabular className="shrink pr-1.5 font-bold">
+          {getStatus()}
+        </Text>
+      </ParRowFrame>
     </Pressable>
   );
 }

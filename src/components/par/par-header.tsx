@@ -54,7 +54,7 @@ export function ParHeader({ par, isOverdue }: ParHeaderProps): ReactElement {
           <Text role="heading" variant="heading" isTabular numberOfLines={1}>
             {getTitle()}
           </Text>
-          <Text variant="detail" tone="muted" numberOfLines={1}>
+          <Text variant="detail" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {t(`par.startedBy.${check.reason}`, { time: formatTime(check.startedAt, timezone) })}
             {isOpen && ' · '}
             {isOpen && (
@@ -62,6 +62,7 @@ export function ParHeader({ par, isOverdue }: ParHeaderProps): ReactElement {
                 since={check.startedAt}
                 variant="detail"
                 tone={isOverdue ? 'danger' : 'default'}
+                maxFontSizeMultiplier={1.3}
                 className="font-semibold"
               />
             )}

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { MaydayHistory } from '@/components/mayday/mayday-history';
 import { getCurrentPar } from '@/domain/par/current-par';
 import { useColumnCount } from '@/hooks/use-column-count';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useLayout } from '@/hooks/use-layout';
 
@@ -13,11 +14,11 @@ import { ParHeader } from './par-header';
 import { ParHistory } from './par-history';
 import { useIsParOverdue } from './par-status';
 
-const MIN_COLUMN_WIDTH = 440;
+const MIN_COLUMN_WIDTH = 390;
 
 export function ParTab(): ReactElement {
   const { isTablet } = useLayout();
-  const { columnCount, onLayout } = useColumnCount(MIN_COLUMN_WIDTH);
+  const { columnCount, onLayout } = useColumnCount(MIN_COLUMN_WIDTH * useFontScale());
   const par = useIncidentState(getCurrentPar);
   const isOverdue = useIsParOverdue(par);
   const header = par && <ParHeader par={par} isOverdue={isOverdue} />;

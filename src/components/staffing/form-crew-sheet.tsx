@@ -40,7 +40,7 @@ export function FormCrewSheet({
     resolver: zodResolver(schema),
     defaultValues: { callSign: suggestCrewCallSign(state), personIds: [] },
   });
-  const submit = handleSubmit((values) => runCommand(formCrew, values) && onDone());
+  const submitForm = handleSubmit((values) => runCommand(formCrew, values) && onDone());
 
   return (
     <Sheet
@@ -48,7 +48,7 @@ export function FormCrewSheet({
       subtitle={t('staffing.crew.subtitle')}
       isDirty={formState.dirtyFields.callSign}
       onClose={onClose}
-      footer={<Button label={t('staffing.crew.submit')} className="flex-1" onPress={submit} />}
+      footer={<Button label={t('staffing.crew.submit')} className="flex-1" onPress={submitForm} />}
     >
       <MultiChoiceField
         control={control}

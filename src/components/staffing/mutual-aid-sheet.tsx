@@ -57,7 +57,7 @@ export function MutualAidSheet({ onDone, onClose }: MutualAidSheetProps): ReactE
     },
   });
 
-  const submit = handleSubmit(({ callSign, agency, headCount, names, status }) => {
+  const submitForm = handleSubmit(({ callSign, agency, headCount, names, status }) => {
     const crew = Array.from({ length: headCount }, (_, index) => ({
       name: splitNames(names)[index] ?? null,
     }));
@@ -70,7 +70,9 @@ export function MutualAidSheet({ onDone, onClose }: MutualAidSheetProps): ReactE
       title={t('staffing.mutualAid.title')}
       isDirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t('staffing.mutualAid.submit')} className="flex-1" onPress={submit} />}
+      footer={
+        <Button label={t('staffing.mutualAid.submit')} className="flex-1" onPress={submitForm} />
+      }
     >
       <TextField
         control={control}

@@ -162,11 +162,17 @@ describe('releasing a unit', () => {
   });
 });
 
-it('lists the time on scene of each unit, and no tasks, once the incident is closed', async () => {
+it('lists the tasks and the time on scene of each unit once the incident is closed', async () => {
   const closed = runCommand(working, closeIncident, undefined, { at: getTimestamp(48) });
 
   await renderDashboard(closed, { now: getTimestamp(60) });
 
   expect(screen.getByText('14:00–14:48')).toBeOnTheScreen();
+  expect(screen.getByText('Fire attack')).toBeOnTheScreen();
+});
+
+it('offers no task to assign once the incident is closed', async () => {
+  await renderDashboard(runCommand(working, closeIncident, undefined));
+
   expect(screen.queryByLabelText(/^Fire attack/)).not.toBeOnTheScreen();
 });
