@@ -1,5 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { markMissing } from '@/domain/par/missing-commands';
+import { startPar } from '@/domain/par/start-par';
+import { listActiveUnits } from '@/domain/units/unit-summary';
+
+import { seedLargeFire } from '../support/board';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { getButton, seedHouseFire } from '../support/safety';
@@ -50,8 +55,12 @@ for (const layout of LAYOUTS) {
     await captureScreen(page, 'mayday-crew');
 
     await getButton(page, 'Mayday from Engine 4').click();
+    await captureScreen(page, 'mayday-second');
+
     if (layout === 'phone') await closeSheet(page);
     await getButton(page, 'Evacuate').click();
+    await captureScreen(page, 'evacuation-confirm');
+
     await getButton(page, 'Evacuate now').click();
     await getButton(page, 'Ladder 1 is out').click();
     await captureScreen(page, 'evacuation');
@@ -65,33 +74,28 @@ for (const layout of LAYOUTS) {
     await captureScreen(page, 'mayday-elsewhere');
   });
 
-  test(`benchmarks, checklists and strategy on a ${layout}`, async ({ demo, openDevice }) => {
-    const path = `/incidents/${demo.alderFire.id}`;
-    const page = await openDevice({ session: demo.admin, layout, path: `${path}?tab=benchmarks` });
-    await expect(page.getByRole('checkbox', { name: 'Knockdown' })).toBeVisible();
-    await captureScreen(page, 'benchmarks');
-
-    await page.goto(`${path}?tab=checklists`);
-    await expect(page.getByRole('heading', { name: 'Size-up' })).toBeVisible();
-    await captureScreen(page, 'checklists');
-
-    await getButton(page, 'Strategy: Offensive').click();
+  test(`strategy and evacuation on a ${layout}`, async ({ admin, openDevice }) => {
+    const incident = await seedHouseFire(admin);
+    const page = await openDevice({ session: admin, layout, path: `/incidents/${incident.id}` });
+    await getButton(page, 'Strategy: Not declared').click();
     await captureScreen(page, 'strategy');
+
+    await page.getByRole('radio', { name: 'Defensive' }).click();
+    await captureScreen(page, 'evacuation-defensive');
+
+    await getButton(page, 'Cancel evacuation…').click();
+    await captureScreen(page, 'evacuation-cancel');
   });
 
-  test(`prompts on a ${layout}`, async ({ admin, openDevice }) => {
-    const newFire = await seedHouseFire(admin);
-    const page = await openDevice({
-      session: admin,
-      layout,
-      path: `/incidents/${newFire.id}?tab=par`,
-    });
-    await expect(page.getByText('No PAR yet')).toBeVisible();
-    await captureScreen(page, 'par-empty');
-
-    const overdueFire = await seedHouseFire(admin, 19);
-    await page.goto(`/incidents/${overdueFire.id}?tab=par`);
-    await expect(page.getByText('Overdue', { exact: true })).toBeVisible();
-    await captureScreen(page, 'par-overdue');
+  test(`many missing crews on a ${layout}`, async ({ admin, openDevice }) => {
+    const incident = await seedLargeFire(admin, [6, 6]);
+    incident.run(startPar, undefined, 8);
+    for (const { id } of listActiveUnits(incident.getState()).slice(0, 8))
+      incident.run(markMissing, { crewId: id });
+    await incident.upload();
+    const path = `/incidents/${incident.id}?tab=par`;
+    const page = await openDevice({ session: admin, layout, path });
+    await expect(getButton(page, 'MISSING, Engine 1 · Floor 1')).toBeVisible();
+    await captureScreen(page, 'par-many-missing');
   });
 }

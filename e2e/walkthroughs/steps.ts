@@ -14,15 +14,6 @@ export function tapButton(scope: Page | Locator, name: string | RegExp): Promise
   return scope.getByRole('button', { name, exact: true }).tap();
 }
 
-/** Selects a dashboard tab. A phone lists the less used tabs under More. */
-export async function selectTab(page: Page, name: string): Promise<void> {
-  await expect(page.getByRole('dialog')).toBeHidden();
-  const tab = page.getByRole('tab', { name, exact: true });
-  if (await tab.isVisible()) return tab.tap();
-  await page.getByRole('tab', { name: 'More' }).tap();
-  await tapButton(getSheet(page), new RegExp(`^${name}`));
-}
-
 export async function chooseMenuItem(page: Page, name: string): Promise<void> {
   await tapButton(page, 'Incident menu');
   await tapButton(getSheet(page), name);
@@ -39,6 +30,7 @@ export async function assignTask(page: Page, taskName: string, callSign: string)
 }
 
 export async function dragTask(page: Page, taskName: string, callSign: string): Promise<void> {
+  await getTaskChip(page, taskName).scrollIntoViewIfNeeded();
   const touch = await startTouch(page, getTaskChip(page, taskName));
   await touch.moveTo(getUnitCard(page, callSign));
   await page.waitForTimeout(RELEASE_DELAY_MS);
