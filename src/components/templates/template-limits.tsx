@@ -15,18 +15,18 @@ export function TemplateLimits({ template }: TemplateLimitsProps): ReactElement 
   const { t } = useTranslation();
   const limits = [
     { key: 'par', minutes: template.parIntervalMin, tone: 'default' },
+    { key: 'rehab', minutes: getRehabMin(template), tone: 'default' },
     { key: 'warning', minutes: template.unitTimerWarnMin, tone: 'warning' },
     { key: 'alarm', minutes: template.unitTimerAlarmMin, tone: 'danger' },
-    { key: 'rehab', minutes: getRehabMin(template), tone: 'default' },
   ] as const;
 
   return (
-    <Card className="flex-row p-0">
+    <Card className="flex-row flex-wrap p-0">
       {limits.map(({ key, minutes, tone }, index) => (
         <View
           key={key}
           accessible
-          className={`flex-1 justify-between gap-0.5 px-3 py-3 ${index > 0 ? 'border-l border-outline' : ''}`}
+          className={`w-1/2 justify-between gap-0.5 border-outline px-4 py-3 ${index % 2 === 1 ? 'border-l' : ''} ${index >= 2 ? 'border-t' : ''}`}
         >
           <Text variant="caption" tone="muted" className="font-semibold">
             {t(`templates.limits.${key}`)}
