@@ -22,13 +22,13 @@ test('the later edit wins although its device clock is ten minutes behind', asyn
   const behindDevice = await startDevice(admin, -600_000);
   aheadDevice.department.writer.runCommand(id, updateIncidentDetails, { address: 'First' });
   await expect
-    .poll(() => behindDevice.department.incidents.open(id)?.incident.address)
+    .poll(() => behindDevice.department.incidents.loadState(id)?.incident.address)
     .toBe('First');
 
   behindDevice.department.writer.runCommand(id, updateIncidentDetails, { address: 'Second' });
 
   await expect
-    .poll(() => aheadDevice.department.incidents.open(id)?.incident.address)
+    .poll(() => aheadDevice.department.incidents.loadState(id)?.incident.address)
     .toBe('Second');
 });
 
@@ -84,7 +84,7 @@ test("an offline deletion gives way to another device's Mayday", async ({ admin,
     .toMatchObject([{ refusal: { code: 'emergencyOpen' } }]);
   await expect
     .poll(() => {
-      const state = department.incidents.open(incident.id);
+      const state = department.incidents.loadState(incident.id);
       return state && [state.incident.deletedAt, listOpenMaydays(state).length];
     })
     .toEqual([null, 1]);

@@ -46,7 +46,7 @@ export async function startTestDevice(
       if (!departmentServices) throw new Error('No member is signed in on the test device');
       return departmentServices;
     },
-    getIncident: (incidentId = INCIDENT_ID) => device.department.incidents.open(incidentId),
+    getIncident: (incidentId = INCIDENT_ID) => device.department.incidents.loadState(incidentId),
     getSessionStatus: () => device.services.session.store.getState().status,
     listTexts: (incidentId) =>
       device.getIncident(incidentId)?.entries.map(({ text }) => text) ?? [],

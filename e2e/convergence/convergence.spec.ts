@@ -82,7 +82,8 @@ async function waitUntilSettled(
     if (!devices.every(isIdle)) return false;
     const { entries } = await fetchIncidentState(session, incidentId);
     return devices.every(
-      ({ department }) => department.incidents.open(incidentId)?.entries.length === entries.length,
+      ({ department }) =>
+        department.incidents.loadState(incidentId)?.entries.length === entries.length,
     );
   }
   await expect.poll(isSettled, { intervals: [10, 25, 50], timeout: HISTORY_TIMEOUT_MS }).toBe(true);
@@ -91,7 +92,7 @@ async function waitUntilSettled(
 /** Each device writes what is due, repairs included, as the app does once a second. */
 function writeDueEntries(devices: NodeDevice[], incidentId: string): void {
   for (const { department, services } of devices) {
-    const state = department.incidents.open(incidentId);
+    const state = department.incidents.loadState(incidentId);
     const drafts = state ? listDueEntries(state, services.clock.getTime()) : [];
     drafts.forEach((draft) => department.writer.writeAutomaticEntry(incidentId, draft));
   }
@@ -114,7 +115,7 @@ async function runHistory(
     await waitUntilSettled(devices, admin, incident.id);
     for (const { name, deviceIndex, choices } of steps) {
       const device = devices[deviceIndex];
-      const state = device?.department.incidents.open(incident.id);
+      const state = device?.department.incidents.loadState(incident.id);
       if (!device || !state)
         throw new Error(`Device ${deviceIndex} has lost incident ${incident.id}`);
       if (isFault(name)) {

@@ -17,7 +17,7 @@ export function expectConvergence(
   serverState: IncidentState,
 ): void {
   for (const { department } of devices) {
-    const state = department.incidents.open(serverState.incidentId);
+    const state = department.incidents.loadState(serverState.incidentId);
     expect(state?.entries).toEqual(serverState.entries);
     expect(state?.records).toEqual(serverState.records);
   }

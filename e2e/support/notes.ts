@@ -38,7 +38,7 @@ export async function expectNotesEverywhere(
   await expect.poll(fetchNotes, pollOptions).toEqual(expectedTexts);
   for (const device of devices) {
     await expect
-      .poll(() => listNotes(device.department.incidents.open(incidentId)), pollOptions)
+      .poll(() => listNotes(device.department.incidents.loadState(incidentId)), pollOptions)
       .toEqual(expectedTexts);
     await waitUntilSynced(device);
   }

@@ -27,7 +27,7 @@ export function useLoadIncident(incidentId: string): IncidentLoad {
     enabled: !isHeld,
     gcTime: 0,
     async queryFn({ signal }) {
-      if (!incidents.open(incidentId)) await downloader.download(incidentId, signal);
+      if (!incidents.loadState(incidentId)) await downloader.download(incidentId, signal);
       return null;
     },
   });

@@ -19,10 +19,10 @@ export function waitForEvent(sources: Subscribe[], signal: AbortSignal): Promise
   if (signal.aborted) return Promise.resolve();
   return new Promise((resolve) => {
     const unsubscribers = [
-      addAbortListener(signal, finish),
-      ...sources.map((source) => source(finish)),
+      addAbortListener(signal, resolveOnce),
+      ...sources.map((source) => source(resolveOnce)),
     ];
-    function finish(): void {
+    function resolveOnce(): void {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
       resolve();
     }

@@ -35,17 +35,17 @@ export function createConnection(
     if (status !== store.getState().status) store.setState({ status });
   }
 
-  function reconnect(): void {
+  function restartRequests(): void {
     socketsInvalidated.emit();
     retryRequested.emit();
   }
 
   const unsubscribeNetwork = network.subscribe((isConnected) => {
     if (!isConnected) setReachable(false);
-    reconnect();
+    restartRequests();
   });
   const unsubscribeAppState = appState.subscribe((isForeground) => {
-    if (isForeground) reconnect();
+    if (isForeground) restartRequests();
   });
   addAbortListener(signal, unsubscribeNetwork);
   addAbortListener(signal, unsubscribeAppState);

@@ -88,7 +88,7 @@ export function createEntryWriter(dependencies: EntryWriterDependencies): EntryW
 
   return {
     runCommand(incidentId, command, input) {
-      const state = incidents.open(incidentId);
+      const state = incidents.loadState(incidentId);
       const entry = state ? queueCommand(state, command, input) : null;
       if (!entry) return null;
       if (!incidents.hasLocalWrites(incidentId)) {
@@ -105,7 +105,7 @@ export function createEntryWriter(dependencies: EntryWriterDependencies): EntryW
       return entry;
     },
     writeAutomaticEntry(incidentId, draft) {
-      const state = incidents.open(incidentId);
+      const state = incidents.loadState(incidentId);
       const entry = state ? queueDraft(incidentId, draft, getNextTimestamp(state)) : null;
       if (entry) incidents.addPendingEntry(entry);
       return entry;

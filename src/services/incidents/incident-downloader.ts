@@ -38,7 +38,7 @@ export function createIncidentDownloader(
     fetchLog,
     async download(incidentId, signal) {
       const log = await fetchLog(incidentId, signal);
-      if (log === 'deleted') return incidents.remove(incidentId);
+      if (log === 'deleted') return incidents.removeIncident(incidentId);
       if (log !== 'unknown') incidents.addStoredEntries(log);
       if (cache.getSummary(incidentId)) cache.updateSummary(incidentId, { isComplete: true });
     },

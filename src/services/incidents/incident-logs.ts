@@ -20,7 +20,7 @@ export interface IncidentLogsState {
 export interface IncidentLogs {
   store: ReadonlyStore<IncidentLogsState>;
   /** Returns the incident's state, read from the cache if necessary. */
-  open(incidentId: string): IncidentState | undefined;
+  loadState(incidentId: string): IncidentState | undefined;
   hasEntry(incidentId: string, entryId: string): boolean;
   hasLocalWrites(incidentId: string): boolean;
   isRecordStored(incidentId: string, recordId: string): boolean;
@@ -29,8 +29,8 @@ export interface IncidentLogs {
   /** Caches entries from the server. Each replaces its pending version in one state update. */
   addStoredEntries(entries: readonly StoredLogEntry[]): void;
   /** Reduces the incident again after its queued writes changed. */
-  rebuild(incidentId: string): void;
-  remove(incidentId: string): void;
+  rebuildState(incidentId: string): void;
+  removeIncident(incidentId: string): void;
 }
 
 export function createIncidentLogs(
@@ -60,7 +60,7 @@ export function createIncidentLogs(
     evictClosedIncidents();
   }
 
-  function remove(incidentId: string): void {
+  function removeIncident(incidentId: string): void {
     cache.removeIncident(incidentId);
     entryIndexes.delete(incidentId);
     setState(incidentId, undefined);
@@ -71,10 +71,10 @@ export function createIncidentLogs(
     cache
       .listEvictableIds()
       .filter((incidentId) => !pendingIds.has(incidentId))
-      .forEach(remove);
+      .forEach(removeIncident);
   }
 
-  function rebuild(incidentId: string): void {
+  function rebuildState(incidentId: string): void {
     const heldEntries = entryIndexes.get(incidentId)?.values();
     // A held entry that is queued again, after a database restore, is no longer a stored one.
     const storedEntries = heldEntries
@@ -94,8 +94,8 @@ export function createIncidentLogs(
     );
   }
 
-  function open(incidentId: string): IncidentState | undefined {
-    if (!entryIndexes.has(incidentId) && cache.getSummary(incidentId)) rebuild(incidentId);
+  function loadState(incidentId: string): IncidentState | undefined {
+    if (!entryIndexes.has(incidentId) && cache.getSummary(incidentId)) rebuildState(incidentId);
     return store.getState().states.get(incidentId);
   }
 
@@ -109,7 +109,7 @@ export function createIncidentLogs(
   }
 
   function addStoredEntries(incidentId: string, entries: readonly StoredLogEntry[]): void {
-    open(incidentId);
+    loadState(incidentId);
     const changedEntries = entries.filter(({ id, sequence, at }) => {
       const heldEntry = entryIndexes.get(incidentId)?.get(id);
       return queue.has(id) || heldEntry?.sequence !== sequence || heldEntry.at !== at;
@@ -128,15 +128,15 @@ export function createIncidentLogs(
   new Set([
     ...cache.listIncidentIds().filter((incidentId) => cache.getSummary(incidentId)?.isActive),
     ...pendingEntries.map((entry) => entry.incidentId),
-  ]).forEach(open);
+  ]).forEach(loadState);
 
   return {
     store,
-    open,
+    loadState,
     hasEntry: (incidentId, entryId) => entryIndexes.get(incidentId)?.has(entryId) ?? false,
     hasLocalWrites: (incidentId) => cache.getSummary(incidentId)?.hasLocalWrites ?? false,
     isRecordStored: (incidentId, recordId) =>
-      (open(incidentId)?.entries ?? []).some(
+      (loadState(incidentId)?.entries ?? []).some(
         ({ changes, sequence }) =>
           sequence !== undefined &&
           changes.some((change) => change.isInitial && change.recordId === recordId),
@@ -147,7 +147,7 @@ export function createIncidentLogs(
         addStoredEntries(incidentId, incidentEntries),
       );
     },
-    rebuild,
-    remove,
+    rebuildState,
+    removeIncident,
   };
 }

@@ -55,7 +55,7 @@ export function startPhotoService(
     ...dependencies,
     adapter: dependencies.filesAdapter,
     findIncidentId: (photoId) =>
-      cache.listIncidentIds().find((id) => incidents.open(id)?.records.photo.has(photoId)),
+      cache.listIncidentIds().find((id) => incidents.loadState(id)?.records.photo.has(photoId)),
   });
   /** Photos whose image is stored and whose entry is not yet. */
   const addingIds = new Set<string>();

@@ -38,7 +38,9 @@ export function runUploader(
   function acceptEntries(entries: StoredLogEntry[]): void {
     // Sync delivers a tombstone in place of a deleted incident's entries.
     syncPosition.addReceipts(
-      entries.filter(({ incidentId }) => incidents.open(incidentId)?.incident.deletedAt === null),
+      entries.filter(
+        ({ incidentId }) => incidents.loadState(incidentId)?.incident.deletedAt === null,
+      ),
     );
     incidents.addStoredEntries(entries);
   }

@@ -18,7 +18,7 @@ export function createWriteReview(queue: WriteQueue, incidents: IncidentLogs): W
     if (writes.length === 0) return;
     queue.update(writes);
     const entries = writes.flatMap((write) => (write.type === 'entry' ? [write.entry] : []));
-    new Set(entries.map((entry) => entry.incidentId)).forEach(incidents.rebuild);
+    new Set(entries.map((entry) => entry.incidentId)).forEach(incidents.rebuildState);
   }
 
   function listWithDependents(writeIds: readonly string[]): RefusedWrite[] {

@@ -72,12 +72,12 @@ export function openCachedResource<Data>(
     store.setState({ data, status: 'ready' });
   }
 
-  function refresh(): void {
+  function requestRefresh(): void {
     isStale = true;
     refreshRequested.emit();
   }
 
-  async function revalidate(stepSignal: AbortSignal): Promise<void> {
+  async function revalidateData(stepSignal: AbortSignal): Promise<void> {
     if (!isStale) return waitForEvent([refreshRequested.subscribe], stepSignal);
     isStale = false;
     const previousData = store.getState().data;
@@ -101,21 +101,21 @@ export function openCachedResource<Data>(
   }
 
   const unsubscribe = sync.store.subscribe((state, previousState) => {
-    if (state.resourceVersions[name] !== previousState.resourceVersions[name]) refresh();
+    if (state.resourceVersions[name] !== previousState.resourceVersions[name]) requestRefresh();
   });
   addAbortListener(signal, unsubscribe);
-  void runRetryLoop(revalidate, connection, signal);
+  void runRetryLoop(revalidateData, connection, signal);
 
   return {
     store,
     refresh() {
-      refresh();
+      requestRefresh();
       connection.requestRetry();
     },
     update(applyChange) {
       const { data } = store.getState();
       if (data !== undefined) setData(applyChange(data));
-      refresh();
+      requestRefresh();
     },
   };
 }

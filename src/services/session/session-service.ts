@@ -112,7 +112,7 @@ export function createSessionService(
     return sessionStorage.clear();
   }
 
-  async function restore(): Promise<void> {
+  async function restoreSession(): Promise<void> {
     if (current) return refreshSession({ canBlock: false });
     const credentials = await sessionStorage.load().catch(() => 'locked' as const);
     if (!['restoring', 'locked'].includes(store.getState().status)) return;
@@ -122,7 +122,7 @@ export function createSessionService(
   }
 
   const unsubscribe = appState.subscribe((isForeground) => {
-    if (isForeground && store.getState().status === 'locked') void restore();
+    if (isForeground && store.getState().status === 'locked') void restoreSession();
   });
   addAbortListener(appSignal, unsubscribe);
   addAbortListener(appSignal, () => current?.controller.abort());
@@ -131,7 +131,7 @@ export function createSessionService(
     store,
     getToken: () => current?.token ?? null,
     expire: () => void closeSession({ isExpired: true }),
-    restore,
+    restore: restoreSession,
     async signIn(input) {
       const { data } = await signIn({ client, body: { ...input, ...device } });
       await saveAndOpenSession(data);

@@ -39,7 +39,7 @@ export function createSessionStorage(
   storage: VersionedStorage,
   secureStore: SecureStoreAdapter,
 ): SessionStorage {
-  async function clear(): Promise<void> {
+  async function clearSession(): Promise<void> {
     const session = storage.read(SESSION_KEY, sessionSchema);
     storage.remove(SESSION_KEY);
     // A token that a locked keychain keeps is never loaded without its session.
@@ -53,7 +53,7 @@ export function createSessionStorage(
       return session && token ? { session, token } : null;
     },
     async save({ session, token }) {
-      await clear();
+      await clearSession();
       if (!storage.tryWrite(SESSION_KEY, session)) return;
       await secureStore
         .setItem(getTokenKey(session), token)
@@ -63,6 +63,6 @@ export function createSessionStorage(
       const isStored = storage.read(SESSION_KEY, sessionSchema)?.member.id === session.member.id;
       if (isStored) storage.tryWrite(SESSION_KEY, session);
     },
-    clear,
+    clear: clearSession,
   };
 }

@@ -33,7 +33,7 @@ function parseJson(text: string): unknown {
 }
 
 export function createVersionedStorage(adapter: StorageAdapter, prefix = ''): VersionedStorage {
-  function write(key: string, value: unknown): void {
+  function writeValue(key: string, value: unknown): void {
     const text = JSON.stringify({ version: FORMAT_VERSION, value });
     try {
       adapter.set(prefix + key, text);
@@ -50,10 +50,10 @@ export function createVersionedStorage(adapter: StorageAdapter, prefix = ''): Ve
       return envelope.success ? schema.safeParse(envelope.data.value).data : undefined;
     },
     readRaw: (key) => adapter.getString(prefix + key),
-    write,
+    write: writeValue,
     tryWrite(key, value) {
       try {
-        write(key, value);
+        writeValue(key, value);
         return true;
       } catch {
         return false;

@@ -21,7 +21,7 @@ export async function applySyncPage(
   const entriesByIncident = groupBy(page.entries, (entry) => entry.incidentId);
   for (const incidentId of page.deletedIncidentIds) {
     entriesByIncident.delete(incidentId);
-    incidents.remove(incidentId);
+    incidents.removeIncident(incidentId);
   }
 
   for (const [incidentId, entries] of entriesByIncident) {

@@ -36,14 +36,14 @@ async function recoverIncident(
   signal: AbortSignal,
 ): Promise<void> {
   // Read before the request, so that an entry accepted meanwhile is not taken for a lost one.
-  const state = incidents.open(incidentId);
+  const state = incidents.loadState(incidentId);
   const member = getMember();
   // The server hides another member's simulation, which would look like a lost incident.
   if (!state || (state.incident.isSimulation && state.incident.createdByMemberId !== member.id))
     return;
 
   const serverLog = await downloader.fetchLog(incidentId, signal);
-  if (serverLog === 'deleted') return incidents.remove(incidentId);
+  if (serverLog === 'deleted') return incidents.removeIncident(incidentId);
 
   const serverIds = new Set(serverLog === 'unknown' ? [] : serverLog.map(({ id }) => id));
   const isOwn = (entry: IncidentEntry): boolean => entry.memberId === member.id;
@@ -59,7 +59,7 @@ async function recoverIncident(
 
   queue.prependEntries(lostEntries.map(buildUpload));
   lostEntries.forEach(({ id }) => cache.removeEntry(incidentId, id));
-  incidents.rebuild(incidentId);
+  incidents.rebuildState(incidentId);
 }
 
 /**

@@ -123,7 +123,7 @@ describe('photo images', () => {
     server.injectFault('PUT', PHOTO_URL, new FakeApiError(403, 'forbidden'));
     await addTestPhoto(device);
 
-    device.department.incidents.remove(INCIDENT_ID);
+    device.department.incidents.removeIncident(INCIDENT_ID);
     await advanceTime();
 
     expect(await device.adapters.files.listNames()).toHaveLength(1);
