@@ -4,6 +4,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CardGrid } from '@/components/common/card-grid';
 import { CheckInSheet } from '@/components/staffing/check-in-sheet';
 import { MutualAidSheet } from '@/components/staffing/mutual-aid-sheet';
 import { Button } from '@/components/ui/button';
@@ -13,6 +14,7 @@ import { Text } from '@/components/ui/text';
 import { addUnits, type ArrivalStatus } from '@/domain/units/add-units';
 import { listAddableUnits } from '@/domain/units/addable-units';
 import { matchesCallSign } from '@/domain/units/call-sign';
+import { COMPACT_FONT_SCALE, useFontScale } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useLayout } from '@/hooks/use-layout';
 import { useRunCommand } from '@/hooks/use-run-command';
@@ -32,6 +34,8 @@ interface AddUnitsSheetProps {
 export function AddUnitsSheet({ onClose }: AddUnitsSheetProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
+  const hasLargeText = useFontScale() > COMPACT_FONT_SCALE;
+  const columnCount = (isTablet ? 3 : 2) - Number(hasLargeText);
   const { clock } = useServices();
   const runCommand = useRunCommand();
   const settings = useSettings((value) => value);
@@ -114,20 +118,16 @@ export function AddUnitsSheet({ onClose }: AddUnitsSheetProps): ReactElement {
           {getEmptyText()}
         </Text>
       ) : (
-        <View className="-m-1 flex-row flex-wrap">
+        <CardGrid columnCount={columnCount}>
           {matchingUnits.slice(0, MAX_OPTION_COUNT).map((unit) => (
-            <View
+            <UnitOption
               key={unit.unitId ?? unit.callSign}
-              className={isTablet ? 'w-1/3 p-1' : 'w-1/2 p-1'}
-            >
-              <UnitOption
-                unit={unit}
-                isChecked={checkedUnits.includes(unit)}
-                onPress={() => toggleUnit(unit.callSign)}
-              />
-            </View>
+              unit={unit}
+              isChecked={checkedUnits.includes(unit)}
+              onPress={() => toggleUnit(unit.callSign)}
+            />
           ))}
-        </View>
+        </CardGrid>
       )}
       {matchingUnits.length > MAX_OPTION_COUNT && (
         <Text variant="detail" tone="muted">

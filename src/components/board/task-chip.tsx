@@ -13,8 +13,11 @@ import type { Task } from '@/domain/units/types';
 import { useIncidentState } from '@/hooks/use-incident-state';
 
 const chipStyle = tva({
-  base: 'min-h-13 max-w-72 flex-row items-center gap-1.5 rounded-control border border-outline bg-surface-raised px-2.5 py-1',
-  variants: { isSelected: { true: 'border-accent bg-accent' } },
+  base: 'min-h-13 flex-row items-center gap-1.5 rounded-control border border-outline bg-surface-raised px-2.5 py-1',
+  variants: {
+    hasGrip: { true: 'max-w-72', false: 'grow' },
+    isSelected: { true: 'border-accent bg-accent' },
+  },
 });
 
 interface TaskChipProps {
@@ -43,16 +46,11 @@ export function TaskChip({ task, isSelected, hasGrip, onPress }: TaskChipProps):
     <Pressable
       aria-label={label.filter(Boolean).join(', ')}
       accessibilityState={{ selected: isSelected }}
-      className={chipStyle({ isSelected })}
+      className={chipStyle({ hasGrip, isSelected })}
       onPress={onPress}
     >
       {hasGrip && <Icon as={GripVertical} size={16} tone={tone ?? 'muted'} />}
-      <Text
-        tone={tone}
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.5}
-        className="shrink grow font-semibold"
-      >
+      <Text tone={tone} numberOfLines={2} className="shrink grow font-semibold">
         {task.name}
       </Text>
       {firstHolder ? (

@@ -7,8 +7,8 @@ export const unitCardStyle = tva({
     size: {
       regular: 'min-h-24 gap-0.5 px-3 pb-3 pt-2',
       // These two fit a task name of two lines, so that assigning a task moves no card.
-      compact: 'min-h-[60px] px-2 pb-1 pt-0.5',
-      dense: 'min-h-[58px] px-1.5 pb-1 pt-0.5',
+      compact: 'min-h-[62px] px-2 pb-1 pt-0.5',
+      dense: 'min-h-[58px] px-1.5 pb-1',
     },
     level: {
       normal: '',

@@ -8,7 +8,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { getShortCallSign } from '@/domain/units/short-call-signs';
 import type { UnitSummary } from '@/domain/units/types';
-import { useFontScale } from '@/hooks/use-font-scale';
+import { COMPACT_FONT_SCALE, useFontScale } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { joinDetails } from '@/lib/join-details';
 
@@ -28,10 +28,9 @@ const HEADINGS = {
 };
 const ACTIVITY_CLASSES: Record<CardSize, string> = {
   regular: 'text-lg',
-  compact: 'text-sm leading-[15px]',
-  dense: 'text-[13px] leading-[14px]',
+  compact: 'py-px text-sm leading-[15px]',
+  dense: 'pb-0.5 text-[13px] leading-[14px]',
 };
-const HEADING_MAX_FONT_SCALE = 1.3;
 const LARGE_HEADING_MIN_WIDTH = 210;
 const SMALL_TIMER_MAX_WIDTH = 140;
 // A timer of an hour or more is this many letters wider.
@@ -61,7 +60,7 @@ export const UnitCard = memo(function UnitCard({
   const { timer, level, hasHours } = useUnitTimer(unit);
   const { callSign, isInHazardZone, headCount, workCycleCount } = unit;
   const shortCallSign = useIncidentState((state) => getShortCallSign(state, callSign));
-  const fontScale = Math.min(useFontScale(), HEADING_MAX_FONT_SCALE);
+  const fontScale = Math.min(useFontScale(), COMPACT_FONT_SCALE);
   const isRegular = size === 'regular';
   const hasEmergency = unit.emergency !== null;
   const tone = hasEmergency ? 'on-danger' : undefined;
@@ -91,7 +90,7 @@ export const UnitCard = memo(function UnitCard({
             <Text
               variant="detail"
               tone={tone ?? 'muted'}
-              maxFontSizeMultiplier={HEADING_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               className="font-medium"
             >
               {` · ${headCount}`}

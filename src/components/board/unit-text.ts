@@ -37,6 +37,9 @@ export function describeGroupCounts(group: UnitGroup, t: TFunction): string {
   return joinDetails(
     onSceneCount > 0 &&
       t(division ? 'board.people' : 'board.group.onScene', { count: onSceneCount }),
-    enrouteCount > 0 && t('board.group.enroute', { count: enrouteCount }),
+    enrouteCount > 0 &&
+      t(onSceneCount > 0 ? 'board.group.enroute' : 'board.group.peopleEnroute', {
+        count: enrouteCount,
+      }),
   );
 }

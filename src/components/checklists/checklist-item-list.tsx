@@ -5,6 +5,7 @@ import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { Checkbox } from '@/components/ui/checkbox';
 import { Text } from '@/components/ui/text';
 import { type ChecklistItem, setChecklistItemChecked } from '@/domain/checklists/checklist-items';
+import { COMPACT_FONT_SCALE } from '@/hooks/use-font-scale';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useRunCommand } from '@/hooks/use-run-command';
 import { formatTimeWithSeconds } from '@/lib/time';
@@ -43,7 +44,12 @@ export function ChecklistItemList({
           }
           trailing={
             checkedAt !== null && (
-              <Text variant="detail" tone="muted" isTabular maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="detail"
+                tone="muted"
+                isTabular
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
                 {formatTimeWithSeconds(checkedAt, timezone)}
               </Text>
             )

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useToastClearance } from '@/components/ui/toast/toast-provider';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '@/hooks/use-font-scale';
 
 import { useDashboard } from './dashboard-context';
 import { SlotList } from './slot-list';
@@ -17,8 +18,10 @@ export function DashboardFooter({ children }: DashboardFooterProps): ReactElemen
   useToastClearance(height);
   return (
     <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <SlotList slots={registry.footers} />
-      {children}
+      <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+        <SlotList slots={registry.footers} />
+        {children}
+      </MaxFontScaleContext>
     </View>
   );
 }

@@ -72,7 +72,7 @@ function IncidentTitle({ onBack }: IncidentTitleProps): ReactElement {
         >
           {address || type}
         </Text>
-        <Text variant="detail" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="detail" tone="muted" numberOfLines={1}>
           {joinDetails(...details)}
         </Text>
       </View>
@@ -100,7 +100,7 @@ function StartReadout(): ReactElement | null {
   if (status === 'active') return null;
   return (
     <HeaderReadout label={t('dashboard.started')}>
-      <Text variant="subheading" isTabular maxFontSizeMultiplier={1.3} className="font-bold">
+      <Text variant="subheading" isTabular className="font-bold">
         {formatTime(startedAt, timezone)}
       </Text>
     </HeaderReadout>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DragProvider } from '@/components/drag/drag-provider';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { useLayout } from '@/hooks/use-layout';
@@ -56,15 +57,19 @@ export function Dashboard({
               paddingRight: right,
             }}
           >
-            <DashboardHeader onBack={onBack} />
-            <SlotList slots={registry.alerts} />
-            {isActive && <StatusStrip />}
-            {!isActive && mode === 'live' && <ClosedBanner />}
-            <SlotList slots={registry.banners} />
-            {banner}
+            <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+              <DashboardHeader onBack={onBack} />
+              <SlotList slots={registry.alerts} />
+              {isActive && <StatusStrip />}
+              {!isActive && mode === 'live' && <ClosedBanner />}
+              <SlotList slots={registry.banners} />
+              {banner}
+            </MaxFontScaleContext>
             <View className="flex-1 flex-row bg-background">
               <DashboardPager />
-              {isTablet && <SlotList slots={registry.sidePanels} />}
+              <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+                {isTablet && <SlotList slots={registry.sidePanels} />}
+              </MaxFontScaleContext>
             </View>
             <DashboardFooter>{footer}</DashboardFooter>
             <TabBar />

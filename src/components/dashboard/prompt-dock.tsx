@@ -2,6 +2,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { useToastClearance } from '@/components/ui/toast/toast-provider';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '@/hooks/use-font-scale';
 import { useLayout } from '@/hooks/use-layout';
 
 import { useDashboard } from './dashboard-context';
@@ -52,10 +53,12 @@ export function PromptDock(): ReactElement {
         {registry.prompts.map(({ id, Component }) => (
           <View
             key={id}
-            style={{ width, position: heightsById[id] === 0 ? 'absolute' : 'relative' }}
+            style={{ width, position: heightsById[id] ? 'relative' : 'absolute' }}
             onLayout={(event) => recordHeight(id, event)}
           >
-            <Component />
+            <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+              <Component />
+            </MaxFontScaleContext>
           </View>
         ))}
       </ScrollView>

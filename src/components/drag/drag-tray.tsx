@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { useToastClearance } from '@/components/ui/toast/toast-provider';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '@/hooks/use-font-scale';
 import { useLayout } from '@/hooks/use-layout';
 
 const WIDE_TABLET_MIN_WIDTH = 1150;
@@ -44,40 +45,42 @@ export function DragTray({
       className={`border-outline bg-surface ${isTablet ? tabletClassName : 'border-t'}`}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      <View
-        aria-live="polite"
-        className="flex-row items-center justify-between gap-2 px-3 pb-1.5 pt-2.5"
-      >
-        {instruction ? (
-          <Text
-            variant="caption"
-            tone="accent"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-            className="shrink font-semibold text-[13px]"
-          >
-            {instruction}
-          </Text>
-        ) : (
-          <>
-            <SectionLabel numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink">
-              {title}
-            </SectionLabel>
-            <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
-              {hint}
+      <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+        {' '}
+        <View
+          aria-live="polite"
+          className="flex-row items-center justify-between gap-2 px-3 pb-1.5 pt-2.5"
+        >
+          {instruction ? (
+            <Text
+              variant="caption"
+              tone="accent"
+              numberOfLines={1}
+              className="shrink font-semibold text-[13px]"
+            >
+              {instruction}
             </Text>
-          </>
-        )}
-      </View>
-      <ScrollView
-        horizontal={!isTablet}
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-[7px] px-3 pb-2.5"
-      >
-        {children}
-      </ScrollView>
-      {footer}
+          ) : (
+            <>
+              <SectionLabel numberOfLines={1} className="shrink">
+                {title}
+              </SectionLabel>
+              <Text variant="caption" tone="muted">
+                {hint}
+              </Text>
+            </>
+          )}
+        </View>
+        <ScrollView
+          horizontal={!isTablet}
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="gap-[7px] px-3 pb-2.5"
+        >
+          {children}
+        </ScrollView>
+        {footer}
+      </MaxFontScaleContext>{' '}
     </View>
   );
 }

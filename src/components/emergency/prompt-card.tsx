@@ -6,9 +6,6 @@ import { Icon, type IconComponent } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 
-// A prompt takes its height from the board.
-const MAX_FONT_SCALE = 1.2;
-
 const cardStyle = tva({
   base: 'my-1.5 flex-row items-center gap-2 rounded-card border py-1.5 pl-2.5 pr-1.5',
   variants: {
@@ -41,15 +38,10 @@ export function PromptCard({
     <View role="status" aria-live="polite" aria-label={title} className={cardStyle({ tone })}>
       {isTablet && <Icon as={icon} size={22} tone={tone} />}
       <View className="min-h-13 flex-1 justify-center px-1">
-        <Text variant="subheading" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="subheading" numberOfLines={2}>
           {title}
         </Text>
-        <Text
-          variant="detail"
-          tone="muted"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <Text variant="detail" tone="muted" numberOfLines={1}>
           {description}
         </Text>
       </View>

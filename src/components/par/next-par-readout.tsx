@@ -36,7 +36,6 @@ export function NextParReadout(): ReactElement | null {
         tone={isOverdue ? 'danger' : 'default'}
         isTabular
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
         className="font-bold"
       >
         {par?.isOpen ? openLabel : (countdown ?? t('par.notScheduled'))}

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import type { CurrentPar } from '@/domain/par/current-par';
 import { startPar } from '@/domain/par/start-par';
+import { COMPACT_FONT_SCALE } from '@/hooks/use-font-scale';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useLayout } from '@/hooks/use-layout';
 import { useRunCommand } from '@/hooks/use-run-command';
@@ -54,7 +55,12 @@ export function ParHeader({ par, isOverdue }: ParHeaderProps): ReactElement {
           <Text role="heading" variant="heading" isTabular numberOfLines={1}>
             {getTitle()}
           </Text>
-          <Text variant="detail" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="detail"
+            tone="muted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {t(`par.startedBy.${check.reason}`, { time: formatTime(check.startedAt, timezone) })}
             {isOpen && ' · '}
             {isOpen && (
@@ -62,7 +68,7 @@ export function ParHeader({ par, isOverdue }: ParHeaderProps): ReactElement {
                 since={check.startedAt}
                 variant="detail"
                 tone={isOverdue ? 'danger' : 'default'}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 className="font-semibold"
               />
             )}
