@@ -47,7 +47,7 @@ export function PhotoTile({ photo, onOpen }: PhotoTileProps): ReactElement {
         )}
         <UploadBadge uploadState={uploadState} className="absolute left-2 top-2 max-w-[92%]" />
       </View>
-      <View className="flex-row items-center gap-1.5 px-2.5 py-2">
+      <View className="flex-row items-center gap-1 px-2 py-2">
         <Text variant="detail" isTabular className="font-semibold">
           {time}
         </Text>

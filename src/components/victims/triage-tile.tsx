@@ -24,7 +24,7 @@ interface TriageTileProps {
 export function TriageTile({ triage }: TriageTileProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const isHalfWidth = useFontScale() > COMPACT_FONT_SCALE;
+  const isHalfWidth = useFontScale() > COMPACT_FONT_SCALE && !isTablet;
   const runCommand = useRunCommand();
   const isReadOnly = useIsReadOnly();
   const count = useIncidentState((state) => countVictims(state, triage));
