@@ -31,3 +31,10 @@ export const changeSchema = z
 export type Change = z.infer<typeof changeSchema>;
 export type RecordType = Change['recordType'];
 export type RecordFields<Type extends RecordType> = Extract<Change, { recordType: Type }>['fields'];
+export type RecordReference = Pick<Change, 'recordType' | 'recordId'>;
+
+export function hasChangeTo(entry: { changes: Change[] }, record: RecordReference): boolean {
+  return entry.changes.some(
+    ({ recordType, recordId }) => recordType === record.recordType && recordId === record.recordId,
+  );
+}

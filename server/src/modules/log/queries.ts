@@ -2,6 +2,7 @@ import { and, arrayContains, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import { definePreparedQuery, type QueryExecutor } from '../../db/database.js';
 import { CHANGES_INCIDENT_RECORD, logEntries } from '../../db/schema/log.js';
+import { hasChangeTo, type RecordReference } from './changes.js';
 import { type StoredLogEntry, toStoredLogEntry } from './schemas.js';
 import { buildIncidentSummary, type IncidentSummary } from './summary.js';
 
@@ -57,7 +58,7 @@ export function listIncidentRecordEntries(
   return listEntries(executor, incident, CHANGES_INCIDENT_RECORD);
 }
 
-/** Lists the entries that name `recordId`, in sequence order: the first one created it. */
+/** Lists the entries that name `recordId`, in sequence order. */
 export function listRecordEntries(
   executor: QueryExecutor,
   incident: IncidentReference,
@@ -65,6 +66,16 @@ export function listRecordEntries(
 ): Promise<StoredLogEntry[]> {
   const pattern = sql`${JSON.stringify([{ recordId }])}::jsonb`;
   return listEntries(executor, incident, arrayContains(logEntries.changes, pattern));
+}
+
+/** The first stored entry to name the record, which a backdated entry cannot displace. */
+export async function findCreatingEntry(
+  executor: QueryExecutor,
+  incident: IncidentReference,
+  record: RecordReference,
+): Promise<StoredLogEntry | undefined> {
+  const entries = await listRecordEntries(executor, incident, record.recordId);
+  return entries.find((entry) => hasChangeTo(entry, record));
 }
 
 const getEntriesByIdQuery = definePreparedQuery((executor) =>

@@ -10,8 +10,8 @@ import { deleteFile, findFile, type StoredFile, storeFile } from '../files/servi
 import { canUploadToIncident, getIncidentRow } from '../incidents/access.js';
 import { assertIncidentNotDeleted } from '../incidents/permissions.js';
 import { findIncidentRow } from '../incidents/queries.js';
-import { type IncidentReference, listRecordEntries } from '../log/queries.js';
-import { buildIncidentSummary, type SummaryRecord } from '../log/summary.js';
+import { findCreatingEntry, type IncidentReference, listRecordEntries } from '../log/queries.js';
+import { buildIncidentSummary, getRecord } from '../log/summary.js';
 import { notifyResourceChanged } from '../sync/notifications.js';
 import { photoErrors } from './errors.js';
 
@@ -20,15 +20,6 @@ const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 interface PhotoReference {
   incidentId: string;
   photoId: string;
-}
-
-async function findPhoto(
-  executor: QueryExecutor,
-  incident: IncidentReference,
-  photoId: string,
-): Promise<SummaryRecord<'photo'> | undefined> {
-  const entries = await listRecordEntries(executor, incident, photoId);
-  return buildIncidentSummary(incident.id, entries).records.photo?.get(photoId);
 }
 
 /** A device's photos survive sign-out, so the uploader may be a later member on that device. */
@@ -59,10 +50,11 @@ export async function savePhotoImage(
       throw httpErrors.notFound('Incident', incidentId);
     }
     assertIncidentNotDeleted(incident);
-    const photo = await findPhoto(transaction, incident, photoId);
-    if (!photo) throw photoErrors.notLogged(photoId);
-    if (!(await canUploadPhoto(transaction, session, photo.createdByMemberId))) {
-      throw httpErrors.forbidden(`Only its author or an officer uploads photo ${photo.id}`);
+    const record = { recordType: 'photo', recordId: photoId } as const;
+    const creatingEntry = await findCreatingEntry(transaction, incident, record);
+    if (!creatingEntry) throw photoErrors.notLogged(photoId);
+    if (!(await canUploadPhoto(transaction, session, creatingEntry.memberId))) {
+      throw httpErrors.forbidden(`Only its author or an officer uploads photo ${photoId}`);
     }
     const fileId = await storeFile(transaction, departmentId, image);
     const insertedRows = await transaction
@@ -82,8 +74,9 @@ export async function loadPhotoImage(
 ): Promise<StoredFile> {
   const { incidentId, photoId } = reference;
   const incident = await getIncidentRow(database, session, incidentId);
-  const photo = await findPhoto(database, incident, photoId);
-  if (photo?.deletedAt !== null) throw httpErrors.notFound('Photo', photoId);
+  const entries = await listRecordEntries(database, incident, photoId);
+  const photo = getRecord(buildIncidentSummary(incidentId, entries), 'photo', photoId);
+  if (!photo) throw httpErrors.notFound('Photo', photoId);
 
   const [row] = await database
     .select()

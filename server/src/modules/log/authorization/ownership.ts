@@ -1,6 +1,6 @@
 import { httpErrors } from '../../../http/errors.js';
 import type { Change, RecordType } from '../changes.js';
-import { findEntries, listRecordEntries } from '../queries.js';
+import { findCreatingEntry, findEntries } from '../queries.js';
 import type { AuthorizationContext } from './context.js';
 
 /** Only the member who created one of these may delete or restore it. */
@@ -27,10 +27,8 @@ export async function assertOwnership(
     const isNote = note?.incidentId === incident.id && note.kind === 'note';
     if (isNote && note.memberId === author.id) return;
   } else {
-    const entries = await listRecordEntries(writer.transaction, incident, recordId);
-    const creatingEntry = entries.find(({ changes }) =>
-      changes.some((change) => change.recordType === recordType && change.recordId === recordId),
-    );
+    const record = { recordType, recordId };
+    const creatingEntry = await findCreatingEntry(writer.transaction, incident, record);
     if (!creatingEntry || creatingEntry.memberId === author.id) return;
   }
   throw httpErrors.forbidden(`Only its author deletes ${recordType} ${recordId}`);

@@ -1,8 +1,7 @@
 import { httpErrors } from '../../../http/errors.js';
-import type { Change, RecordType } from '../changes.js';
+import { type Change, hasChangeTo, type RecordType } from '../changes.js';
 import { logErrors } from '../errors.js';
 import { findEntries } from '../queries.js';
-import type { StoredLogEntry } from '../schemas.js';
 import type { AuthorizationContext } from './context.js';
 import { isServerRecordChange } from './record-types.js';
 
@@ -16,12 +15,6 @@ function isIrreversible(change: Change): boolean {
   }
   const opensEmergency = EMERGENCY_RECORD_TYPES.includes(change.recordType) && change.isInitial;
   return opensEmergency === true || isServerRecordChange(change);
-}
-
-function hasChangeTo(entry: StoredLogEntry, { recordType, recordId }: Change): boolean {
-  return entry.changes.some(
-    (change) => change.recordType === recordType && change.recordId === recordId,
-  );
 }
 
 /** Screens and exports strike out an undone entry, so only its author may undo it. */

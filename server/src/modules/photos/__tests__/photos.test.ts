@@ -44,6 +44,16 @@ describe('uploading a photo', () => {
       .expect(buildJpeg());
   });
 
+  it('is refused for another member, even after a backdated entry that names it', async () => {
+    const { admin, signIn } = await createTestDepartment(server);
+    const { incidentId, photoId, path } = await logPhoto(admin);
+    const member = await signIn('member');
+    const changes = [initializeRecord('photo', photoId, {})];
+    await appendEntry(member, incidentId, { at: '2026-03-14T13:00:00Z', changes });
+
+    await uploadImage(member, path).expect(403);
+  });
+
   it('keeps the first image when repeated', async () => {
     const { admin } = await createTestDepartment(server);
     const { path } = await logPhoto(admin);
