@@ -36,12 +36,12 @@ export interface UploadDeclaration {
 
 type ResponseDeclaration = z.ZodType | FileResponseDeclaration | undefined;
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
+type Awaitable<Value> = Promise<Value> | Value;
 type HandlerResult<Declaration> = Declaration extends z.ZodType
-  ? z.output<Declaration>
+  ? Awaitable<z.output<Declaration>>
   : Declaration extends FileResponseDeclaration
-    ? FileResponse
-    : // eslint-disable-next-line @typescript-eslint/no-invalid-void-type -- a return type
-      void;
+    ? Awaitable<FileResponse>
+    : Promise<void>;
 
 export interface RouteContext<RouteAccess, Params, Query, Body, Upload> {
   dependencies: Dependencies;
@@ -84,7 +84,7 @@ export interface Route<
   hasEtag?: boolean;
   handle: (
     context: RouteContext<RouteAccess, Params, Query, Body, Upload>,
-  ) => Promise<NoInfer<HandlerResult<Result>>> | NoInfer<HandlerResult<Result>>;
+  ) => NoInfer<HandlerResult<Result>>;
 }
 
 /** Declares a route once for validation, authorization and the OpenAPI file. */

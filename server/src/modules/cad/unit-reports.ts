@@ -5,7 +5,7 @@ import type { Person } from '../scene-units/changes.js';
 import { deriveMembershipId, deriveUnitOnSceneId } from '../scene-units/unit-records.js';
 import type { Unit } from '../units/schemas.js';
 import { CallSignMatcher, inferUnitType, type NamedUnit } from './call-signs.js';
-import { createMemberMatcher, normalizeName } from './crew-names.js';
+import { createMemberMatcher, normalizePersonName } from './crew-names.js';
 import type { DispatchedUnit } from './schemas.js';
 
 export type DispatchStatus = NonNullable<RecordFields<'dispatchUnit'>['status']>;
@@ -110,7 +110,7 @@ export function buildUnitReports(
         const member = findMember(name);
         if (member) return toCrewEntry(member);
         // Two people from outside the roster can share a name, on one unit or on two.
-        const nameKey = normalizeName(name);
+        const nameKey = normalizePersonName(name);
         const nameCount = (nameCounts.get(nameKey) ?? 0) + 1;
         nameCounts.set(nameKey, nameCount);
         const personKey = `${unitOnSceneId}:${nameKey}:${nameCount}`;

@@ -4,13 +4,13 @@ import { runTransaction } from '../../db/database.js';
 import { resourceRequests } from '../../db/schema/integrations.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Session } from '../auth/sessions.js';
+import { lockIncident } from '../incidents/access.js';
 import {
   assertCanCommand,
   assertIncidentActive,
   assertIncidentNotDeleted,
   isIncidentVisible,
 } from '../incidents/permissions.js';
-import { lockIncident } from '../incidents/access.js';
 import { integrationErrors } from '../integrations/errors.js';
 import { findIntegration } from '../integrations/queries.js';
 import { updateRecord } from '../log/build-change.js';

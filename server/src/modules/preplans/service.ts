@@ -15,19 +15,7 @@ export type PreplanRow = typeof preplans.$inferSelect;
 const KIND_NAMES = { hydrants: 'hydrant file', plan: 'building plan', overlay: 'map overlay' };
 
 export function toPreplan(row: PreplanRow): Preplan {
-  const {
-    id,
-    kind,
-    name,
-    address,
-    hazardNote,
-    overlayType,
-    lat,
-    lon,
-    fileId,
-    byteCount,
-    itemCount,
-  } = row;
+  const { id, kind, name, address, hazardNote, overlayType, lat, lon } = row;
   return {
     id,
     kind,
@@ -37,9 +25,9 @@ export function toPreplan(row: PreplanRow): Preplan {
     overlayType,
     lat,
     lon,
-    fileId,
-    byteCount,
-    itemCount,
+    fileId: row.fileId,
+    byteCount: row.byteCount,
+    itemCount: row.itemCount,
     fileUrl: `/preplans/${id}/file`,
     uploadedAt: row.uploadedAt.toISOString(),
   };

@@ -1,6 +1,6 @@
 import { defineRoute, type Route } from '../../http/route.js';
-import { assertCanCommand } from '../incidents/permissions.js';
 import { getIncidentRow } from '../incidents/access.js';
+import { assertCanCommand } from '../incidents/permissions.js';
 import { incidentParamsSchema } from '../incidents/schemas.js';
 import { listCandidates } from './candidates.js';
 import {

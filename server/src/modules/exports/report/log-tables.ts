@@ -35,20 +35,9 @@ function collectDeletedEntryIds({ records }: IncidentSummary): Set<string> {
   ]);
 }
 
-/** Any member can set `undoesEntryId`, so it counts only beside a change to that entry's records. */
-function collectUndoneEntryIds({ entries }: IncidentSummary): Set<string> {
-  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
-  return new Set(
-    entries.flatMap(({ undoesEntryId = '', changes }) => {
-      const recordIds = entriesById.get(undoesEntryId)?.changes.map(({ recordId }) => recordId);
-      return changes.some(({ recordId }) => recordIds?.includes(recordId)) ? [undoesEntryId] : [];
-    }),
-  );
-}
-
 function annotateEntries(summary: IncidentSummary): AnnotatedEntry[] {
   const deletedIds = collectDeletedEntryIds(summary);
-  const undoneIds = collectUndoneEntryIds(summary);
+  const undoneIds = new Set(summary.entries.map(({ undoesEntryId }) => undoesEntryId));
   return summary.entries.map((entry) => {
     const isUndone = undoneIds.has(entry.id);
     const withdrawal = isUndone ? 'Undone' : deletedIds.has(entry.id) && 'Deleted';
