@@ -8,21 +8,9 @@ import {
 } from '../../../testing/test-incident.js';
 import { createUnit } from '../../../testing/test-roster.js';
 import { useTestServer } from '../../../testing/test-server.js';
-import { listRecords } from '../../log/summary.js';
-import { listTemplates } from '../../templates/queries.js';
-import { CAD_KEY, createLinkedCad, type LinkedCad } from './linked-cad.js';
+import { CAD_KEY, createLinkedCad } from './linked-cad.js';
 
 const server = useTestServer();
-
-async function mapCallType(
-  { id, admin }: LinkedCad,
-  callType: string,
-  incidentType: string,
-): Promise<void> {
-  const templates = await listTemplates(server.dependencies.database, id);
-  const templateId = templates.find((template) => template.incidentType === incidentType)?.id;
-  await admin.api.put('/integrations/cad/call-types').send({ callType, templateId }).expect(204);
-}
 
 describe('a first message', () => {
   test("creates a CAD incident with no IC, whose clock starts at dispatch in the department's zone", async () => {
@@ -86,50 +74,6 @@ describe('a first message', () => {
   });
 });
 
-describe('call types', () => {
-  test('a mapped type copies its template', async () => {
-    const cad = await createLinkedCad(server);
-    await mapCallType(cad, 'f res  struc', 'Commercial fire');
-
-    const summary = await cad.dispatch();
-
-    expect(summary.incident).toMatchObject({ type: 'Commercial fire', parIntervalMin: 10 });
-    expect(listRecords(summary, 'task')).toContainEqual(
-      expect.objectContaining({ name: 'Standpipe', riskLevel: 'high' }),
-    );
-  });
-
-  test("a type with exactly a template's name takes that template", async () => {
-    const { dispatch } = await createLinkedCad(server);
-
-    expect((await dispatch({ type: 'STRUCTURE FIRE' })).incident).toMatchObject({
-      type: 'Structure fire',
-      templateId: expect.any(String),
-    });
-  });
-
-  test('a template is never guessed from a keyword, and the type is listed for admins', async () => {
-    const { admin, dispatch } = await createLinkedCad(server);
-
-    const { incident } = await dispatch({ type: 'ODOR GAS IN STRUCTURE' });
-
-    expect(incident.templateId).toBeUndefined();
-    expect((await admin.api.get('/integrations')).body.callTypes).toEqual([
-      { callType: 'ODOR GAS IN STRUCTURE', templateId: null },
-    ]);
-  });
-
-  test('an upgrade to a mapped type brings in its template', async () => {
-    const { dispatch } = await createLinkedCad(server);
-    await dispatch({ type: 'ALARM' });
-
-    const summary = await dispatch({ type: 'Structure fire' });
-
-    expect(summary.incident.type).toBe('Structure fire');
-    expect(listRecords(summary, 'task')).toHaveLength(15);
-  });
-});
-
 describe('later messages', () => {
   test('concurrent copies give one incident with one entry', async () => {
     const { admin, postDispatch } = await createLinkedCad(server);
@@ -182,53 +126,6 @@ describe('later messages', () => {
 
     expect(response.body).toEqual({ incidentId, warnings: [expect.stringContaining('closed')] });
     expect(await fetchLog(admin, incidentId)).toHaveLength(2);
-  });
-});
-
-describe('refusals', () => {
-  test('a wrong key answers 401 and shows as the last error', async () => {
-    const { admin, postDispatch } = await createLinkedCad(server);
-
-    await postDispatch({}, 'wrong-key').expect(401);
-
-    expect((await admin.api.get('/integrations')).body.cad.lastError.code).toBe('invalidKey');
-  });
-
-  test("a member's session token is not a CAD key", async () => {
-    const { admin, postDispatch } = await createLinkedCad(server);
-
-    await postDispatch({}, admin.token).expect(401);
-  });
-
-  test('an invalid message answers 400 and shows as the last error', async () => {
-    const { admin, postDispatch } = await createLinkedCad(server);
-
-    await postDispatch({ dispatchedAt: '02/13/2016 08:14:57 PM' }).expect(400);
-
-    expect((await admin.api.get('/integrations')).body.cad.lastError).toMatchObject({
-      code: 'invalidMessage',
-      detail: expect.stringContaining('dispatchedAt'),
-    });
-  });
-
-  test('500 units are accepted and 501 are not', async () => {
-    const { dispatch, postDispatch } = await createLinkedCad(server);
-    const units = Array.from({ length: 501 }, (_, index) => ({
-      callSign: `E${index}`,
-      crew: ['Pat Doe'],
-    }));
-
-    expect(listRecords(await dispatch({ units: units.slice(1) }), 'unitOnScene')).toHaveLength(500);
-    expect((await postDispatch({ units }).expect(400)).body.message).toContain('500');
-  });
-
-  test('wrong keys are throttled, and the right key still gets through', async () => {
-    const { postDispatch } = await createLinkedCad(server);
-    server.clock.advance(60 * 60_000);
-    for (let index = 0; index < 20; index += 1) await postDispatch({}, 'wrong-key').expect(401);
-
-    await postDispatch({}, 'wrong-key').expect(429);
-    await postDispatch().expect(200);
   });
 });
 

@@ -4,26 +4,13 @@ import { describe, expect, test } from 'vitest';
 
 import { TEST_START_TIME } from '../../../testing/test-clock.js';
 import { appendEntry, fetchSummary } from '../../../testing/test-incident.js';
-import { createUnit } from '../../../testing/test-roster.js';
 import { useTestServer } from '../../../testing/test-server.js';
 import { updateRecord } from '../../log/build-change.js';
 import type { Change } from '../../log/changes.js';
-import { type IncidentSummary, listRecords } from '../../log/summary.js';
-import { listCrew, type UnitRecord } from '../../scene-units/unit-records.js';
-import type { DispatchedUnit } from '../schemas.js';
-import { createLinkedCad } from './linked-cad.js';
+import { listRecords } from '../../log/summary.js';
+import { createStation, getUnit } from './station.js';
 
 const server = useTestServer();
-
-function getUnit(summary: IncidentSummary, callSign = 'Engine 1'): UnitRecord {
-  const unit = listRecords(summary, 'unitOnScene').find((record) => record.callSign === callSign);
-  if (!unit) throw new Error(`No unit has callSign ${callSign}`);
-  return unit;
-}
-
-function listCrewNames(summary: IncidentSummary, callSign?: string): unknown[] {
-  return listCrew(summary, getUnit(summary, callSign).id).map(({ name }) => name);
-}
 
 function buildAssignment(unitOnSceneId: string): Change[] {
   const [taskId, assignmentId] = [randomUUID(), randomUUID()];
@@ -34,20 +21,9 @@ function buildAssignment(unitOnSceneId: string): Change[] {
   ];
 }
 
-/** A linked department whose Engine 1 has Dana Morgan as its default crew. */
-async function createStation() {
-  const cad = await createLinkedCad(server);
-  const unitId = await createUnit(cad.admin, 'Engine 1', {
-    defaultCrewMemberIds: [cad.admin.member.id],
-  });
-  const reportEngine = (report: Partial<DispatchedUnit> = {}): Promise<IncidentSummary> =>
-    cad.dispatch({ units: [{ callSign: 'E1', ...report }] });
-  return { ...cad, unitId, reportEngine };
-}
-
 describe('matching', () => {
   test('a roster unit is linked, and an unknown one comes in as external', async () => {
-    const { unitId, dispatch } = await createStation();
+    const { unitId, dispatch } = await createStation(server);
 
     const summary = await dispatch({ units: [{ callSign: 'ENG 1' }, { callSign: 'E11' }] });
 
@@ -58,7 +34,7 @@ describe('matching', () => {
   });
 
   test('spellings of one external unit give one unit', async () => {
-    const { dispatch } = await createStation();
+    const { dispatch } = await createStation(server);
     await dispatch({ units: [{ callSign: 'E07' }, { callSign: 'E-7' }] });
 
     const summary = await dispatch({ units: [{ callSign: 'ENGINE 7', status: 'onScene' }] });
@@ -69,7 +45,7 @@ describe('matching', () => {
   });
 
   test('a unit that a later message omits stays', async () => {
-    const { dispatch, reportEngine } = await createStation();
+    const { dispatch, reportEngine } = await createStation(server);
     await reportEngine();
 
     expect(getUnit(await dispatch({ units: [{ callSign: 'L2' }] })).status).toBe('enroute');
@@ -78,7 +54,7 @@ describe('matching', () => {
 
 describe('status', () => {
   test('an arrival is one entry, at the time CAD gives', async () => {
-    const { reportEngine } = await createStation();
+    const { reportEngine } = await createStation(server);
     await reportEngine();
 
     const summary = await reportEngine({ status: 'onScene', statusAt: '2026-03-14T09:58:30' });
@@ -93,7 +69,7 @@ describe('status', () => {
   });
 
   test('a delayed en route does not take a unit off the scene', async () => {
-    const { reportEngine } = await createStation();
+    const { reportEngine } = await createStation(server);
     await reportEngine({ status: 'onScene' });
 
     const summary = await reportEngine({ status: 'enroute' });
@@ -103,7 +79,7 @@ describe('status', () => {
   });
 
   test("a late arrival does not replace the IC's status or time", async () => {
-    const { admin, reportEngine } = await createStation();
+    const { admin, reportEngine } = await createStation(server);
     const first = await reportEngine();
     const fields = { status: 'rehab', arrivedAt: TEST_START_TIME } as const;
     await appendEntry(admin, first.incidentId, {
@@ -115,7 +91,7 @@ describe('status', () => {
   });
 
   test('a unit with no task is released', async () => {
-    const { reportEngine } = await createStation();
+    const { reportEngine } = await createStation(server);
     await reportEngine({ status: 'onScene' });
 
     expect(getUnit(await reportEngine({ status: 'clear' }))).toMatchObject({
@@ -125,7 +101,7 @@ describe('status', () => {
   });
 
   test('a unit that holds a task is kept, and the log says why', async () => {
-    const { admin, reportEngine } = await createStation();
+    const { admin, reportEngine } = await createStation(server);
     const first = await reportEngine({ status: 'onScene' });
     await appendEntry(admin, first.incidentId, { changes: buildAssignment(getUnit(first).id) });
 
@@ -138,7 +114,7 @@ describe('status', () => {
   });
 
   test('a unit with an open Mayday is kept', async () => {
-    const { admin, reportEngine } = await createStation();
+    const { admin, reportEngine } = await createStation(server);
     const first = await reportEngine({ status: 'onScene' });
     await appendEntry(admin, first.incidentId, {
       changes: [updateRecord('mayday', randomUUID(), { unitOnSceneId: getUnit(first).id })],
@@ -148,7 +124,7 @@ describe('status', () => {
   });
 
   test('a task assigned offline before the release survives it', async () => {
-    const { admin, reportEngine } = await createStation();
+    const { admin, reportEngine } = await createStation(server);
     const first = await reportEngine({ status: 'onScene' });
     server.clock.advance(60_000);
     await reportEngine({ status: 'released' });
@@ -164,7 +140,7 @@ describe('status', () => {
   });
 
   test('a released unit returns only with a later statusAt', async () => {
-    const { reportEngine } = await createStation();
+    const { reportEngine } = await createStation(server);
     await reportEngine({ status: 'onScene' });
     await reportEngine({ status: 'released', statusAt: '2026-03-14T09:57:00' });
 
@@ -175,86 +151,12 @@ describe('status', () => {
   });
 
   test('an unknown status gives a warning, and the dispatch still arrives', async () => {
-    const { postDispatch } = await createStation();
+    const { postDispatch } = await createStation(server);
 
     const response = await postDispatch({ units: [{ callSign: 'E1', status: 'XQ' }] }).expect(200);
 
     expect(response.body.warnings).toEqual([
       'units.0.status is unknown and was ignored, received XQ',
-    ]);
-  });
-});
-
-describe('crews', () => {
-  test('a roster unit with no crew in the message takes its crew on duty', async () => {
-    const { reportEngine } = await createStation();
-
-    expect(listCrewNames(await reportEngine())).toEqual(['Dana Morgan']);
-  });
-
-  test('names match the roster in either order, and others come in as external', async () => {
-    const { admin, reportEngine } = await createStation();
-
-    const summary = await reportEngine({
-      crew: ['MORGAN, DANA', { name: 'Pat Doe', rank: 'Captain' }],
-    });
-
-    expect(listRecords(summary, 'crewMembership')).toMatchObject([
-      { memberId: admin.member.id, name: 'Dana Morgan' },
-      { memberId: null, name: 'Pat Doe', rank: 'Captain' },
-    ]);
-  });
-
-  test('external people who share a name are all counted', async () => {
-    const { dispatch } = await createStation();
-
-    const summary = await dispatch({
-      units: [
-        { callSign: 'L8', crew: ['Smith', 'Smith'] },
-        { callSign: 'L9', crew: ['Smith'] },
-      ],
-    });
-
-    expect(listRecords(summary, 'crewMembership')).toHaveLength(3);
-  });
-
-  test('a person whom CAD names on one unit is not also on their duty unit', async () => {
-    const { dispatch } = await createStation();
-
-    const summary = await dispatch({
-      units: [{ callSign: 'E1' }, { callSign: 'L9', crew: ['Dana Morgan'] }],
-    });
-
-    expect([listCrewNames(summary), listCrewNames(summary, 'L9')]).toEqual([[], ['Dana Morgan']]);
-  });
-
-  test("CAD's crew replaces the duty crew of a unit that is en route", async () => {
-    const { reportEngine } = await createStation();
-    await reportEngine();
-
-    expect(listCrewNames(await reportEngine({ crew: ['Pat Doe'] }))).toEqual(['Pat Doe']);
-  });
-
-  test('CAD takes nobody off a unit that has arrived', async () => {
-    const { reportEngine } = await createStation();
-    await reportEngine({ status: 'onScene' });
-
-    expect(listCrewNames(await reportEngine({ crew: ['Pat Doe'] }))).toEqual([
-      'Dana Morgan',
-      'Pat Doe',
-    ]);
-  });
-
-  test('CAD leaves alone a crew that the IC has changed', async () => {
-    const { admin, reportEngine } = await createStation();
-    const first = await reportEngine({ crew: ['Dana Morgan', 'Pat Doe'] });
-    const personId = listRecords(first, 'crewMembership')[1]?.id ?? '';
-    await appendEntry(admin, first.incidentId, {
-      changes: [updateRecord('crewMembership', personId, { unitOnSceneId: null })],
-    });
-
-    expect(listCrewNames(await reportEngine({ crew: ['Pat Doe', 'Lee Chan'] }))).toEqual([
-      'Dana Morgan',
     ]);
   });
 });

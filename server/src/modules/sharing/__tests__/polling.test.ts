@@ -1,7 +1,7 @@
 import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 
-import { buildChange, getMinuteTime } from '../../../testing/test-fireground.js';
 import type { TestUser } from '../../../testing/test-department.js';
+import { buildChange, getMinuteTime } from '../../../testing/test-fireground.js';
 import { appendEntry, createTestIncident } from '../../../testing/test-incident.js';
 import { useTestServer } from '../../../testing/test-server.js';
 import { type SharedDashboard, sharedDashboardSchema, shareLinkSchema } from '../schemas.js';
