@@ -48,6 +48,7 @@ for (const layout of LAYOUTS) {
     await captureScreen(page, 'simulator-debrief');
 
     await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await page.getByText('In progress').scrollIntoViewIfNeeded();
     await captureScreen(page, 'simulator');
   });
 
@@ -62,6 +63,7 @@ for (const layout of LAYOUTS) {
     await expect(page.getByText('Couldn’t load the scenarios')).toBeVisible();
     await captureScreen(page, 'simulator-error');
 
+    await page.route(`${server.url}/**`, (route) => route.abort());
     await page.context().setOffline(true);
     await expect(page.getByText('Connect once to get the scenarios')).toBeVisible();
     await captureScreen(page, 'simulator-offline');

@@ -47,7 +47,6 @@ export function InvitationScreen(): ReactElement {
 
   return (
     <AuthFrame title={t('auth.invitation.title')} description={t('auth.invitation.description')}>
-      {submitError && <Banner tone="danger" icon={CircleAlert} title={submitError} />}
       <TextField
         control={control}
         name="code"
@@ -66,6 +65,7 @@ export function InvitationScreen(): ReactElement {
         returnKeyType="go"
         onSubmitEditing={() => submitInvitation()}
       />
+      {submitError && <Banner tone="danger" icon={CircleAlert} title={submitError} />}
       <Button
         label={t('auth.invitation.submit')}
         isLoading={formState.isSubmitting}

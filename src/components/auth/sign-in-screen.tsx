@@ -51,14 +51,13 @@ export function SignInScreen(): ReactElement {
 
   return (
     <AuthFrame title={t('auth.signIn.title')} description={t('auth.signIn.description')}>
-      {isExpired && !submitError && (
+      {isExpired && (
         <Banner
           icon={Info}
           title={t('auth.signIn.expired')}
           description={t('auth.signIn.expiredDescription')}
         />
       )}
-      {submitError && <Banner tone="danger" icon={CircleAlert} title={submitError} />}
       <TextField
         control={control}
         name="email"
@@ -77,6 +76,7 @@ export function SignInScreen(): ReactElement {
         returnKeyType="go"
         onSubmitEditing={() => submitCredentials()}
       />
+      {submitError && <Banner tone="danger" icon={CircleAlert} title={submitError} />}
       <Button
         label={t('auth.signIn.submit')}
         isLoading={formState.isSubmitting}

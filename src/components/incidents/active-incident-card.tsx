@@ -12,6 +12,7 @@ import type { IncidentState } from '@/domain/log/types';
 import { hasOpenMayday } from '@/domain/safety/open-emergencies';
 import { getSceneCounts } from '@/domain/units/scene-counts';
 import { listActiveUnits } from '@/domain/units/unit-summary';
+import { MAX_FONT_SCALE } from '@/hooks/use-font-scale';
 
 import { CATEGORY_ICONS } from './category-icons';
 import { useStartTime } from './use-start-time';
@@ -40,7 +41,12 @@ export function ActiveIncidentCard({ state, onPress }: ActiveIncidentCardProps):
       <View className="grow flex-row items-center gap-3">
         <IconTile icon={CATEGORY_ICONS[category]} tone="danger" />
         <View className="flex-1">
-          <Text variant="heading" numberOfLines={2} className="text-[19px]">
+          <Text
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className="text-[19px]"
+          >
             {address || type}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-2">

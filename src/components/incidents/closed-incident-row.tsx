@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { COMPACT_FONT_SCALE, useFontScale } from '@/hooks/use-font-scale';
 import type { ClosedIncident } from '@/hooks/use-incident-list';
 import { useLayout } from '@/hooks/use-layout';
 import { formatDuration } from '@/lib/time';
@@ -37,6 +38,7 @@ export function ClosedIncidentRow({
 }: ClosedIncidentRowProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
+  const hasColumns = useFontScale() <= COMPACT_FONT_SCALE && isTablet;
   const { type, category, address, startedAt, closedAt, source } = incident;
   const { dayAndTime } = useStartTime(startedAt);
   const icName = incident.icName ?? t('incidents.noCommanderClosed');
@@ -49,29 +51,29 @@ export function ClosedIncidentRow({
       <View className="flex-1">
         <Text
           variant="subheading"
-          numberOfLines={isTablet ? 1 : 2}
+          numberOfLines={hasColumns ? 1 : 2}
           className="font-bold text-[17px]"
         >
           {address || type}
         </Text>
-        {!isTablet && (
+        {!hasColumns && (
           <Text variant="detail" tone="muted" numberOfLines={2}>
             {`${subtitle} · ${dayAndTime}`}
           </Text>
         )}
         <View className="flex-row items-center gap-2">
           <Text
-            variant={isTablet ? 'body' : 'detail'}
+            variant={hasColumns ? 'body' : 'detail'}
             tone="muted"
             numberOfLines={1}
             className="shrink"
           >
-            {isTablet ? subtitle : icName}
+            {hasColumns ? subtitle : icName}
           </Text>
           {cadBadge}
         </View>
       </View>
-      {isTablet && (
+      {hasColumns && (
         <>
           <Text numberOfLines={2} className="w-[16%]">
             {icName}

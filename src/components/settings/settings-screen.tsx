@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/button';
 import type { IconComponent } from '@/components/ui/icon';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { useDepartmentServices } from '@/hooks/use-department-services';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useIsAdmin } from '@/hooks/use-is-admin';
 import { useLayout } from '@/hooks/use-layout';
 import { useSettingsStatus } from '@/hooks/use-settings-status';
@@ -37,7 +38,7 @@ function SettingsFallback(): ReactElement {
 interface SettingsScreenProps {
   title: string;
   subtitle?: string;
-  /** The main button, for admins only: in the header on a tablet, at the bottom on a phone. */
+  /** The main button, for admins only: at the bottom on a phone or with enlarged text. */
   action?: { label: string; icon?: IconComponent; isDisabled?: boolean; onPress: () => void };
   /** Pass false for content that scrolls itself, such as a `RecordList`. */
   isScrollable?: boolean;
@@ -61,6 +62,7 @@ export function SettingsScreen({
   const { isTablet } = useLayout();
   const isAdmin = useIsAdmin();
   const status = useSettingsStatus();
+  const isActionInHeader = useFontScale() === 1 && isTablet;
   const isReady = isPersonal || status === 'ready';
   const button = action && isAdmin && isReady ? <Button icon={Plus} {...action} /> : null;
 
@@ -69,8 +71,8 @@ export function SettingsScreen({
       title={title}
       subtitle={isAdmin || isPersonal ? subtitle : t('settings.viewOnly')}
       onBack={onBack ?? (isTablet ? undefined : () => router.dismissTo('/settings'))}
-      actions={isTablet && button}
-      footer={!isTablet && button}
+      actions={isActionInHeader && button}
+      footer={!isActionInHeader && button}
       isScrollable={isScrollable && isReady}
     >
       {isReady ? children : <SettingsFallback />}

@@ -6,7 +6,7 @@ import type { Shift } from '@/api/generated';
 import { getTintTone, TINT_CLASSES } from '@/components/ui/badge/tints';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { COMPACT_FONT_SCALE } from '@/hooks/use-font-scale';
+import { COMPACT_FONT_SCALE, useFontScale } from '@/hooks/use-font-scale';
 import { useLayout } from '@/hooks/use-layout';
 import { useSettings } from '@/hooks/use-settings';
 import { formatCalendarDate } from '@/lib/calendar-date';
@@ -45,6 +45,7 @@ export function CalendarDay({
 }: CalendarDayProps): ReactElement {
   const { isTablet } = useLayout();
   const platoons = useSettings((settings) => settings.platoons);
+  const maxLabelLength = MAX_LABEL_LENGTH / useFontScale();
   const hiddenCount = shifts.length - MAX_VISIBLE_SHIFTS;
 
   return (
@@ -78,7 +79,7 @@ export function CalendarDay({
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               className="text-center font-bold"
             >
-              {isTablet && label.length <= MAX_LABEL_LENGTH ? label : abbreviateShiftLabel(label)}
+              {isTablet && label.length <= maxLabelLength ? label : abbreviateShiftLabel(label)}
             </Text>
           </View>
         );

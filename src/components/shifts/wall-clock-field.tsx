@@ -48,7 +48,7 @@ export function WallClockField<Values extends FieldValues>({
 
   return (
     <Field error={fieldState.error?.message} {...fieldProps}>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {modes.map((mode) => (
           <Button
             key={mode}
@@ -57,7 +57,7 @@ export function WallClockField<Values extends FieldValues>({
             aria-label={`${getPickerLabel(mode)}: ${texts[mode]}`}
             aria-expanded={mode === openMode}
             variant={mode === openMode ? 'primary' : 'outline'}
-            className={mode === 'date' ? 'flex-1 justify-start' : undefined}
+            className={mode === 'date' ? 'max-w-full grow justify-start px-3' : 'px-3'}
             onPress={() => togglePicker(mode)}
           />
         ))}

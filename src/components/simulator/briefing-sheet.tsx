@@ -1,11 +1,15 @@
 import { useRouter } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
+import Radio from 'lucide-react-native/icons/radio';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Scenario } from '@/api/generated/types.gen';
 import { WorkOfflinePrompt } from '@/components/sync/work-offline-prompt';
 import { Button } from '@/components/ui/button';
+import { Icon, type IconComponent } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { startSimulation } from '@/domain/simulator/start-simulation';
@@ -13,6 +17,22 @@ import { useCanStartIncident } from '@/hooks/use-can-start-incident';
 import { useStartIncident } from '@/hooks/use-start-incident';
 
 import { ScenarioBadges } from './scenario-badges';
+
+interface BriefingNoteProps {
+  icon: IconComponent;
+  text: string;
+}
+
+function BriefingNote({ icon, text }: BriefingNoteProps): ReactElement {
+  return (
+    <View className="flex-row gap-3">
+      <Icon as={icon} tone="accent" />
+      <Text variant="detail" tone="muted" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 interface BriefingSheetProps {
   scenario: Scenario;
@@ -53,10 +73,17 @@ export function BriefingSheet({ scenario, navigation, onClose }: BriefingSheetPr
     >
       <ScenarioBadges scenario={scenario} />
       <Text>{scenario.summary}</Text>
-      <Text tone="muted">{t('simulator.briefing.instructions')}</Text>
-      <Text tone="muted">
-        {t('simulator.briefing.limits', { parIntervalMin, unitTimerWarnMin, unitTimerAlarmMin })}
-      </Text>
+      <View className="gap-3 rounded-card bg-surface-raised p-4">
+        <BriefingNote icon={Radio} text={t('simulator.briefing.instructions')} />
+        <BriefingNote
+          icon={Timer}
+          text={t('simulator.briefing.limits', {
+            parIntervalMin,
+            unitTimerWarnMin,
+            unitTimerAlarmMin,
+          })}
+        />
+      </View>
       {!canStart && <WorkOfflinePrompt />}
     </Sheet>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { Banner } from '@/components/ui/banner';
 import { useFinishSimulation } from '@/hooks/use-finish-simulation';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useScenario } from '@/hooks/use-scenario';
@@ -21,7 +22,13 @@ export function SimulationBanner(): ReactElement | null {
   const finishSimulation = useFinishSimulation();
 
   if (!isSimulation) return null;
-  if (scenario && !isReadOnly) return <ScriptPlayerBar scenario={scenario} />;
+  if (scenario && !isReadOnly) {
+    return (
+      <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+        <ScriptPlayerBar scenario={scenario} />
+      </MaxFontScaleContext>
+    );
+  }
   const hasDebrief = mode === 'live' && status === 'closed' && scenario !== undefined;
   return (
     <Banner

@@ -22,7 +22,8 @@ interface ReviewCardProps {
 
 export function ReviewCard({ item, onRetry, onShare, onDiscard }: ReviewCardProps): ReactElement {
   const { t } = useTranslation();
-  const buttonClassName = useLayout().isTablet ? 'min-w-32' : 'grow px-2';
+  const { isTablet } = useLayout();
+  const buttonClassName = isTablet ? 'min-w-32' : 'grow px-2';
   const hiddenLineCount = item.lines.length - VISIBLE_LINE_COUNT;
   return (
     <Card className="mb-3 gap-3">
@@ -39,13 +40,13 @@ export function ReviewCard({ item, onRetry, onShare, onDiscard }: ReviewCardProp
       </View>
       <View className="gap-2 rounded-control bg-surface-raised p-3">
         {item.lines.slice(0, VISIBLE_LINE_COUNT).map(({ id, time, text }) => (
-          <View key={id} className="flex-row items-baseline gap-3">
+          <View key={id} className={isTablet ? 'flex-row items-baseline gap-3' : undefined}>
             {time && (
               <Text variant="detail" tone="muted" isTabular>
                 {time}
               </Text>
             )}
-            <Text className="flex-1" numberOfLines={6}>
+            <Text className="shrink" numberOfLines={6}>
               {text}
             </Text>
           </View>

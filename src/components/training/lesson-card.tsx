@@ -7,6 +7,7 @@ import type { Lesson } from '@/api/generated/types.gen';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { COMPACT_FONT_SCALE, useFontScale } from '@/hooks/use-font-scale';
 
 import { LessonThumbnail } from './lesson-thumbnail';
 
@@ -25,13 +26,11 @@ export function LessonCard({
   onPress,
 }: LessonCardProps): ReactElement {
   const { t } = useTranslation();
-  const isTile = variant === 'tile';
+  // Large text has no room beside a thumbnail.
+  const isTile = useFontScale() > COMPACT_FONT_SCALE || variant === 'tile';
   return (
     <Card onPress={onPress} className={isTile ? 'grow p-0' : 'flex-row items-center gap-3 p-2.5'}>
-      <LessonThumbnail
-        lesson={lesson}
-        className={isTile ? 'w-full border-b' : 'w-32 rounded-lg border'}
-      />
+      <LessonThumbnail lesson={lesson} isSmall={!isTile} />
       <View className={isTile ? 'gap-0.5 px-4 pb-4 pt-2.5' : 'flex-1'}>
         <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="label" tone="muted">
@@ -39,10 +38,10 @@ export function LessonCard({
           </Text>
           {lesson.isWatched && <Badge tone="success" icon={Check} label={t('training.watched')} />}
         </View>
-        <Text variant="subheading" numberOfLines={2} className="font-bold">
+        <Text variant="subheading" className="font-bold">
           {lesson.title}
         </Text>
-        <Text variant="detail" tone="muted" numberOfLines={isTile ? 3 : 2}>
+        <Text variant="detail" tone="muted">
           {lesson.summary}
         </Text>
       </View>

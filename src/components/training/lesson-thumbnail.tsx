@@ -15,26 +15,29 @@ export function formatLessonLength({ durationSec }: Lesson): string {
 
 interface LessonThumbnailProps {
   lesson: Lesson;
-  className: string;
+  isSmall: boolean;
 }
 
-export function LessonThumbnail({ lesson, className }: LessonThumbnailProps): ReactElement {
+export function LessonThumbnail({ lesson, isSmall }: LessonThumbnailProps): ReactElement {
   return (
     <View
-      className={`aspect-[16/10] items-center justify-center overflow-hidden border-outline bg-surface-raised ${className}`}
+      className={`aspect-[16/10] items-center justify-center overflow-hidden border-outline bg-surface-raised ${isSmall ? 'w-32 rounded-lg border' : 'w-full border-b'}`}
     >
       {lesson.thumbnailUrl !== null && (
         <Image
           source={lesson.thumbnailUrl}
           accessibilityLabel=""
           contentFit="cover"
+          contentPosition="top"
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View className="h-11 w-11 items-center justify-center rounded-full bg-scrim/80 pl-0.5">
-        <Icon as={Play} tone="on-scrim" />
+      <View
+        className={`items-center justify-center rounded-full bg-scrim/80 pl-0.5 ${isSmall ? 'h-8 w-8' : 'h-11 w-11'}`}
+      >
+        <Icon as={Play} size={isSmall ? 16 : 20} tone="on-scrim" />
       </View>
-      <View className="absolute bottom-1.5 right-1.5 rounded-md bg-scrim px-1.5 py-0.5">
+      <View className="absolute bottom-1 right-1 rounded-md bg-scrim px-1.5 py-0.5">
         <Text
           variant="caption"
           tone="on-scrim"

@@ -95,6 +95,15 @@ describe('error boundary', () => {
     expect(screen.getByText('Recovered')).toBeOnTheScreen();
   });
 
+  it('shows the error message only on request', async () => {
+    await renderBrokenScreen();
+    expect(screen.queryByText('render failed')).not.toBeOnTheScreen();
+
+    await pressControl('Show details for support');
+
+    expect(screen.getByText('render failed')).toBeOnTheScreen();
+  });
+
   it('leads to the incident list from a screen that keeps throwing', async () => {
     await renderBrokenScreen();
 

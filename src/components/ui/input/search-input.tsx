@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { COMPACT_FONT_SCALE } from '@/hooks/use-font-scale';
 
 import { Input, type InputProps } from '.';
 
@@ -19,6 +20,7 @@ export function SearchInput(props: SearchInputProps): ReactElement {
     <Input
       icon={Search}
       placeholder={label}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       returnKeyType="search"
       autoCapitalize="none"
       autoCorrect={false}

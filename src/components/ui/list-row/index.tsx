@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Icon, type IconComponent } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text, type Tone } from '@/components/ui/text';
-import { useFontScale } from '@/hooks/use-font-scale';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext, useFontScale } from '@/hooks/use-font-scale';
 
 const LINE_COUNT = 3;
 
@@ -66,7 +66,7 @@ export function ListRow({
           </Text>
         ) : null}
       </View>
-      {trailing}
+      <MaxFontScaleContext value={COMPACT_FONT_SCALE}>{trailing}</MaxFontScaleContext>
     </>
   );
   return onPress ? (

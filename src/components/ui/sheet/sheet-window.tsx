@@ -9,7 +9,7 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ThemeScope } from '@/components/ui/theme';
@@ -94,5 +94,7 @@ function NestedLayer({ layer, setLayer }: NestedLayerProps): null {
 /** Opens a native modal, or inside another sheet, adds a layer to that sheet's modal. */
 export function SheetWindow(layer: Layer): ReactElement {
   const setLayer = useContext(SetLayerContext);
+  // Typing would go to the covered input. The sheet's own inputs mount, and take focus, after this.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return setLayer ? <NestedLayer layer={layer} setLayer={setLayer} /> : <ModalWindow {...layer} />;
 }

@@ -2,7 +2,7 @@ import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceApp, renderApp } from '@dev/testing/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { DeviceEventEmitter, Modal, ScrollView, TextInput } from 'react-native';
+import { DeviceEventEmitter, Keyboard, Modal, ScrollView, TextInput } from 'react-native';
 
 import { AppProviders } from '@/components/shell/app-providers';
 import { Button } from '@/components/ui/button';
@@ -88,6 +88,15 @@ describe('Sheet', () => {
 
     expect(screen.getByText('Inner')).toBeOnTheScreen();
     expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  it('dismisses the keyboard of the covered sheet when a nested sheet opens', async () => {
+    await renderSheet();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressControl('Open inner');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('closes only the nested sheet on Android Back', async () => {
