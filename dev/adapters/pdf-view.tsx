@@ -1,18 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import type { PdfViewAdapter, PdfViewProps } from '@/adapters/pdf-view/types';
 
-function PdfView({
-  uri,
-  accessibilityLabel,
-  backgroundColor,
-  onError,
-}: PdfViewProps): ReactElement | null {
-  useEffect(() => {
-    if (!navigator.pdfViewerEnabled) onError();
-  }, [onError]);
-
-  if (!navigator.pdfViewerEnabled) return null;
+function PdfView({ uri, accessibilityLabel, backgroundColor }: PdfViewProps): ReactElement {
   return (
     <iframe
       title={accessibilityLabel}
@@ -22,5 +12,5 @@ function PdfView({
   );
 }
 
-/** Uses the browser's own PDF viewer, and reports an error in a browser that has none. */
+/** Uses the browser's own PDF viewer. */
 export const browserPdfView: PdfViewAdapter = { PdfView };
