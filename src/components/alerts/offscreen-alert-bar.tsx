@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useAlerts } from '@/hooks/use-alerts';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '@/hooks/use-font-scale';
 import { useOpenAlertTarget } from '@/hooks/use-open-alert-target';
 
 import { SilenceButton } from './silence-button';
@@ -42,23 +43,25 @@ export function OffscreenAlertBar(): ReactElement | null {
       className={className}
       style={{ paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
     >
-      <View className="flex-row items-center gap-2 py-1.5 pl-4 pr-3">
-        <Icon as={icon} size={24} tone={tone} />
-        <View className="flex-1 pl-1">
-          <Text variant="heading" tone={tone} numberOfLines={1} className="text-lg">
-            {alert.title}
-          </Text>
-          <Text variant="detail" tone={tone} numberOfLines={1}>
-            {alert.body}
-          </Text>
+      <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+        <View className="flex-row items-center gap-2 py-1.5 pl-4 pr-3">
+          <Icon as={icon} size={24} tone={tone} />
+          <View className="flex-1 pl-1">
+            <Text variant="heading" tone={tone} numberOfLines={1} className="text-lg">
+              {alert.title}
+            </Text>
+            <Text variant="detail" tone={tone} numberOfLines={1}>
+              {alert.body}
+            </Text>
+          </View>
+          <SilenceButton variant={buttonVariant} />
+          <Button
+            label={t('alerts.open')}
+            variant={buttonVariant}
+            onPress={() => openTarget(alert.target)}
+          />
         </View>
-        <SilenceButton variant={buttonVariant} />
-        <Button
-          label={t('alerts.open')}
-          variant={buttonVariant}
-          onPress={() => openTarget(alert.target)}
-        />
-      </View>
+      </MaxFontScaleContext>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { SectionLabel } from '@/components/ui/section-label';
 import { listGroupsByRisk } from '@/domain/divisions/unit-groups';
+import { COMPACT_FONT_SCALE } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
 
 import { UnitCard } from './unit-card';
@@ -23,7 +24,12 @@ export function UnitColumn(): ReactElement | null {
       <ScrollView contentContainerClassName="gap-1.5 px-3 pb-3 pt-1.5">
         {groups.map(({ division, units }) => (
           <Fragment key={division?.id ?? ''}>
-            <SectionLabel numberOfLines={1} className="pt-1.5" style={{ width: CARD_WIDTH }}>
+            <SectionLabel
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              className="pt-1.5"
+              style={{ width: CARD_WIDTH }}
+            >
               {division?.name ??
                 t(groups.length > 1 ? 'board.group.unassigned' : 'board.group.units')}
             </SectionLabel>

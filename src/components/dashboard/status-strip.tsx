@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { getRitTask, isRitMissing, listRitUnits } from '@/domain/tasks/rit';
 import { getSceneCounts } from '@/domain/units/scene-counts';
 import { getShortCallSign } from '@/domain/units/short-call-signs';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useLayout } from '@/hooks/use-layout';
@@ -28,12 +29,13 @@ interface StatProps {
 /** One line on a tablet. On a phone the value sits above its label, to leave room for three. */
 function Stat({ value, label, isName = false }: StatProps): ReactElement {
   const { isTablet } = useLayout();
+  const hasLargeText = useFontScale() > 1;
   const rowClassName = isName ? 'flex-row-reverse gap-1' : 'flex-row gap-1';
   return (
     <View
       accessible
       aria-label={isName ? `${label} ${value}` : `${value} ${label}`}
-      className={`${isTablet ? rowClassName : ''} ${isName ? 'shrink' : ''}`}
+      className={`${isTablet ? rowClassName : ''} ${isName || (hasLargeText && !isTablet) ? 'shrink' : ''}`}
     >
       <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} className="max-w-40 font-bold">
         {value}
@@ -41,7 +43,7 @@ function Stat({ value, label, isName = false }: StatProps): ReactElement {
       <Text
         variant={isTablet ? 'body' : 'caption'}
         tone="muted"
-        numberOfLines={1}
+        numberOfLines={isTablet ? 1 : 2}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {label}

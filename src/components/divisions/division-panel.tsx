@@ -68,7 +68,7 @@ export function DivisionPanel({
         onPress={pressPanel}
       >
         <View className="flex-row items-center gap-2">
-          <Text variant="heading" numberOfLines={2} className="flex-1 text-lg">
+          <Text variant="subheading" numberOfLines={2} className="flex-1 font-bold">
             {name}
           </Text>
           {!isReadOnly && (

@@ -62,10 +62,8 @@ export function DragTray({
             </Text>
           ) : (
             <>
-              <SectionLabel numberOfLines={1} className="shrink">
-                {title}
-              </SectionLabel>
-              <Text variant="caption" tone="muted">
+              <SectionLabel numberOfLines={1}>{title}</SectionLabel>
+              <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
                 {hint}
               </Text>
             </>

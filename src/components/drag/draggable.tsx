@@ -77,7 +77,11 @@ export function Draggable({
 
   return (
     <GestureDetector gesture={pan} touchAction={axis === 'horizontal' ? 'pan-y' : 'pan-x'}>
-      <View collapsable={false} className={isDragged ? 'opacity-40' : 'opacity-100'}>
+      <View
+        collapsable={false}
+        aria-disabled={isDragged}
+        className={isDragged ? 'opacity-40' : 'opacity-100'}
+      >
         {children}
       </View>
     </GestureDetector>

@@ -3,6 +3,9 @@ import { ScrollView, View } from 'react-native';
 
 import { useDropZone } from './drag-context';
 
+// A measured width is rounded. Targets that filled it exactly could overflow their row and wrap.
+const ROUNDING_MARGIN = 1;
+
 interface DropScrollViewProps {
   contentClassName: string;
   onWidthChange: (width: number) => void;
@@ -34,7 +37,7 @@ export function DropScrollView({
       testID="drop-viewport"
       collapsable={false}
       className="flex-1"
-      onLayout={({ nativeEvent }) => onWidthChange(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => onWidthChange(nativeEvent.layout.width - ROUNDING_MARGIN)}
     >
       <ScrollView
         ref={scrollViewRef}

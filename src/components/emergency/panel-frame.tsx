@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useEmergencyPanel } from '@/hooks/use-emergency-panel';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '@/hooks/use-font-scale';
 import { useLayout } from '@/hooks/use-layout';
 
 import { EvacuationBar, MaydayBar } from './emergency-bars';
@@ -70,7 +71,7 @@ export function PanelFrame({
             <MaydayBar shownId={shownId} onShowPanel={showPanel} />
             <EvacuationBar shownId={shownId} onShowPanel={showPanel} />
           </View>
-          {children}
+          <MaxFontScaleContext value={COMPACT_FONT_SCALE}>{children}</MaxFontScaleContext>
         </ScrollView>
       </Sheet>
     );

@@ -34,7 +34,7 @@ function CrewRow({ row }: CrewRowProps): ReactElement {
         <Text variant="subheading" numberOfLines={2} className="font-bold text-[18px]">
           {name}
         </Text>
-        <Text variant="detail" tone={emergency ? 'danger' : 'muted'} numberOfLines={1}>
+        <Text variant="detail" tone={emergency ? 'danger' : 'muted'} numberOfLines={2}>
           {joinDetails(
             emergency && t(emergency === 'mayday' ? 'mayday.label' : 'mayday.missingLabel'),
             lastLocation,

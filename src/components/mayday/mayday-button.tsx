@@ -7,6 +7,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useDepartmentServices } from '@/hooks/use-department-services';
 import { useEmergencyCommands } from '@/hooks/use-emergency-commands';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useLayout } from '@/hooks/use-layout';
 
@@ -17,6 +18,8 @@ export function MaydayButton(): ReactElement | null {
   const { writeAccess } = useDepartmentServices();
   const { declareMayday } = useEmergencyCommands();
   const isActive = useIncidentState((state) => state.incident.status === 'active');
+  // With large text, a phone needs the icon's width for the PAR countdown.
+  const hasIcon = useFontScale() === 1 || isTablet;
   if (!isActive) return null;
 
   function handlePress(): void {
@@ -31,7 +34,7 @@ export function MaydayButton(): ReactElement | null {
       className={`flex-row items-center justify-center gap-2 rounded-control bg-danger-solid ${isTablet ? 'min-h-14 px-5' : 'min-h-13 px-3.5'}`}
       onPress={handlePress}
     >
-      <Icon as={Siren} size={22} tone="on-danger" />
+      {hasIcon && <Icon as={Siren} size={22} tone="on-danger" />}
       <Text
         tone="on-danger"
         maxFontSizeMultiplier={1.1}

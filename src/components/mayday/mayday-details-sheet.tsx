@@ -92,13 +92,13 @@ export function MaydayDetailsSheet({
       ))}
       <View role="radiogroup" aria-label={t('mayday.details.air')} className="gap-2">
         <SectionLabel>{t('mayday.details.air')}</SectionLabel>
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {AIR_LEVELS.map((air) => (
             <Chip
               key={air}
               label={t(`mayday.air.${air}`)}
               isSelected={air === mayday.air}
-              className="flex-1 px-1"
+              className="grow px-1"
               onPress={() =>
                 runCommand(
                   updateMayday,

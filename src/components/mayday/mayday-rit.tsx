@@ -28,7 +28,7 @@ export function MaydayRit({ onAssign }: MaydayRitProps): ReactElement {
           key={id}
           className="min-h-13 flex-row items-center gap-3 rounded-control bg-accent-soft pl-3.5"
         >
-          <Text tone="accent" numberOfLines={2} className="flex-1 font-semibold">
+          <Text tone="accent" className="flex-1 py-1 font-semibold">
             {t('mayday.rit.standingBy', { name })}
           </Text>
           {!isReadOnly && (

@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { listDivisionAnswers, markDivisionAccounted } from '@/domain/par/answer-par';
 import type { CurrentPar } from '@/domain/par/current-par';
+import { COMPACT_FONT_SCALE, useFontScale } from '@/hooks/use-font-scale';
 import { useRunCommand } from '@/hooks/use-run-command';
 import { joinDetails } from '@/lib/join-details';
 
@@ -18,6 +19,7 @@ interface DivisionAnswerSheetProps {
 export function DivisionAnswerSheet({ par, onClose }: DivisionAnswerSheetProps): ReactElement {
   const { t } = useTranslation();
   const runCommand = useRunCommand();
+  const isStacked = useFontScale() > COMPACT_FONT_SCALE;
   const answers = listDivisionAnswers(par);
 
   // Closing keeps a double tap from landing on the division that would move up.
@@ -36,8 +38,8 @@ export function DivisionAnswerSheet({ par, onClose }: DivisionAnswerSheetProps):
       {answers.map(({ division, rows }) => {
         const count = rows.reduce((total, { crew }) => total + crew.headCount, 0);
         return (
-          <View key={division.id} className="flex-row items-center gap-3">
-            <View className="flex-1">
+          <View key={division.id} className={isStacked ? 'gap-2' : 'flex-row items-center gap-3'}>
+            <View className={isStacked ? 'flex-none' : 'flex-1'}>
               <Text variant="subheading">
                 {joinDetails(division.name, division.supervisorName)}
               </Text>

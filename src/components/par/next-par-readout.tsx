@@ -36,6 +36,7 @@ export function NextParReadout(): ReactElement | null {
         tone={isOverdue ? 'danger' : 'default'}
         isTabular
         numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
         className="font-bold"
       >
         {par?.isOpen ? openLabel : (countdown ?? t('par.notScheduled'))}

@@ -10,7 +10,6 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import type { CurrentPar } from '@/domain/par/current-par';
 import { startPar } from '@/domain/par/start-par';
-import { COMPACT_FONT_SCALE } from '@/hooks/use-font-scale';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
 import { useLayout } from '@/hooks/use-layout';
 import { useRunCommand } from '@/hooks/use-run-command';
@@ -55,12 +54,7 @@ export function ParHeader({ par, isOverdue }: ParHeaderProps): ReactElement {
           <Text role="heading" variant="heading" isTabular numberOfLines={1}>
             {getTitle()}
           </Text>
-          <Text
-            variant="detail"
-            tone="muted"
-            numberOfLines={2}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <Text variant="detail" tone="muted" numberOfLines={2}>
             {t(`par.startedBy.${check.reason}`, { time: formatTime(check.startedAt, timezone) })}
             {isOpen && ' · '}
             {isOpen && (
@@ -68,7 +62,6 @@ export function ParHeader({ par, isOverdue }: ParHeaderProps): ReactElement {
                 since={check.startedAt}
                 variant="detail"
                 tone={isOverdue ? 'danger' : 'default'}
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 className="font-semibold"
               />
             )}

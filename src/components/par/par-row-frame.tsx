@@ -13,12 +13,12 @@ import { useLayout } from '@/hooks/use-layout';
 
 // Past these, a name does not fit beside the buttons.
 const MAX_INLINE_FONT_SCALE = 1.15;
-const MAX_INLINE_NAME_LENGTHS = { phone: 12, tablet: 28 };
+const MAX_INLINE_NAME_LENGTHS = { phone: 12, tablet: 16 };
 
 const frameStyle = tva({
-  base: 'min-h-[72px] grow justify-center gap-1.5 rounded-card border border-outline bg-surface py-2 pl-3 pr-2',
+  base: 'min-h-[72px] grow justify-center gap-1.5 rounded-card border border-outline bg-surface py-1.5 pl-3 pr-2',
   variants: {
-    isStacked: { false: 'flex-row items-center' },
+    isStacked: { true: 'py-2', false: 'flex-row items-center' },
     isOverdue: { true: 'border-warning-solid bg-warning-soft' },
     isMissing: { true: 'border-danger-solid bg-danger-soft' },
   },
@@ -44,6 +44,7 @@ export function ParRowFrame({
     useFontScale() > MAX_INLINE_FONT_SCALE ||
     crew.name.length > MAX_INLINE_NAME_LENGTHS[isTablet ? 'tablet' : 'phone'];
   const isMissing = state === 'missing';
+  const detailLineCount = isStacked ? 1 : 2;
   const hasCount = state === 'pending' && crew.group !== 'noUnit' && crew.headCount > 0;
 
   return (
@@ -59,11 +60,16 @@ export function ParRowFrame({
             </View>
           )}
         </View>
-        <View className="flex-row items-center gap-x-1.5">
+        <View className="flex-row items-start gap-x-1.5">
           {hasCount && <CrewLine headCount={crew.headCount} />}
-          <Text variant="detail" tone="muted" numberOfLines={isMissing ? 3 : 1} className="flex-1">
+          <Text
+            variant="detail"
+            tone="muted"
+            numberOfLines={isMissing ? undefined : detailLineCount}
+            className="flex-1 py-px leading-[17px]"
+          >
             {hasMayday && (
-              <Text variant="detail" tone="danger" className="font-bold">
+              <Text variant="detail" tone="danger" className="font-bold leading-[17px]">
                 {detail ? `${t('mayday.label')} · ` : t('mayday.label')}
               </Text>
             )}

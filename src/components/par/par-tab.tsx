@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { MaydayHistory } from '@/components/mayday/mayday-history';
 import { getCurrentPar } from '@/domain/par/current-par';
 import { useColumnCount } from '@/hooks/use-column-count';
-import { useFontScale } from '@/hooks/use-font-scale';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext, useFontScale } from '@/hooks/use-font-scale';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useLayout } from '@/hooks/use-layout';
 
@@ -21,7 +21,11 @@ export function ParTab(): ReactElement {
   const { columnCount, onLayout } = useColumnCount(MIN_COLUMN_WIDTH * useFontScale());
   const par = useIncidentState(getCurrentPar);
   const isOverdue = useIsParOverdue(par);
-  const header = par && <ParHeader par={par} isOverdue={isOverdue} />;
+  const header = par && (
+    <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+      <ParHeader par={par} isOverdue={isOverdue} />
+    </MaxFontScaleContext>
+  );
   return (
     <View className="flex-1" onLayout={onLayout}>
       {isTablet && header && <View className="px-4 pb-1 pt-2">{header}</View>}

@@ -18,6 +18,20 @@ it('creates a suggested division with one tap', async () => {
   expect(app.listWrittenText()).toEqual(['Roof established']);
 });
 
+it('does not suggest a division that already exists', async () => {
+  await renderDashboard(incident, { tab });
+
+  expect(screen.queryByRole('button', { name: 'Floor 1' })).not.toBeOnTheScreen();
+});
+
+it('keeps a suggestion in position, disabled, once it is tapped', async () => {
+  await renderDashboard(incident, { tab });
+
+  await pressControl('Roof');
+
+  expect(screen.getByRole('button', { name: 'Roof' })).toBeDisabled();
+});
+
 it('creates a group by name', async () => {
   await renderDashboard(incident, { tab });
 
