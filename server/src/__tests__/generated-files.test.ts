@@ -120,21 +120,21 @@ const IMPORTERS = [
   },
 ];
 
-const FILLER_BYTES = 5 * MEGABYTE - 1000;
+const PADDING_BYTES = 5 * MEGABYTE - 1000;
 const EXTREME_FILES = {
-  'line breaks': `lat,lon,gpm${'\n'.repeat(FILLER_BYTES)}`,
-  'carriage returns': `lat,lon,gpm${'\r'.repeat(FILLER_BYTES)}`,
+  'line breaks': `lat,lon,gpm${'\n'.repeat(PADDING_BYTES)}`,
+  'carriage returns': `lat,lon,gpm${'\r'.repeat(PADDING_BYTES)}`,
   'digits in GeoJSON': GEOJSON.replace(
     '"Owner":"A. Resident"',
-    `"gpm":"${'1'.repeat(FILLER_BYTES)}x"`,
+    `"gpm":"${'1'.repeat(PADDING_BYTES)}x"`,
   ),
-  'spaces in an address': GEOJSON.replace('1 Main St', `1${' '.repeat(FILLER_BYTES)}Main`),
-  'invalid rows': `lat,lon,gpm\n${'x\n'.repeat(FILLER_BYTES / 2)}`,
-  columns: `lat,lon,gpm${','.repeat(FILLER_BYTES)}\n1,1,1`,
-  quotes: `lat,lon,gpm\n${'"'.repeat(FILLER_BYTES - 1)}`,
-  digits: `lat,lon,gpm\n1,1,${'1'.repeat(FILLER_BYTES)}x`,
-  'nested arrays': `{"type":"FeatureCollection","features":[{"type":"Feature","geometry":{"type":"Polygon","coordinates":${'['.repeat(FILLER_BYTES / 2)}${']'.repeat(FILLER_BYTES / 2)}}}]}`,
-  'nested PDF objects': `%PDF-1.7\n1 0 obj\n${'['.repeat(FILLER_BYTES)}`,
+  'spaces in an address': GEOJSON.replace('1 Main St', `1${' '.repeat(PADDING_BYTES)}Main`),
+  'invalid rows': `lat,lon,gpm\n${'x\n'.repeat(PADDING_BYTES / 2)}`,
+  columns: `lat,lon,gpm${','.repeat(PADDING_BYTES)}\n1,1,1`,
+  quotes: `lat,lon,gpm\n${'"'.repeat(PADDING_BYTES - 1)}`,
+  digits: `lat,lon,gpm\n1,1,${'1'.repeat(PADDING_BYTES)}x`,
+  'nested arrays': `{"type":"FeatureCollection","features":[{"type":"Feature","geometry":{"type":"Polygon","coordinates":${'['.repeat(PADDING_BYTES / 2)}${']'.repeat(PADDING_BYTES / 2)}}}]}`,
+  'nested PDF objects': `%PDF-1.7\n1 0 obj\n${'['.repeat(PADDING_BYTES)}`,
 };
 
 test.for(IMPORTERS)(

@@ -39,6 +39,14 @@ export async function fetchPdfPages(
   return text.map((page) => page.replace(/\s+/g, ' '));
 }
 
+export async function fetchPdfText(
+  user: TestUser,
+  incidentId: string,
+  format?: 'pdf' | 'ics214',
+): Promise<string> {
+  return (await fetchPdfPages(user, incidentId, format)).join(' ');
+}
+
 /** Returns each sheet's rows, header included, by the sheet's name. */
 export async function fetchSheets(
   user: TestUser,

@@ -10,8 +10,8 @@ import type { AddressLookup, KnownAddress } from './schemas.js';
 const MAX_SUGGESTION_COUNT = 5;
 const MAX_CANDIDATE_COUNT = 50;
 const MAX_QUERY_WORD_COUNT = 10;
-/** About 200 m. Points with one address that lie further apart are different places. */
-const SAME_PLACE_DEGREES = 0.002;
+/** About 200 m. Points with one address that lie further apart are different locations. */
+const SAME_LOCATION_DEGREES = 0.002;
 /** A plan marks the building itself, and a hydrant only stands near it. */
 const SOURCE_PRIORITY: KnownAddress['source'][] = ['plan', 'overlay', 'hydrant'];
 
@@ -63,8 +63,11 @@ async function listCandidates(
     .limit(MAX_CANDIDATE_COUNT);
 }
 
-function isSamePlace(a: Candidate, b: Candidate): boolean {
-  return Math.max(Math.abs(a.lat - b.lat), Math.abs(a.lon - b.lon)) < SAME_PLACE_DEGREES;
+function isSameLocation(first: Candidate, second: Candidate): boolean {
+  return (
+    Math.max(Math.abs(first.lat - second.lat), Math.abs(first.lon - second.lon)) <
+    SAME_LOCATION_DEGREES
+  );
 }
 
 function toKnownAddress({ address, lat, lon, source }: Candidate): KnownAddress {
@@ -82,7 +85,7 @@ async function findMatch(
     or(eq(column, normalizedQuery), like(column, `${normalizedQuery},%`)),
   );
   const [best] = candidates;
-  if (!best || !candidates.every((candidate) => isSamePlace(best, candidate))) return null;
+  if (!best || !candidates.every((candidate) => isSameLocation(best, candidate))) return null;
   return toKnownAddress(best);
 }
 
@@ -101,13 +104,13 @@ async function listSuggestions(
   const candidates = await listCandidates(database, departmentId, (column) =>
     and(...patterns.map((pattern) => sql`${column} ~ ${pattern}`)),
   );
-  const isFirstOfPlace = (candidate: Candidate): boolean =>
+  const isFirstAtLocation = (candidate: Candidate): boolean =>
     candidate ===
     candidates.find(
       (other) =>
-        other.normalizedAddress === candidate.normalizedAddress && isSamePlace(other, candidate),
+        other.normalizedAddress === candidate.normalizedAddress && isSameLocation(other, candidate),
     );
-  return candidates.filter(isFirstOfPlace).slice(0, MAX_SUGGESTION_COUNT).map(toKnownAddress);
+  return candidates.filter(isFirstAtLocation).slice(0, MAX_SUGGESTION_COUNT).map(toKnownAddress);
 }
 
 /** Resolves an address from the department's own data. It never interpolates or guesses. */

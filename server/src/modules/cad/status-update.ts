@@ -26,7 +26,7 @@ function isNewStatus(
   return status !== 'released' && statusAt !== undefined && statusAt > (previous.statusAt ?? '');
 }
 
-function findReasonToKeep(summary: IncidentSummary, unit: UnitRecord): string | undefined {
+function findReleaseBlocker(summary: IncidentSummary, unit: UnitRecord): string | undefined {
   if (hasOpenEmergency(summary, unit.id)) return 'open Mayday or Missing';
   return unit.assignmentId ? `assigned to ${getTaskName(summary, unit) ?? 'a task'}` : undefined;
 }
@@ -118,9 +118,10 @@ export function buildStatusUpdate(
     status === 'dispatched' ? `${callSign} dispatched` : describeStatus(callSign, status);
 
   const unit = getRecord(summary, 'unitOnScene', unitOnSceneId);
-  const reasonToKeep = unit && status === 'released' ? findReasonToKeep(summary, unit) : undefined;
-  if (reasonToKeep !== undefined) {
-    const text = `${callSign} cleared by dispatch but kept on the board (${reasonToKeep})`;
+  const releaseBlocker =
+    unit && status === 'released' ? findReleaseBlocker(summary, unit) : undefined;
+  if (releaseBlocker !== undefined) {
+    const text = `${callSign} cleared by dispatch but kept on the board (${releaseBlocker})`;
     return { changes: [reportChange], descriptions: [text] };
   }
   const unitChanges = unit

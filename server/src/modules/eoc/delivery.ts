@@ -147,7 +147,7 @@ export const deliverRequestJob: Job<z.infer<typeof deliverySchema>> = defineJob(
     }
     if (await attemptDelivery(dependencies, current)) return;
 
-    // The queue's own backoff has no upper bound, and a fire cannot wait an hour between attempts.
+    // The queue's own backoff has no upper bound, and a request is too urgent for a long delay.
     const delaySeconds = Math.min(2 ** failureCount, MAX_RETRY_DELAY_SECONDS);
     const runAt = new Date(clock.now().getTime() + delaySeconds * 1000);
     const data = { departmentId, requestId, failureCount: failureCount + 1 };

@@ -56,8 +56,8 @@ function getApplicableFields(
     return isDeletedByUndo ? { deletedAt: null, ...fields } : fields;
   }
   const sourceEntryId = writers.deletedAt?.id ?? record.createdByEntryId;
-  const isHeldByOthers = sourceEntryId !== undoesEntryId || lastEntryId !== undoesEntryId;
-  return fields.deletedAt && isHeldByOthers ? {} : fields;
+  const isReferencedByOthers = sourceEntryId !== undoesEntryId || lastEntryId !== undoesEntryId;
+  return fields.deletedAt && isReferencedByOthers ? {} : fields;
 }
 
 function mergeChange(state: MergeState, change: Change, entry: StoredLogEntry): void {

@@ -106,7 +106,7 @@ export async function updateMember(
   }
 }
 
-/** Also resets a password. The old one works until the code is used, so nobody is cut off mid-fire. */
+/** Also resets a password. The old password and its sessions work until the code is used. */
 export async function inviteMember(
   write: SettingsWrite,
   id: string,

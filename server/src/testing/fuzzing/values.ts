@@ -15,7 +15,7 @@ interface FullSchema extends JsonSchema {
 /** Gives values that reach past validation for a field, such as a real id; or undefined. */
 export type GetKnownValues = (fieldName: string) => unknown[] | undefined;
 
-const AWKWARD_TEXTS = [
+const EDGE_CASE_TEXTS = [
   'Engine 1',
   'Structure fire',
   '',
@@ -36,7 +36,7 @@ const AWKWARD_TEXTS = [
   'W'.repeat(4000),
 ];
 
-const AWKWARD_TIMES = [
+const EDGE_CASE_TIMES = [
   '2026-03-14T13:00:00.000Z',
   '2026-03-15T14:00:00.000Z',
   '2026-03-08T02:30:00-05:00',
@@ -60,10 +60,10 @@ export const invalidValue: fc.Arbitrary<unknown> = fc.oneof(
 
 function buildText({ format, minLength = 0, maxLength = 200 }: FullSchema): fc.Arbitrary<string> {
   if (format === 'uuid') return fc.uuid({ version: 4 });
-  if (format === 'date-time') return fc.constantFrom(...AWKWARD_TIMES);
+  if (format === 'date-time') return fc.constantFrom(...EDGE_CASE_TIMES);
   if (format === 'email') return fc.uuid().map((id) => `${id}@example.org`);
   return fc
-    .oneof(fc.constantFrom(...AWKWARD_TEXTS), fc.string({ unit: 'grapheme' }))
+    .oneof(fc.constantFrom(...EDGE_CASE_TEXTS), fc.string({ unit: 'grapheme' }))
     .map((text) => Array.from(text.padEnd(minLength, 'x')).slice(0, maxLength).join(''));
 }
 

@@ -162,7 +162,16 @@ describe('throttling', () => {
 });
 
 describe('an inactive subscription', () => {
-  test('is reported at sign-in, and that session cannot start an incident', async () => {
+  test('is reported at sign-in', async () => {
+    const { id, admin } = await createTestDepartment(server);
+    await setSubscription(server.dependencies.database, id, false);
+
+    const { body } = await signIn(admin).expect(200);
+
+    expect(body.department.subscriptionActive).toBe(false);
+  });
+
+  test('stops a new session from starting an incident', async () => {
     const { id, admin } = await createTestDepartment(server);
     await setSubscription(server.dependencies.database, id, false);
 
@@ -172,7 +181,6 @@ describe('an inactive subscription', () => {
       .auth(body.token, { type: 'bearer' })
       .send({ entry: buildStartedEntry(admin) });
 
-    expect(body.department.subscriptionActive).toBe(false);
     expect(response.body.code).toBe('subscriptionInactive');
   });
 

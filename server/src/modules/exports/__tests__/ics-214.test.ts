@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createTestDepartment, type TestUser } from '../../../testing/test-department.js';
-import { fetchPdfPages } from '../../../testing/test-exports.js';
+import { fetchPdfText } from '../../../testing/test-exports.js';
 import { buildChange, getMinuteTime, startWorkingFire } from '../../../testing/test-fireground.js';
 import { appendEntry, startIncident } from '../../../testing/test-incident.js';
 import { useTestServer } from '../../../testing/test-server.js';
@@ -16,10 +16,6 @@ beforeEach(async () => {
   incidentId = await startWorkingFire(admin);
 });
 
-async function fetchPdfText(format?: 'pdf' | 'ics214'): Promise<string> {
-  return (await fetchPdfPages(admin, incidentId, format)).join(' ');
-}
-
 describe('ICS 214', () => {
   it.each([
     ['the incident name', '1. Incident Name 418 Alder Street Structure fire'],
@@ -29,14 +25,14 @@ describe('ICS 214', () => {
     ['the activities', '03/14/2026 10:05 Engine 1 assigned Fire attack'],
     ['the preparer', '8. Prepared by Dana Morgan'],
   ])('fills in %s', async (_subject, expectedText) => {
-    expect(await fetchPdfText('ics214')).toContain(expectedText);
+    expect(await fetchPdfText(admin, incidentId, 'ics214')).toContain(expectedText);
   });
 
   it('gives the offset of a time after a daylight saving change', async () => {
     incidentId = await startIncident(admin, { startedAt: '2025-11-02T05:30:00.000Z' });
     await appendEntry(admin, incidentId, { at: '2025-11-02T06:30:00.000Z', text: 'Rekindle' });
 
-    expect(await fetchPdfText('ics214')).toContain(
+    expect(await fetchPdfText(admin, incidentId, 'ics214')).toContain(
       '11/02/2025 01:30 Incident started 11/02/2025 01:30 UTC-05:00 Rekindle',
     );
   });
@@ -54,6 +50,6 @@ describe('ICS 214', () => {
       changes: [buildChange('unitOnScene', { deletedAt: getMinuteTime(0) }, change.recordId)],
     });
 
-    expect(await fetchPdfText('ics214')).not.toContain('Ladder 9');
+    expect(await fetchPdfText(admin, incidentId, 'ics214')).not.toContain('Ladder 9');
   });
 });

@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createTestDepartment, type TestUser } from '../../../testing/test-department.js';
-import { downloadExport, fetchPdfPages } from '../../../testing/test-exports.js';
+import { downloadExport, fetchPdfText } from '../../../testing/test-exports.js';
 import { buildChange, getMinuteTime, startWorkingFire } from '../../../testing/test-fireground.js';
 import { appendEntry } from '../../../testing/test-incident.js';
 import { useTestServer } from '../../../testing/test-server.js';
@@ -18,10 +18,6 @@ beforeEach(async () => {
   server.clock.set(getMinuteTime(20 * 60));
   incidentId = await startWorkingFire(admin);
 });
-
-async function fetchPdfText(format?: 'pdf' | 'ics214'): Promise<string> {
-  return (await fetchPdfPages(admin, incidentId, format)).join(' ');
-}
 
 describe('photos in the report', () => {
   const JPEG_STREAM_FILTER = '/DCTDecode';
@@ -59,12 +55,12 @@ describe('photos in the report', () => {
     expect((await downloadExport(admin, incidentId, 'pdf')).includes(JPEG_STREAM_FILTER)).toBe(
       false,
     );
-    expect(await fetchPdfText()).toContain('[Deleted] Side C photo');
+    expect(await fetchPdfText(admin, incidentId)).toContain('[Deleted] Side C photo');
   });
 
   it('prints a notice in place of a damaged image', async () => {
     await addPhoto((await readJpeg()).subarray(0, 30));
 
-    expect(await fetchPdfText()).toContain('This photo cannot be printed');
+    expect(await fetchPdfText(admin, incidentId)).toContain('This photo cannot be printed');
   });
 });

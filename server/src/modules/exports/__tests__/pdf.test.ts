@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createTestDepartment, type TestUser } from '../../../testing/test-department.js';
-import { fetchPdfPages } from '../../../testing/test-exports.js';
+import { fetchPdfPages, fetchPdfText } from '../../../testing/test-exports.js';
 import { getMinuteTime, startWorkingFire } from '../../../testing/test-fireground.js';
 import {
   appendEntry,
@@ -23,10 +23,6 @@ beforeEach(async () => {
   incidentId = await startWorkingFire(admin);
 });
 
-async function fetchPdfText(format?: 'pdf' | 'ics214'): Promise<string> {
-  return (await fetchPdfPages(admin, incidentId, format)).join(' ');
-}
-
 describe('PDF incident report', () => {
   it.each([
     ['the start with its offset', 'Mar 14, 2026 10:00:00 UTC-04:00'],
@@ -41,7 +37,7 @@ describe('PDF incident report', () => {
     ['a log entry', '10:10:00 0:10:00 Owner suspects arson Dana Morgan'],
     ['that an active incident is preliminary', 'Preliminary, still active'],
   ])('prints %s', async (_subject, expectedText) => {
-    expect(await fetchPdfText()).toContain(expectedText);
+    expect(await fetchPdfText(admin, incidentId)).toContain(expectedText);
   });
 
   it("ends each commander's term when the next one begins", async () => {
@@ -53,7 +49,7 @@ describe('PDF incident report', () => {
     });
     await closeIncident(admin, incidentId, getMinuteTime(50));
 
-    expect(await fetchPdfText()).toContain(
+    expect(await fetchPdfText(admin, incidentId)).toContain(
       'Dana Morgan 10:00:00 10:20:00 Incident started DC Ellis 10:20:00 10:50:00',
     );
   });
@@ -61,29 +57,31 @@ describe('PDF incident report', () => {
   it('dates a time that falls after midnight', async () => {
     await appendEntry(admin, incidentId, { at: getMinuteTime(15 * 60), text: 'Rekindle' });
 
-    expect(await fetchPdfText()).toContain('Mar 15 01:00:00 15:00:00 Rekindle');
+    expect(await fetchPdfText(admin, incidentId)).toContain('Mar 15 01:00:00 15:00:00 Rekindle');
   });
 
   it('prints a duration of over 100 hours in full', async () => {
     server.clock.set(getMinuteTime(1000 * 60));
 
-    expect(await fetchPdfText()).toContain('1000:00:00 Duration');
+    expect(await fetchPdfText(admin, incidentId)).toContain('1000:00:00 Duration');
   });
 
   it('prints an emoji', async () => {
     await appendEntry(admin, incidentId, { text: 'Second 🚒 due' });
 
-    expect(await fetchPdfText()).toContain('Second 🚒 due');
+    expect(await fetchPdfText(admin, incidentId)).toContain('Second 🚒 due');
   });
 
   it('says where to find the characters that its fonts lack', async () => {
     await appendEntry(admin, incidentId, { text: '王伟' });
 
-    expect(await fetchPdfText()).toContain('only the CSV and Excel exports can show');
+    expect(await fetchPdfText(admin, incidentId)).toContain(
+      'only the CSV and Excel exports can show',
+    );
   });
 
   it('has no notice about missing characters when it prints them all', async () => {
-    expect(await fetchPdfText()).not.toContain('Boxes replace');
+    expect(await fetchPdfText(admin, incidentId)).not.toContain('Boxes replace');
   });
 
   it.each(['pdf', 'ics214'] as const)(
@@ -92,7 +90,7 @@ describe('PDF incident report', () => {
       const address = `${'WAREHOUSE '.repeat(29)}DOCK-NINE`;
       incidentId = await startIncident(admin, { address });
 
-      expect(await fetchPdfText(format)).toContain(address);
+      expect(await fetchPdfText(admin, incidentId, format)).toContain(address);
     },
   );
 
@@ -110,12 +108,12 @@ describe('PDF incident report', () => {
     const lines = Array.from({ length: 200 }, (_, index) => `line-${index}`);
     await appendEntry(admin, incidentId, { text: lines.join('\n') });
 
-    expect((await fetchPdfText()).match(/line-\d+/g)).toEqual(lines);
+    expect((await fetchPdfText(admin, incidentId)).match(/line-\d+/g)).toEqual(lines);
   });
 
   it('loses no character of a word that is wider than its column', async () => {
     await appendEntry(admin, incidentId, { text: 'Ø'.repeat(500) });
 
-    expect((await fetchPdfText()).match(/Ø/g)).toHaveLength(500);
+    expect((await fetchPdfText(admin, incidentId)).match(/Ø/g)).toHaveLength(500);
   });
 });

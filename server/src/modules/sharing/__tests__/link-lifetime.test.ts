@@ -15,7 +15,7 @@ import {
   startIncident,
 } from '../../../testing/test-incident.js';
 import { useTestServer } from '../../../testing/test-server.js';
-import { sharedIncidentListSchema, type ShareLink, shareLinkSchema } from '../schemas.js';
+import { listSharedIds, startSharing } from './share-requests.js';
 
 const server = useTestServer();
 let department: TestDepartment;
@@ -28,24 +28,13 @@ beforeEach(async () => {
   incidentId = await startIncident(admin);
 });
 
-async function startSharing(user = admin, id = incidentId): Promise<ShareLink> {
-  return shareLinkSchema.parse((await user.api.post(`/incidents/${id}/share`).expect(200)).body);
-}
-
 async function stopSharing(): Promise<void> {
   await admin.api.delete(`/incidents/${incidentId}/share`).expect(204);
 }
 
-async function listSharedIds(user: TestUser): Promise<string[]> {
-  const { incidents } = sharedIncidentListSchema.parse(
-    (await user.api.get('/shared').expect(200)).body,
-  );
-  return incidents.map((incident) => incident.incidentId);
-}
-
 describe('the end of a link', () => {
   it('comes at once when sharing stops', async () => {
-    const { token } = await startSharing();
+    const { token } = await startSharing(admin, incidentId);
 
     await stopSharing();
 
@@ -54,16 +43,16 @@ describe('the end of a link', () => {
   });
 
   it('is final when sharing starts again', async () => {
-    const { token } = await startSharing();
+    const { token } = await startSharing(admin, incidentId);
     await stopSharing();
 
-    await startSharing();
+    await startSharing(admin, incidentId);
 
     await server.api.get(`/shared/${token}`).expect(404);
   });
 
   it('is final when a restore brings its row back', async () => {
-    const { token } = await startSharing();
+    const { token } = await startSharing(admin, incidentId);
     await stopSharing();
 
     await server.dependencies.database.insert(shareLinks).values({ incidentId, token });
@@ -73,7 +62,7 @@ describe('the end of a link', () => {
   });
 
   it('is logged once when the request is repeated', async () => {
-    await startSharing();
+    await startSharing(admin, incidentId);
     await stopSharing();
     await stopSharing();
 
@@ -83,7 +72,7 @@ describe('the end of a link', () => {
   });
 
   it('comes 24 hours after the incident closes', async () => {
-    const { token } = await startSharing();
+    const { token } = await startSharing(admin, incidentId);
     await closeIncident(admin, incidentId);
 
     server.clock.advance(hoursToMilliseconds(24) - 1);
@@ -100,7 +89,7 @@ describe('the end of a link', () => {
   });
 
   it('comes when the incident is deleted', async () => {
-    const { token } = await startSharing();
+    const { token } = await startSharing(admin, incidentId);
     const changes = [
       buildIncidentChange(incidentId, { deletedAt: server.clock.now().toISOString() }),
     ];
@@ -117,7 +106,7 @@ describe('an unknown token', () => {
   });
 
   it('is throttled without affecting a working link', async () => {
-    const { token } = await startSharing();
+    const { token } = await startSharing(admin, incidentId);
     for (let index = 0; index < 100; index += 1) await server.api.get(`/shared/unknown-${index}`);
 
     await server.api.get('/shared/unknown').expect(429);

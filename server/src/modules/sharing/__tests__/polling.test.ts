@@ -4,30 +4,25 @@ import type { TestUser } from '../../../testing/test-department.js';
 import { buildChange, getMinuteTime } from '../../../testing/test-fireground.js';
 import { appendEntry, createTestIncident } from '../../../testing/test-incident.js';
 import { useTestServer } from '../../../testing/test-server.js';
-import { type SharedDashboard, sharedDashboardSchema, shareLinkSchema } from '../schemas.js';
+import { fetchDashboard, startSharing } from './share-requests.js';
 
 const server = useTestServer();
 let admin: TestUser;
 let incidentId: string;
 let token: string;
 
-async function fetchDashboard(): Promise<SharedDashboard> {
-  return sharedDashboardSchema.parse((await server.api.get(`/shared/${token}`).expect(200)).body);
-}
-
 beforeEach(async () => {
   ({ admin, incidentId } = await createTestIncident(server));
   server.clock.set(getMinuteTime(10));
-  const response = await admin.api.post(`/incidents/${incidentId}/share`).expect(200);
-  ({ token } = shareLinkSchema.parse(response.body));
-  await fetchDashboard();
+  ({ token } = await startSharing(admin, incidentId));
+  await fetchDashboard(server, token);
 });
 
 it("a repeated poll reads no entry's changes while the log is unchanged", async () => {
   const querySpy = vi.spyOn(server.dependencies.database.$client, 'query');
   onTestFinished(() => querySpy.mockRestore());
 
-  await fetchDashboard();
+  await fetchDashboard(server, token);
 
   const statements = JSON.stringify(querySpy.mock.calls);
   expect(statements).toContain('share_links');
@@ -37,12 +32,12 @@ it("a repeated poll reads no entry's changes while the log is unchanged", async 
 it('a repeated poll carries the current time', async () => {
   server.clock.set(getMinuteTime(11));
 
-  expect(await fetchDashboard()).toMatchObject({ generatedAt: getMinuteTime(11) });
+  expect(await fetchDashboard(server, token)).toMatchObject({ generatedAt: getMinuteTime(11) });
 });
 
 it('a repeated poll shows an offline entry that is older than the latest one', async () => {
   const changes = [buildChange('victim', { tag: 'V1' })];
   await appendEntry(admin, incidentId, { at: getMinuteTime(1), changes });
 
-  expect((await fetchDashboard()).victimCounts.total).toBe(1);
+  expect((await fetchDashboard(server, token)).victimCounts.total).toBe(1);
 });

@@ -12,7 +12,7 @@ import {
   startIncident,
 } from '../../../testing/test-incident.js';
 import { useTestServer } from '../../../testing/test-server.js';
-import { sharedIncidentListSchema, type ShareLink, shareLinkSchema } from '../schemas.js';
+import { listSharedIds, startSharing } from './share-requests.js';
 
 const server = useTestServer();
 let department: TestDepartment;
@@ -25,27 +25,19 @@ beforeEach(async () => {
   incidentId = await startIncident(admin);
 });
 
-async function startSharing(user = admin, id = incidentId): Promise<ShareLink> {
-  return shareLinkSchema.parse((await user.api.post(`/incidents/${id}/share`).expect(200)).body);
-}
-
-async function listSharedIds(user: TestUser): Promise<string[]> {
-  const { incidents } = sharedIncidentListSchema.parse(
-    (await user.api.get('/shared').expect(200)).body,
-  );
-  return incidents.map((incident) => incident.incidentId);
-}
-
 describe('starting to share', () => {
   it('gives a link that works with no session', async () => {
-    const { token, url } = await startSharing();
+    const { token, url } = await startSharing(admin, incidentId);
 
     await server.api.get(`/shared/${token}`).expect(200);
     await server.api.get(url.replace(server.url, '')).expect(200).expect('Content-Type', /html/);
   });
 
   it('gives concurrent requests one link and one log entry', async () => {
-    const [first, second] = await Promise.all([startSharing(), startSharing()]);
+    const [first, second] = await Promise.all([
+      startSharing(admin, incidentId),
+      startSharing(admin, incidentId),
+    ]);
 
     expect(second).toEqual(first);
     expect((await fetchLog(admin, incidentId)).map(({ kind }) => kind)).toEqual([
@@ -80,7 +72,7 @@ describe('starting to share', () => {
   });
 
   it('keeps the token out of the incident log and the request log', async () => {
-    const { token } = await startSharing();
+    const { token } = await startSharing(admin, incidentId);
     await server.api.get(`/shared/${token}`).expect(200);
     await server.api.get(`/shared/${token}/report`).expect(200);
 
@@ -93,13 +85,13 @@ describe('starting to share', () => {
 describe('GET /shared', () => {
   it('lists only the incidents that have sharing on', async () => {
     await startIncident(admin);
-    await startSharing();
+    await startSharing(admin, incidentId);
 
     expect(await listSharedIds(await department.signIn('member'))).toEqual([incidentId]);
   });
 
   it("leaves out another department's links", async () => {
-    await startSharing();
+    await startSharing(admin, incidentId);
 
     expect(await listSharedIds((await createTestDepartment(server)).admin)).toEqual([]);
   });

@@ -5,7 +5,7 @@ import { buildChange, getMinuteTime, startWorkingFire } from '../../../testing/t
 import { appendEntry, buildIncidentChange, closeIncident } from '../../../testing/test-incident.js';
 import { useTestServer } from '../../../testing/test-server.js';
 import type { Change, RecordType } from '../../log/changes.js';
-import { type SharedDashboard, sharedDashboardSchema, shareLinkSchema } from '../schemas.js';
+import { fetchDashboard, startSharing } from './share-requests.js';
 
 const server = useTestServer();
 let admin: TestUser;
@@ -16,16 +16,8 @@ beforeEach(async () => {
   ({ admin } = await createTestDepartment(server));
   server.clock.set(getMinuteTime(16));
   incidentId = await startWorkingFire(admin);
-  ({ token } = shareLinkSchema.parse(
-    (await admin.api.post(`/incidents/${incidentId}/share`)).body,
-  ));
+  ({ token } = await startSharing(admin, incidentId));
 });
-
-async function fetchDashboard(): Promise<SharedDashboard> {
-  return sharedDashboardSchema
-    .strict()
-    .parse((await server.api.get(`/shared/${token}`).expect(200)).body);
-}
 
 async function fetchPage(): Promise<string> {
   return (await server.api.get(`/shared/${token}/report`).expect(200)).text;
@@ -36,7 +28,7 @@ async function fetchPageText(): Promise<string> {
 }
 
 async function fetchRecordId(recordType: RecordType): Promise<string | undefined> {
-  const { records } = await fetchDashboard();
+  const { records } = await fetchDashboard(server, token);
   return records.find((record) => record.recordType === recordType)?.recordId;
 }
 
@@ -55,11 +47,13 @@ describe("a viewer's responses", () => {
     ['what happened in the Mayday', 'Fell through'],
     ['log text', 'on scene with'],
   ])('do not hold %s', async (_subject, privateText) => {
-    expect(JSON.stringify(await fetchDashboard()) + (await fetchPage())).not.toContain(privateText);
+    expect(JSON.stringify(await fetchDashboard(server, token)) + (await fetchPage())).not.toContain(
+      privateText,
+    );
   });
 
   it('do not hold a member id or a department id', async () => {
-    const responses = JSON.stringify(await fetchDashboard()) + (await fetchPage());
+    const responses = JSON.stringify(await fetchDashboard(server, token)) + (await fetchPage());
 
     expect(responses).not.toMatch(new RegExp(`${admin.member.id}|${admin.member.departmentId}`));
   });
@@ -68,11 +62,13 @@ describe("a viewer's responses", () => {
     const key = 'a-cad-key-for-this-test';
     await admin.api.put('/integrations/cad').send({ key }).expect(204);
 
-    expect(JSON.stringify(await fetchDashboard()) + (await fetchPage())).not.toContain(key);
+    expect(JSON.stringify(await fetchDashboard(server, token)) + (await fetchPage())).not.toContain(
+      key,
+    );
   });
 
   it('hold no victim, photo or marker record', async () => {
-    const { records } = await fetchDashboard();
+    const { records } = await fetchDashboard(server, token);
 
     expect([...new Set(records.map(({ recordType }) => recordType))]).toEqual([
       'incident',
@@ -88,7 +84,7 @@ describe("a viewer's responses", () => {
   });
 
   it('hold victim counts', async () => {
-    expect((await fetchDashboard()).victimCounts).toEqual({
+    expect((await fetchDashboard(server, token)).victimCounts).toEqual({
       total: 1,
       immediate: 1,
       delayed: 0,

@@ -8,12 +8,14 @@ export function parseText(text: string, options: Partial<ParseOptions> = {}): Pa
   return parseHydrantFile(Buffer.from(text), { allowMissingFlow: false, ...options });
 }
 
-export function buildCsv(goodRowCount: number, badRowCount: number): string {
-  const goodRows = Array.from(
-    { length: goodRowCount },
+export function buildCsv(validRowCount: number, invalidRowCount: number): string {
+  const validRows = Array.from(
+    { length: validRowCount },
     (_item, index) => `42.${index + 1},-71.1,1000`,
   );
-  return ['lat,lon,gpm', ...goodRows, ...Array<string>(badRowCount).fill('42.3,-71.1,')].join('\n');
+  return ['lat,lon,gpm', ...validRows, ...Array<string>(invalidRowCount).fill('42.3,-71.1,')].join(
+    '\n',
+  );
 }
 
 export function buildGeoJson(...features: object[]): string {

@@ -11,8 +11,8 @@ describe('rejection', () => {
     [17, 2, 'tooManyBadRows'],
     [1, 1, undefined],
     [0, 1, 'tooManyBadRows'],
-  ])('with %i good and %i bad rows is %s', (goodRowCount, badRowCount, expectedCode) => {
-    expect(parseText(buildCsv(goodRowCount, badRowCount)).rejection?.code).toBe(expectedCode);
+  ])('with %i valid and %i invalid rows is %s', (validRowCount, invalidRowCount, expectedCode) => {
+    expect(parseText(buildCsv(validRowCount, invalidRowCount)).rejection?.code).toBe(expectedCode);
   });
 
   it('names projected coordinates and asks for WGS84', () => {
