@@ -92,16 +92,18 @@ for (const [name, test] of [
   ['real', realTest],
 ] as const) {
   test.describe(`the ${name} server`, () => {
-    test('refuses a wrong password, and a token after sign-out', async ({
-      target: { client, email },
-    }) => {
-      const wrongSignIn = api.signIn({ client, body: { email, password: 'wrong' } });
-      expect(await getFailure(wrongSignIn)).toMatchObject({
+    test('refuses a wrong password', async ({ target: { client, email } }) => {
+      const request = api.signIn({ client, body: { email, password: 'wrong' } });
+
+      expect(await getFailure(request)).toMatchObject({
         status: 401,
         code: 'invalidCredentials',
       });
+    });
 
+    test('refuses a token after sign-out', async ({ target: { client } }) => {
       await api.signOut({ client });
+
       expect(await getFailure(api.getSession({ client }))).toMatchObject({
         status: 401,
         code: 'unauthenticated',
@@ -150,7 +152,7 @@ for (const [name, test] of [
 
     test('lists a closed incident, and leaves it out of the snapshot', async ({ target }) => {
       const { client } = target;
-      const active = await startIncident(target);
+      const activeStart = await startIncident(target);
       const { incidentId, at } = await startIncident(target);
       await updateIncident(target, incidentId, { status: 'closed', closedAt: at });
 
@@ -159,7 +161,7 @@ for (const [name, test] of [
         (await api.listIncidents({ client, query: { status: 'closed' } })).data,
       );
 
-      expect(snapshot.entries.map(({ id }) => id)).toEqual([active.id]);
+      expect(snapshot.entries.map(({ id }) => id)).toEqual([activeStart.id]);
       expect(list).toMatchObject({ incidents: [{ id: incidentId }], nextCursor: null });
     });
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { DEMO_PLACES } from '../dev/seed/district/places';
+import { DEMO_LOCATIONS } from '../dev/seed/district/locations';
 import { fetchIncidentState, startSeededIncident } from '../dev/seed/incident-writer';
 import { seedDistrict } from '../dev/seed/map';
 import { fetchLogText } from './support/board';
@@ -11,7 +11,7 @@ import { pressButton } from './support/settings';
 import { dragByTouch, startTouch } from './support/touch';
 
 const ADDRESS = '418 Alder Street';
-const ALDER_FIRE = { address: ADDRESS, ...DEMO_PLACES[ADDRESS] };
+const ALDER_FIRE = { address: ADDRESS, ...DEMO_LOCATIONS[ADDRESS] };
 
 test.beforeEach(({ admin }) => seedDistrict({ admin }));
 
@@ -126,7 +126,7 @@ test('with location denied, a typed address places the incident and centers the 
   await expect(getIncidentPin(page)).toBeInViewport();
   const incidentId = new URL(page.url()).pathname.split('/')[2] ?? '';
   expect((await fetchIncidentState(admin, incidentId)).incident).toMatchObject({
-    ...DEMO_PLACES[ADDRESS],
+    ...DEMO_LOCATIONS[ADDRESS],
   });
 });
 

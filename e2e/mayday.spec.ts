@@ -1,10 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { fetchIncidentState } from '../dev/seed/incident-writer';
 import { getUnitCard, seedUnit } from './support/board';
 import { LAYOUTS } from './support/devices';
 import { expect, test } from './support/fixtures';
 import { getButton, getEmergencyBar, seedHouseFire } from './support/safety';
+import { selectTab } from './support/tabs';
 
 const EMERGENCY_KINDS = [
   'maydayDeclared',
@@ -24,13 +23,6 @@ const TAB_NAMES = [
   'Photos',
   'Log',
 ];
-
-async function selectTab(page: Page, name: string): Promise<void> {
-  const tab = page.getByRole('tab', { name, exact: true });
-  if (await tab.isVisible()) return tab.click();
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('dialog').getByRole('button', { name }).click();
-}
 
 test('a house fire runs through two Maydays and an evacuation, partly offline', async ({
   admin,

@@ -3,15 +3,12 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { RETRY_TIMEOUT_MS } from './support/node-devices';
+import { selectTab } from './support/tabs';
 
 const OFFLINE_BANNER = 'Offline — saving locally';
 
-async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name }).click();
-}
-
 async function addNote(page: Page, text: string): Promise<void> {
-  await openTab(page, 'Log');
+  await selectTab(page, 'Log');
   await page.getByRole('button', { name: 'Add note' }).click();
   await page.getByLabel('Note', { exact: true }).fill(text);
   await page.getByRole('button', { name: 'Add to log' }).click();
@@ -27,7 +24,7 @@ test('acceptance check 7: a victim and a note added offline reach a second devic
   await expect(tablet.getByText('Synced', { exact: true })).toBeVisible();
 
   await tablet.context().setOffline(true);
-  await openTab(tablet, 'Victims');
+  await selectTab(tablet, 'Victims');
   await tablet.getByRole('button', { name: 'Add immediate victim' }).click();
   await addNote(tablet, 'Gas meter shut off on side B');
 

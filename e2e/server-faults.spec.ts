@@ -4,7 +4,7 @@ import { getFreePort } from '@dev/stack/ports';
 import { startServerProcess } from '@dev/stack/server-process';
 
 import { expect } from './support/fixtures';
-import { expectNotesEverywhere, writeNotes } from './support/notes';
+import { expectNotesReplicated, writeNotes } from './support/notes';
 import { test } from './support/temporary-cluster';
 
 // The app's real queue and sync loop against real processes.
@@ -46,7 +46,7 @@ for (const fault of ['the server is killed', 'PostgreSQL crashes'] as const) {
     );
     await (isServerFault ? server.start() : cluster.start());
 
-    await expectNotesEverywhere(admin, [writer, watcher], id, texts);
+    await expectNotesReplicated(admin, [writer, watcher], id, texts);
   });
 }
 
@@ -67,7 +67,7 @@ test('a waiting device receives what is written while the listener is dropped', 
 
   const texts = writeNotes(writer, id, 'Unannounced', 3);
 
-  await expectNotesEverywhere(admin, [watcher], id, texts);
+  await expectNotesReplicated(admin, [watcher], id, texts);
 });
 
 test('devices on two server processes converge', async ({ admin, server, startDevice }) => {
@@ -88,7 +88,7 @@ test('devices on two server processes converge', async ({ admin, server, startDe
       writeNotes(device, id, `Device ${index}`, 250),
     );
 
-    await expectNotesEverywhere(admin, devices, id, texts);
+    await expectNotesReplicated(admin, devices, id, texts);
   } finally {
     await secondServer.stop();
   }

@@ -11,7 +11,7 @@ import { closeIncident } from '@/domain/closing/close-incident';
 import { buildSampleDispatch, sendDispatch } from '../dev/integrations/dispatch';
 import { DEMO_CAD_KEY } from '../dev/integrations/keys';
 import { expect } from './support/fixtures';
-import { expectNotesEverywhere, writeNotes } from './support/notes';
+import { expectNotesReplicated, writeNotes } from './support/notes';
 import { test } from './support/temporary-cluster';
 
 /** Returns the path of the dump. */
@@ -40,7 +40,7 @@ test('devices put back what restoring an older pg_dump lost', async ({
   const [chiefDevice, memberDevice] = [await startDevice(admin), await startDevice(firefighter)];
   const devices = [chiefDevice, memberDevice];
   const earlierTexts = writeNotes(memberDevice, id, 'Before the dump', 3);
-  await expectNotesEverywhere(admin, devices, id, earlierTexts);
+  await expectNotesReplicated(admin, devices, id, earlierTexts);
   const dumpPath = await dumpDatabase(server, testInfo);
 
   // The dump lacks later notes, a CAD incident, and a member who wrote to that incident.
@@ -52,22 +52,22 @@ test('devices put back what restoring an older pg_dump lost', async ({
     admin.department.id,
     buildSampleDispatch(),
   );
-  const newcomerDevice = await startDevice(
+  const newMemberDevice = await startDevice(
     await createAccount(admin, { name: 'Ana Ortiz', rank: '', role: 'member' }),
   );
-  const newcomerTexts = writeNotes(newcomerDevice, dispatchId, 'Newcomer', 2);
-  await expectNotesEverywhere(admin, devices, id, [...earlierTexts, ...laterTexts]);
-  await expectNotesEverywhere(admin, devices, dispatchId, newcomerTexts);
+  const newMemberTexts = writeNotes(newMemberDevice, dispatchId, 'New member', 2);
+  await expectNotesReplicated(admin, devices, id, [...earlierTexts, ...laterTexts]);
+  await expectNotesReplicated(admin, devices, dispatchId, newMemberTexts);
 
   await server.stop();
   const queuedTexts = writeNotes(memberDevice, dispatchId, 'During the restore', 2);
   await restoreDatabase(server, dumpPath);
   await server.start();
 
-  await expectNotesEverywhere(admin, devices, id, [...earlierTexts, ...laterTexts]);
-  await expectNotesEverywhere(admin, devices, dispatchId, [...newcomerTexts, ...queuedTexts]);
+  await expectNotesReplicated(admin, devices, id, [...earlierTexts, ...laterTexts]);
+  await expectNotesReplicated(admin, devices, dispatchId, [...newMemberTexts, ...queuedTexts]);
   const { entries } = await fetchIncidentState(admin, dispatchId);
-  expect(entries.find(({ text }) => text === 'Newcomer 0')).toMatchObject({
+  expect(entries.find(({ text }) => text === 'New member 0')).toMatchObject({
     memberName: 'Ana Ortiz',
     isRecovered: true,
   });
@@ -83,7 +83,7 @@ test('an entry that was queued offline is late for an incident closed after a re
   const dumpPath = await dumpDatabase(server, testInfo);
   // These take the device past the sequence that the close will have in the restored log.
   const lostTexts = writeNotes(await startDevice(admin), incident.id, 'After the dump', 3);
-  await expectNotesEverywhere(admin, [device], incident.id, lostTexts);
+  await expectNotesReplicated(admin, [device], incident.id, lostTexts);
   device.adapters.network.setConnected(false);
   const queuedTexts = writeNotes(device, incident.id, 'Offline', 1);
   await server.stop();
@@ -94,7 +94,7 @@ test('an entry that was queued offline is late for an incident closed after a re
 
   device.adapters.network.setConnected(true);
 
-  await expectNotesEverywhere(admin, [device], incident.id, [...lostTexts, ...queuedTexts]);
+  await expectNotesReplicated(admin, [device], incident.id, [...lostTexts, ...queuedTexts]);
   const { entries } = await fetchIncidentState(admin, incident.id);
   expect(entries.find(({ text }) => text === 'Offline 0')).toMatchObject({ isLate: true });
 });

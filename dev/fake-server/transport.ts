@@ -44,18 +44,18 @@ function toAxiosResponse(
 export function createFakeTransport(handleRequest: RequestHandler): AxiosAdapter {
   return async (config) => {
     const controller = new AbortController();
-    let interrupt: (error: Error) => void = () => undefined;
-    const interruption = new Promise<never>((_resolve, reject) => (interrupt = reject));
-    const cancel = (): void => interrupt(new CanceledError());
+    let rejectRequest: (error: Error) => void = () => undefined;
+    const interruption = new Promise<never>((_resolve, reject) => (rejectRequest = reject));
+    const cancelRequest = (): void => rejectRequest(new CanceledError());
     const timeout = setTimeout(
-      () => interrupt(new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, config)),
+      () => rejectRequest(new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, config)),
       config.timeout,
     );
-    config.signal?.addEventListener?.('abort', cancel);
+    config.signal?.addEventListener?.('abort', cancelRequest);
 
     try {
-      const handling = handleRequest(toRequest(config), controller.signal);
-      const fakeResponse = await Promise.race([interruption, handling]);
+      const pendingResponse = handleRequest(toRequest(config), controller.signal);
+      const fakeResponse = await Promise.race([interruption, pendingResponse]);
       if (!fakeResponse) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
       const response = toAxiosResponse(fakeResponse, config);
       if (config.validateStatus?.(response.status) ?? true) return response;
@@ -63,7 +63,7 @@ export function createFakeTransport(handleRequest: RequestHandler): AxiosAdapter
       throw new AxiosError(message, AxiosError.ERR_BAD_RESPONSE, config, undefined, response);
     } finally {
       clearTimeout(timeout);
-      config.signal?.removeEventListener?.('abort', cancel);
+      config.signal?.removeEventListener?.('abort', cancelRequest);
       controller.abort();
     }
   };

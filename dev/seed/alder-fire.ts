@@ -11,7 +11,7 @@ import { listAddableUnits } from '@/domain/units/addable-units';
 import { formatMemberName } from '@/lib/member-name';
 
 import { getTask, getUnit } from '../testing/builders/units';
-import { DEMO_PLACES } from './district/places';
+import { DEMO_LOCATIONS } from './district/locations';
 import { type IncidentWriter, startSeededIncident } from './incident-writer';
 import type { SeedContext } from './types';
 
@@ -105,7 +105,7 @@ function addArrival(
 export async function seedAlderFire({ admin }: SeedContext): Promise<IncidentWriter> {
   const incident = await startSeededIncident(admin, {
     address: ADDRESS,
-    ...DEMO_PLACES[ADDRESS],
+    ...DEMO_LOCATIONS[ADDRESS],
     minutesAgo: MINUTES_AGO,
   });
 

@@ -6,8 +6,8 @@ import { findActiveUnit } from '@/domain/units/unit-summary';
 
 import { buildBuildingPlan } from './district/building-plan';
 import { buildHydrantCsv } from './district/hydrants';
+import { DEMO_LOCATIONS, getAlderScenePosition } from './district/locations';
 import { buildOverlays } from './district/overlays';
-import { DEMO_PLACES, getAlderScenePosition } from './district/places';
 import type { IncidentWriter } from './incident-writer';
 import type { SeedContext } from './types';
 
@@ -51,8 +51,8 @@ export async function seedDistrict({
     kind: 'plan',
     name: address,
     address,
-    lat: String(DEMO_PLACES[address].lat),
-    lon: String(DEMO_PLACES[address].lon),
+    lat: String(DEMO_LOCATIONS[address].lat),
+    lon: String(DEMO_LOCATIONS[address].lon),
     hazardNote: 'Lightweight truss floor. Gas shut-off on side B',
     file: new File([Uint8Array.from(await buildBuildingPlan())], '418-alder-street.pdf'),
   });

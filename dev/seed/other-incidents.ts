@@ -11,7 +11,7 @@ import { listVictims } from '@/domain/victims/victims';
 
 import { getTask, getUnit } from '../testing/builders/units';
 import { activateAccount, type ApiSession } from './accounts';
-import { DEMO_PLACES } from './district/places';
+import { DEMO_LOCATIONS } from './district/locations';
 import { type IncidentWriter, startSeededIncident } from './incident-writer';
 import type { SeedContext } from './types';
 
@@ -19,7 +19,7 @@ const DAY_MINUTES = 1440;
 const MUTUAL_AID_CREW = [{ name: null }, { name: null }, { name: null }];
 
 interface IncidentPlan {
-  address: keyof typeof DEMO_PLACES;
+  address: keyof typeof DEMO_LOCATIONS;
   incidentType: string;
   minutesAgo: number;
   /** A call sign that the department lacks arrives as mutual aid. */
@@ -96,7 +96,7 @@ async function startPlannedIncident(
     address,
     incidentType,
     minutesAgo,
-    ...DEMO_PLACES[address],
+    ...DEMO_LOCATIONS[address],
   });
   incident.run(addNote, { text: plan.note }, 0.6);
 

@@ -6,7 +6,7 @@ import type { NodeDevice } from '@dev/testing/node-device';
 import type { Choices } from './actions';
 
 const TEN_MINUTES_MS = 600_000;
-const MAXIMUM_PAUSE_MS = 40;
+const MAX_PAUSE_MS = 40;
 
 interface FaultContext {
   device: NodeDevice;
@@ -27,7 +27,7 @@ export const FAULTS = {
   async advanceRequests({ device: { adapters, services }, choices: [first, second] }) {
     adapters.storage.isFull = second % 4 === 0;
     services.connection.requestRetry();
-    await sleep(first % MAXIMUM_PAUSE_MS);
+    await sleep(first % MAX_PAUSE_MS);
     adapters.storage.isFull = false;
   },
   async switchMember({ device, sessions, choices: [first] }) {

@@ -25,7 +25,7 @@ function listNotes(state: IncidentState | null | undefined): string[] {
 }
 
 /** The server and every device come to hold each of `texts` exactly once. */
-export async function expectNotesEverywhere(
+export async function expectNotesReplicated(
   admin: ApiSession,
   devices: NodeDevice[],
   incidentId: string,

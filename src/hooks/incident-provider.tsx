@@ -28,15 +28,18 @@ export function IncidentProvider({
   const { status, retry } = useLoadIncident(incidentId);
   if (status !== 'ready') return renderFallback({ status, retry });
   return (
-    <HeldIncidentProvider key={incidentId} incidentId={incidentId}>
+    <LoadedIncidentProvider key={incidentId} incidentId={incidentId}>
       {children}
-    </HeldIncidentProvider>
+    </LoadedIncidentProvider>
   );
 }
 
-type HeldIncidentProviderProps = Omit<IncidentProviderProps, 'renderFallback'>;
+type LoadedIncidentProviderProps = Omit<IncidentProviderProps, 'renderFallback'>;
 
-function HeldIncidentProvider({ incidentId, children }: HeldIncidentProviderProps): ReactElement {
+function LoadedIncidentProvider({
+  incidentId,
+  children,
+}: LoadedIncidentProviderProps): ReactElement {
   const { incidents, writeAccess } = useDepartmentServices();
   const store = useMemo(() => createIncidentStore(incidents, incidentId), [incidents, incidentId]);
   const isClosed = useStoreSelector(store, ({ incident }) => incident.status === 'closed');

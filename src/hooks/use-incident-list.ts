@@ -37,24 +37,24 @@ export function useIncidentList(search: string): IncidentList {
   const { incidents, sync } = useDepartmentServices();
   const isOnline = useIsOnline();
   const hasSnapshot = useStoreSelector(sync.store, (state) => state.hasSnapshot);
-  const heldIds = useStoreSelector(incidents.store, ({ states }) => new Set(states.keys()));
-  const heldStates = useIncidentStates((states) =>
+  const loadedIds = useStoreSelector(incidents.store, ({ states }) => new Set(states.keys()));
+  const loadedStates = useIncidentStates((states) =>
     states.filter(({ incident }) => !incident.isSimulation && matchesSearch(incident, search)),
   );
   const server = useClosedIncidents(search);
 
   const serverRows = server.incidents.filter(
-    (row) => !heldIds.has(row.id) && matchesSearch(row, search),
+    (row) => !loadedIds.has(row.id) && matchesSearch(row, search),
   );
-  const heldRows = heldStates
+  const loadedRows = loadedStates
     .map(({ incident }) => incident)
     .filter(({ status }) => status === 'closed');
   const rowsById = new Map<string, ClosedIncident>(
-    [...serverRows, ...heldRows].map((row) => [row.id, row]),
+    [...serverRows, ...loadedRows].map((row) => [row.id, row]),
   );
 
   return {
-    activeStates: heldStates.filter(({ incident }) => incident.status === 'active'),
+    activeStates: loadedStates.filter(({ incident }) => incident.status === 'active'),
     closedIncidents: [...rowsById.values()].sort(
       (first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt),
     ),

@@ -20,11 +20,11 @@ export function useLoadIncident(incidentId: string): IncidentLoad {
     const state = states.get(incidentId);
     return state && { isDeleted: state.incident.deletedAt !== null };
   });
-  const isHeld = incident !== undefined;
+  const isLoaded = incident !== undefined;
 
   const query = useQuery({
     queryKey: ['incidentLog', incidentId],
-    enabled: !isHeld,
+    enabled: !isLoaded,
     gcTime: 0,
     async queryFn({ signal }) {
       if (!incidents.loadState(incidentId)) await downloader.download(incidentId, signal);
@@ -33,8 +33,8 @@ export function useLoadIncident(incidentId: string): IncidentLoad {
   });
 
   useEffect(() => {
-    if (isHeld) cache.updateSummary(incidentId, { lastUsedAt: clock.getTime() });
-  }, [cache, clock, incidentId, isHeld]);
+    if (isLoaded) cache.updateSummary(incidentId, { lastUsedAt: clock.getTime() });
+  }, [cache, clock, incidentId, isLoaded]);
 
   function getStatus(): IncidentLoad['status'] {
     if (incident) return incident.isDeleted ? 'notFound' : 'ready';

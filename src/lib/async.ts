@@ -44,9 +44,9 @@ export async function runInterruptible<Result>(
   signal: AbortSignal,
 ): Promise<Result> {
   const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  const unsubscribers = [addAbortListener(signal, abort), source(abort)];
-  if (signal.aborted) abort();
+  const abortOperation = (): void => controller.abort();
+  const unsubscribers = [addAbortListener(signal, abortOperation), source(abortOperation)];
+  if (signal.aborted) abortOperation();
   try {
     return await operation(controller.signal);
   } finally {

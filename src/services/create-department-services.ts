@@ -71,20 +71,28 @@ export function createDepartmentServices(
   const incidents = createIncidentLogs(cache, queue, clock);
   const review = createWriteReview(queue, incidents);
   const downloader = createIncidentDownloader(client, cache, incidents);
-  const shared = {
+  const commonDependencies = {
     ...dependencies,
-    ...{ queue, cache, syncPosition, incidents, review, downloader },
+    queue,
+    cache,
+    syncPosition,
+    incidents,
+    review,
+    downloader,
     getMember: () => getSession().member,
   };
 
   const { department } = getSession();
-  const writer = createEntryWriter(shared);
+  const writer = createEntryWriter(commonDependencies);
   const photoStorage = storage.createScope('photos');
   const photos = startPhotoService(
-    { ...shared, writer, departmentId: department.id, storage: photoStorage },
+    { ...commonDependencies, writer, departmentId: department.id, storage: photoStorage },
     signal,
   );
-  const sync = startSyncLoop({ ...shared, onRestoreDetected: photos.uploadAgain }, signal);
+  const sync = startSyncLoop(
+    { ...commonDependencies, onRestoreDetected: photos.requeueUploads },
+    signal,
+  );
   const resourceDependencies = {
     client,
     connection,
@@ -95,7 +103,10 @@ export function createDepartmentServices(
     open: (definition) => openCachedResource(definition, resourceDependencies, signal),
   };
   const settings = createSettingsResource(resources.open(SETTINGS_RESOURCE), queue, department);
-  void runUploader({ ...shared, onRequestAccepted: settings.applyAcceptedRequest }, signal);
+  void runUploader(
+    { ...commonDependencies, onRequestAccepted: settings.applyAcceptedRequest },
+    signal,
+  );
 
   return {
     cache,

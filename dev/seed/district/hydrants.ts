@@ -1,5 +1,5 @@
 import { AVENUE_NAMES, getGridPosition, getNoise, listIntersections, STREET_NAMES } from './grid';
-import { ALDER_AT_FOURTH } from './places';
+import { ALDER_AT_FOURTH } from './locations';
 
 const CURB_OFFSET_METERS = 10;
 /** The number of the hydrant 300 ft from 418 Alder Street. */

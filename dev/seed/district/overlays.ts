@@ -14,7 +14,7 @@ import {
   listIntersections,
   STREET_NAMES,
 } from './grid';
-import { DEMO_PLACES } from './places';
+import { DEMO_LOCATIONS } from './locations';
 
 const SETBACK_METERS = 22;
 const COMMERCIAL_STREETS = ['Main Street', 'Harbor Avenue'];
@@ -99,7 +99,7 @@ export function buildOverlays(): Record<string, FeatureCollection> {
   ]);
   const addressPoints = new Map<string, number[]>([
     ...buildings.map(({ address, center }) => [address, center] as const),
-    ...Object.entries(DEMO_PLACES).map(
+    ...Object.entries(DEMO_LOCATIONS).map(
       ([address, place]) => [address, toCoordinates(place)] as const,
     ),
   ]);

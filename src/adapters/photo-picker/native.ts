@@ -11,13 +11,13 @@ function toPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedPhoto[
   return (assets ?? []).map(({ uri, exif }) => ({ uri, takenAt: parseExifTime(exif) }));
 }
 
-async function encodeJpeg(uri: string, maximumEdgePx: number): Promise<Uint8Array> {
+async function encodeJpeg(uri: string, maxEdgePx: number): Promise<Uint8Array> {
   const context = ImageManipulator.manipulate(uri);
   // The rendered size has the EXIF orientation applied, which the picker's size may not.
   const original = await context.renderAsync();
   const { width, height } = original;
-  if (Math.max(width, height) > maximumEdgePx) {
-    context.resize(width > height ? { width: maximumEdgePx } : { height: maximumEdgePx });
+  if (Math.max(width, height) > maxEdgePx) {
+    context.resize(width > height ? { width: maxEdgePx } : { height: maxEdgePx });
   }
   const image = await context.renderAsync();
   const { base64 } = await image.saveAsync({

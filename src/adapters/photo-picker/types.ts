@@ -15,6 +15,6 @@ export interface PhotoPickerAdapter {
   pickFromLibrary(): Promise<PickedPhoto[]>;
   /** Returns, once, the result of a picker during which Android ended the app's process. */
   recoverInterruptedPick(): Promise<PickedPhoto[]>;
-  /** Returns the photo as a JPEG without metadata, scaled down to fit `maximumEdgePx`. */
-  encodeJpeg(uri: string, maximumEdgePx: number): Promise<Uint8Array>;
+  /** Returns the photo as a JPEG without metadata, scaled down to fit `maxEdgePx`. */
+  encodeJpeg(uri: string, maxEdgePx: number): Promise<Uint8Array>;
 }

@@ -23,10 +23,10 @@ export const chooseTemplate: Command<{ template: Template }> = (state, { templat
   const addition = needsTemplate(state) ? addTemplate(state, { template }, context) : null;
   if (!addition) return null;
   const details = { type: template.incidentType, category: template.category };
-  const renaming = updateIncidentDetails(state, details, context);
+  const typeUpdate = updateIncidentDetails(state, details, context);
   return {
     ...addition,
     text: `${template.incidentType} template chosen for ${state.incident.type}`,
-    changes: [...addition.changes, ...(renaming?.changes ?? [])],
+    changes: [...addition.changes, ...(typeUpdate?.changes ?? [])],
   };
 };

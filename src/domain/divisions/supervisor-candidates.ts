@@ -28,8 +28,8 @@ export function listSupervisorCandidates(
   }
 
   const presentMemberIds = new Set(listPeople(state).map((person) => person.memberId));
-  const absent = members
+  const absentCandidates = members
     .filter((member) => member.isActive && !presentMemberIds.has(member.id))
     .map(({ id, name, rank }) => ({ key: id, memberId: id, name, rank, callSign: null }));
-  return [...inDivision, ...outsideDivision, ...absent];
+  return [...inDivision, ...outsideDivision, ...absentCandidates];
 }

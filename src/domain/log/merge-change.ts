@@ -60,14 +60,14 @@ function getApplicableFields(
       ([field, value]) => value !== undefined && !(change.isInitial && record.fieldWrites[field]),
     ),
   );
-  if (undoesEntryId && fields.deletedAt && !isHeldOnlyBy(record, undoesEntryId)) return {};
+  if (undoesEntryId && fields.deletedAt && !isReferencedOnlyBy(record, undoesEntryId)) return {};
 
   const isDeletedByUndo = record.deletedAt !== null && record.fieldWrites.deletedAt?.isUndo;
   return isDeletedByUndo && !undoesEntryId ? { deletedAt: null, ...fields } : fields;
 }
 
 /** True when `entryId` created or restored `record` and no entry has named it since. */
-function isHeldOnlyBy(record: BaseRecord, entryId: string): boolean {
+function isReferencedOnlyBy(record: BaseRecord, entryId: string): boolean {
   const sourceEntryId = record.fieldWrites.deletedAt?.entryId ?? record.createdByEntryId;
   return sourceEntryId === entryId && record.lastEntryId === entryId;
 }

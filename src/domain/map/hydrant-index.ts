@@ -63,9 +63,9 @@ export function findWaterSupply(hydrants: readonly Hydrant[], position: Position
   const [closest = null] = listNearestHydrants(hydrants, position, { maxCount: 1 });
   if (!closest || closest.hydrant.isInService) return { nearest: closest, outOfService: null };
 
-  const [nearest = null] = listNearestHydrants(hydrants, position, {
+  const [nearestInService = null] = listNearestHydrants(hydrants, position, {
     maxCount: 1,
     predicate: (hydrant) => hydrant.isInService,
   });
-  return { nearest, outOfService: closest };
+  return { nearest: nearestInService, outOfService: closest };
 }

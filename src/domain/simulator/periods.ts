@@ -11,11 +11,13 @@ export interface Period {
 /** Splits a log at each entry. An action that was undone counts as never taken. */
 export function listPeriods({ incidentId, entries }: IncidentState): Period[] {
   const undoneIds = new Set(entries.map((entry) => entry.undoesEntryId));
-  const keptEntries = entries.filter((entry) => !entry.undoesEntryId && !undoneIds.has(entry.id));
+  const effectiveEntries = entries.filter(
+    (entry) => !entry.undoesEntryId && !undoneIds.has(entry.id),
+  );
   let state = reduceLogEntries(incidentId, []);
-  return keptEntries.map((entry, index) => {
+  return effectiveEntries.map((entry, index) => {
     state = applyLogEntry(state, entry);
-    const endAt = Date.parse((keptEntries[index + 1] ?? entry).at);
+    const endAt = Date.parse((effectiveEntries[index + 1] ?? entry).at);
     return { startAt: Date.parse(entry.at), endAt, state };
   });
 }

@@ -29,11 +29,11 @@ export function formatPosition({ lat, lon }: Position): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
 
-export function isSamePosition(a: Position | null, b: Position | null): boolean {
-  return a?.lat === b?.lat && a?.lon === b?.lon;
+export function isSamePosition(first: Position | null, second: Position | null): boolean {
+  return first?.lat === second?.lat && first?.lon === second?.lon;
 }
 
 /** The planar midpoint, for positions on one screen. */
-export function getMidpoint(a: Position, b: Position): Position {
-  return { lat: (a.lat + b.lat) / 2, lon: (a.lon + b.lon) / 2 };
+export function getMidpoint(first: Position, second: Position): Position {
+  return { lat: (first.lat + second.lat) / 2, lon: (first.lon + second.lon) / 2 };
 }

@@ -65,11 +65,11 @@ export function snapToPosition(
   candidates: readonly Position[],
   radius: number,
 ): Position {
-  let best = { position: unprojectPoint(viewport, point), distance: radius };
+  let nearest = { position: unprojectPoint(viewport, point), distance: radius };
   for (const { lat, lon } of candidates) {
     const { x, y } = projectPosition(viewport, { lat, lon });
     const distance = Math.hypot(x - point.x, y - point.y);
-    if (distance <= best.distance) best = { position: { lat, lon }, distance };
+    if (distance <= nearest.distance) nearest = { position: { lat, lon }, distance };
   }
-  return best.position;
+  return nearest.position;
 }

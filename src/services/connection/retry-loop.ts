@@ -5,11 +5,11 @@ import { createTimeoutSource, runInterruptible, waitForEvent } from '@/lib/async
 import type { Connection } from './connection';
 
 const INITIAL_BACKOFF_MS = 1000;
-const MAXIMUM_BACKOFF_MS = 15_000;
+const MAX_BACKOFF_MS = 15_000;
 
 /** Exponential backoff. Jitter keeps a department's devices from retrying in step. */
 function getBackoffDelay(failureCount: number): number {
-  const ceilingMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAXIMUM_BACKOFF_MS);
+  const ceilingMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
   return ceilingMs * (0.5 + Math.random() / 2);
 }
 

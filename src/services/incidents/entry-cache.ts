@@ -5,7 +5,7 @@ import type { StoredLogEntry } from '@/api/generated/types.gen';
 import { cachedEntrySchema } from '../storage/entry-schemas';
 import type { VersionedStorage } from '../storage/versioned-storage';
 
-const MAXIMUM_CLOSED_INCIDENT_COUNT = 20;
+const MAX_CLOSED_INCIDENT_COUNT = 20;
 const SUMMARY_KEY = 'summary';
 
 const summarySchema = z.object({
@@ -112,7 +112,7 @@ export function createEntryCache(storage: VersionedStorage): EntryCache {
       [...incidents]
         .filter(([, { summary }]) => !summary.isActive)
         .sort(([, first], [, second]) => second.summary.lastUsedAt - first.summary.lastUsedAt)
-        .slice(MAXIMUM_CLOSED_INCIDENT_COUNT)
+        .slice(MAX_CLOSED_INCIDENT_COUNT)
         .map(([incidentId]) => incidentId),
     hasFailedWrite: () => hasFailedWrite,
   };

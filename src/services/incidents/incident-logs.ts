@@ -75,10 +75,10 @@ export function createIncidentLogs(
   }
 
   function rebuildState(incidentId: string): void {
-    const heldEntries = entryIndexes.get(incidentId)?.values();
+    const loadedEntries = entryIndexes.get(incidentId)?.values();
     // A held entry that is queued again, after a database restore, is no longer a stored one.
-    const storedEntries = heldEntries
-      ? [...heldEntries].filter(({ id, sequence }) => sequence !== undefined && !queue.has(id))
+    const storedEntries = loadedEntries
+      ? [...loadedEntries].filter(({ id, sequence }) => sequence !== undefined && !queue.has(id))
       : cache.readEntries(incidentId);
     const pendingEntries = listPendingEntries().filter((entry) => entry.incidentId === incidentId);
     // An entry that is in both lists stays queued until the server confirms it again.
@@ -111,13 +111,13 @@ export function createIncidentLogs(
   function addStoredEntries(incidentId: string, entries: readonly StoredLogEntry[]): void {
     loadState(incidentId);
     const changedEntries = entries.filter(({ id, sequence, at }) => {
-      const heldEntry = entryIndexes.get(incidentId)?.get(id);
-      return queue.has(id) || heldEntry?.sequence !== sequence || heldEntry.at !== at;
+      const loadedEntry = entryIndexes.get(incidentId)?.get(id);
+      return queue.has(id) || loadedEntry?.sequence !== sequence || loadedEntry.at !== at;
     });
     const isCached = changedEntries.map(cache.writeEntry).every(Boolean);
     const queuedIds = changedEntries.map(({ id }) => id).filter(queue.has);
     // If the cache write failed, the queue's copy is what survives a restart with no server.
-    queue.remove(queuedIds, { isKeptOnDisk: !isCached });
+    queue.remove(queuedIds, { isRetainedOnDisk: !isCached });
     addEntries(incidentId, changedEntries);
   }
 

@@ -2,7 +2,7 @@ import { applyLogEntry, compareEntries, reduceLogEntries } from '@/domain/log/re
 import type { IncidentEntry, IncidentState } from '@/domain/log/types';
 
 /** Above this many additions, one replay is cheaper than copying the state for each. */
-const MAXIMUM_INCREMENTAL_COUNT = 25;
+const MAX_INCREMENTAL_COUNT = 25;
 
 export interface EntryUpdate {
   entry: IncidentEntry;
@@ -41,7 +41,7 @@ export function mergeEntries(state: IncidentState, updates: readonly EntryUpdate
   const additions = updates.flatMap(({ entry, previousEntry }) => (previousEntry ? [] : [entry]));
   const entries = additions.length < updates.length ? [...state.entries] : undefined;
   const replacedIndexes: number[] = [];
-  let isReplayNeeded = additions.length > MAXIMUM_INCREMENTAL_COUNT;
+  let isReplayNeeded = additions.length > MAX_INCREMENTAL_COUNT;
 
   for (const { entry, previousEntry } of updates) {
     if (!entries || !previousEntry) continue;

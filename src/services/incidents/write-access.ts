@@ -24,10 +24,10 @@ export function createWriteAccess(
   signal: AbortSignal,
 ): WriteAccess {
   const store = createStore<WriteAccessState>(() => ({ isUnlocked: false }));
-  const unlock = (): void => store.setState({ isUnlocked: true });
+  const unlockWrites = (): void => store.setState({ isUnlocked: true });
 
   function unlockIfOnline(): void {
-    if (connection.store.getState().status === 'online') unlock();
+    if (connection.store.getState().status === 'online') unlockWrites();
   }
 
   unlockIfOnline();
@@ -36,6 +36,6 @@ export function createWriteAccess(
   return {
     store,
     canWrite: (incidentId) => store.getState().isUnlocked || incidents.hasLocalWrites(incidentId),
-    unlock,
+    unlock: unlockWrites,
   };
 }

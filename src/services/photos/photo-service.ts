@@ -30,7 +30,7 @@ export interface PhotoService {
   /** Downloads the image unless the device has it. Resolves to null while the server has none. */
   loadUri(reference: PhotoReference, signal?: AbortSignal): Promise<string | null>;
   /** Queues this device's own images again, after a database restore. */
-  uploadAgain(): void;
+  requeueUploads(): void;
 }
 
 interface PhotoDependencies {
@@ -135,7 +135,7 @@ export function startPhotoService(
       await download;
       return findUri(reference.photoId);
     },
-    uploadAgain() {
+    requeueUploads() {
       for (const [photoId, { status }] of files.store.getState().files) {
         if (status !== 'downloaded') files.setStatus(photoId, 'pending');
       }

@@ -3,8 +3,8 @@ import type { LogEntry } from '@/api/generated/types.gen';
 import { isStartEntry } from '../incidents/start-entry';
 import type { EntryWrite, QueuedWrite, RequestWrite } from './types';
 
-const MAXIMUM_ENTRY_COUNT = 100;
-const MAXIMUM_BYTE_COUNT = 500_000;
+const MAX_ENTRY_COUNT = 100;
+const MAX_BYTE_COUNT = 500_000;
 
 export type Batch =
   | { type: 'request'; writes: [RequestWrite] }
@@ -28,7 +28,7 @@ export function selectBatch(pendingWrites: IterableIterator<QueuedWrite>): Batch
   for (const write of pendingWrites) {
     if (write.type !== 'entry' || write.entry.incidentId !== incidentId) break;
     byteCount += getByteCount(write.entry);
-    if (writes.length === MAXIMUM_ENTRY_COUNT || byteCount > MAXIMUM_BYTE_COUNT) break;
+    if (writes.length === MAX_ENTRY_COUNT || byteCount > MAX_BYTE_COUNT) break;
     writes.push(write);
   }
   return { type: 'entries', incidentId, writes };

@@ -34,8 +34,8 @@ export interface WriteQueue {
   prependEntries(entries: readonly LogEntry[]): void;
   /** Sets or clears the `refusal` of queued writes. Each keeps its position. */
   update(writes: readonly QueuedWrite[]): void;
-  /** With `isKeptOnDisk`, the writes are pending again after a restart. */
-  remove(writeIds: readonly string[], options?: { isKeptOnDisk: boolean }): void;
+  /** With `isRetainedOnDisk`, the writes are pending again after a restart. */
+  remove(writeIds: readonly string[], options?: { isRetainedOnDisk: boolean }): void;
 }
 
 function isRefused(write: QueuedWrite): write is RefusedWrite {
@@ -121,7 +121,7 @@ export function createWriteQueue(storage: VersionedStorage, createId: () => stri
       if (writeIds.length === 0) return;
       const hasOnlyPendingEntries = writeIds.every((id) => pending.get(id)?.type === 'entry');
       for (const id of writeIds) {
-        if (!options?.isKeptOnDisk) storage.remove(id);
+        if (!options?.isRetainedOnDisk) storage.remove(id);
         [pending, refused, unreadable].forEach((writes) => writes.delete(id));
       }
       store.setState(hasOnlyPendingEntries ? { pendingCount: pending.size } : buildState());

@@ -60,14 +60,14 @@ export function createSessionService(
 
   /** A subscription that lapses while the app runs blocks only the next start. */
   async function refreshSession({ canBlock }: { canBlock: boolean }): Promise<void> {
-    const refreshed = current;
-    if (!refreshed) return;
-    const { data } = await getSession({ client, signal: refreshed.controller.signal });
-    if (refreshed !== current) return;
+    const refreshedCredentials = current;
+    if (!refreshedCredentials) return;
+    const { data } = await getSession({ client, signal: refreshedCredentials.controller.signal });
+    if (refreshedCredentials !== current) return;
 
     const { member, department, mapboxAccessToken } = data;
     const session = { member, department, mapboxAccessToken };
-    refreshed.session = session;
+    refreshedCredentials.session = session;
     sessionStorage.update(session);
     const isRunning = store.getState().status === 'signedIn' && !canBlock;
     store.setState({ session, status: isRunning ? 'signedIn' : getStatus(session) });
@@ -91,11 +91,14 @@ export function createSessionService(
   function openSession({ session, token }: Credentials): void {
     current?.controller.abort();
     if (appSignal.aborted) return;
-    const opened = { session, token, controller: new AbortController() };
-    current = opened;
-    const departmentServices = openDepartment(() => opened.session, opened.controller.signal);
+    const openCredentials = { session, token, controller: new AbortController() };
+    current = openCredentials;
+    const departmentServices = openDepartment(
+      () => openCredentials.session,
+      openCredentials.controller.signal,
+    );
     store.setState({ status: getStatus(session), session, isExpired: false, departmentServices });
-    refreshOnSettingsChange(departmentServices, opened.controller.signal);
+    refreshOnSettingsChange(departmentServices, openCredentials.controller.signal);
   }
 
   async function saveAndOpenSession(response: Session & { token: string }): Promise<void> {

@@ -8,7 +8,7 @@ import { StorageWriteError } from '@/services/storage/versioned-storage';
 
 import type { FeatureStoreContext } from '../feature-store-context';
 
-const MAXIMUM_EDGE_PX = 1920;
+const MAX_EDGE_PX = 1920;
 const PICKING_KEY = 'pickingIncidentId';
 
 export interface PhotoCaptureState {
@@ -52,7 +52,7 @@ export function createPhotoCaptureStore(context: FeatureStoreContext): StoreApi<
 
     const entryIds: string[] = [];
     for (const { uri, takenAt } of pickedPhotos) {
-      const jpeg = await photoPicker.encodeJpeg(uri, MAXIMUM_EDGE_PX);
+      const jpeg = await photoPicker.encodeJpeg(uri, MAX_EDGE_PX);
       const entry = await photos.add(incidentId, { takenAt: takenAt ?? pickedAt, position }, jpeg);
       if (!entry) throw new Error(`Incident ${incidentId} is no longer on this device`);
       entryIds.push(entry.id);

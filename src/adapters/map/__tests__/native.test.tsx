@@ -98,7 +98,9 @@ describe('the map view', () => {
 
     await act(() => jest.advanceTimersByTimeAsync(4_000));
 
-    expect(findNativeView('MapView').props.styleJSON).toBeDefined();
+    expect(JSON.parse(findNativeView('MapView').props.styleJSON)).toMatchObject({
+      layers: [{ paint: { 'background-color': '#E9ECE6' } }],
+    });
   });
 
   it('keeps a loaded style when a tile fails', async () => {

@@ -38,8 +38,8 @@ export function useMapCamera(scene: Position | null): MapCamera {
   const districtCamera = district
     ? { center: district.center, zoom: DISTRICT_ZOOM }
     : COUNTRY_CAMERA;
-  const homeCamera = scene ? { center: scene, zoom: sceneZoom } : districtCamera;
-  const [initialCamera] = useState(homeCamera);
+  const defaultCamera = scene ? { center: scene, zoom: sceneZoom } : districtCamera;
+  const [initialCamera] = useState(defaultCamera);
   const [viewport, setViewport] = useState<Viewport>({ ...initialCamera, width: 0, height: 0 });
   const mapRef = useRef<MapHandle>(null);
   const viewportRef = useRef(viewport);
@@ -75,10 +75,10 @@ export function useMapCamera(scene: Position | null): MapCamera {
   }, [initialCamera, sceneZoom]);
 
   // The incident's position, or the district's data, may arrive after the map has opened.
-  const moveHome = useEffectEvent(() => controls.moveCamera(homeCamera));
+  const resetCamera = useEffectEvent(() => controls.moveCamera(defaultCamera));
   useEffect(() => {
-    moveHome();
-  }, [homeCamera.center.lat, homeCamera.center.lon]);
+    resetCamera();
+  }, [defaultCamera.center.lat, defaultCamera.center.lon]);
 
   return { controls, viewport };
 }

@@ -17,7 +17,7 @@ async function goOfflineWithQueuedNote(): Promise<RenderedApp> {
   return app;
 }
 
-async function expectSessionAndQueueToSurvive(app: RenderedApp): Promise<void> {
+async function expectSessionAndQueueRetained(app: RenderedApp): Promise<void> {
   await advanceApp(2000);
   await app.setConnected(true);
   expect(app.runtime.sessionStore.getState().status).toBe('signedIn');
@@ -31,7 +31,7 @@ describe('offline, the session and the queue survive', () => {
     await advanceApp(200, () => router.navigate(route));
 
     expect(app.getPathname()).toBe(route);
-    await expectSessionAndQueueToSurvive(app);
+    await expectSessionAndQueueRetained(app);
   });
 
   it.each([
@@ -44,6 +44,6 @@ describe('offline, the session and the queue survive', () => {
     await pressControl('Incident menu');
     await pressControl(name, role);
 
-    await expectSessionAndQueueToSurvive(app);
+    await expectSessionAndQueueRetained(app);
   });
 });

@@ -59,21 +59,23 @@ describe('closeIncident', () => {
 });
 
 describe('listOpenItems', () => {
-  const quietScene = withUnit(buildIncidentWithTasks(), 'Engine 1', { task: 'Water supply' });
+  const sceneWithNoOpenItems = withUnit(buildIncidentWithTasks(), 'Engine 1', {
+    task: 'Water supply',
+  });
 
   it('is empty when every crew works outside the hazard zone', () => {
-    expect(listOpenItems(quietScene)).toEqual([]);
+    expect(listOpenItems(sceneWithNoOpenItems)).toEqual([]);
   });
 
   it('lists a Mayday that names no crew yet', () => {
-    expect(listOpenItems(runCommand(quietScene, declareMayday, {}))).toEqual([
+    expect(listOpenItems(runCommand(sceneWithNoOpenItems, declareMayday, {}))).toEqual([
       { kind: 'mayday', names: [] },
     ]);
   });
 
   it('lists a missing crew', () => {
-    const state = runCommand(runCommand(quietScene, startPar, undefined), markMissing, {
-      crewId: getUnit(quietScene, 'Engine 1').id,
+    const state = runCommand(runCommand(sceneWithNoOpenItems, startPar, undefined), markMissing, {
+      crewId: getUnit(sceneWithNoOpenItems, 'Engine 1').id,
     });
 
     expect(listOpenItems(state)).toEqual([{ kind: 'missing', names: ['Engine 1'] }]);
@@ -81,7 +83,7 @@ describe('listOpenItems', () => {
 
   it('lists only the victims who have not been transported', () => {
     const state = runCommand(
-      runCommand(quietScene, addVictim, { status: 'transported' }),
+      runCommand(sceneWithNoOpenItems, addVictim, { status: 'transported' }),
       addVictim,
       { triage: 'minor' },
     );

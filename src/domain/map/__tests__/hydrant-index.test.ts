@@ -3,8 +3,8 @@ import { buildHydrant, getPositionNorth, SCENE } from '@dev/testing/builders/map
 import { findWaterSupply, listNearestHydrants } from '../hydrant-index';
 import { listVisibleHydrants } from '../visible-hydrants';
 
-const NEAR = buildHydrant(getPositionNorth(100));
-const FAR = buildHydrant(getPositionNorth(400));
+const NEAR_HYDRANT = buildHydrant(getPositionNorth(100));
+const FAR_HYDRANT = buildHydrant(getPositionNorth(400));
 
 it('orders by ground distance, where a degree of longitude is shorter than one of latitude', () => {
   const north = buildHydrant({ lat: 40.001, lon: -100 });
@@ -17,16 +17,18 @@ it('orders by ground distance, where a degree of longitude is shorter than one o
 });
 
 it('passes over an out-of-service hydrant and reports it', () => {
-  const outOfService = { ...NEAR, isInService: false };
+  const outOfService = { ...NEAR_HYDRANT, isInService: false };
 
-  expect(findWaterSupply([outOfService, FAR], SCENE)).toMatchObject({
-    nearest: { hydrant: FAR },
+  expect(findWaterSupply([outOfService, FAR_HYDRANT], SCENE)).toMatchObject({
+    nearest: { hydrant: FAR_HYDRANT },
     outOfService: { hydrant: outOfService },
   });
 });
 
 it('does not mention an out-of-service hydrant that is further away', () => {
-  expect(findWaterSupply([NEAR, { ...FAR, isInService: false }], SCENE).outOfService).toBeNull();
+  expect(
+    findWaterSupply([NEAR_HYDRANT, { ...FAR_HYDRANT, isInService: false }], SCENE).outOfService,
+  ).toBeNull();
 });
 
 it('finds nothing in a department with no hydrants', () => {

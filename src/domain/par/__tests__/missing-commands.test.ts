@@ -23,7 +23,11 @@ function getRowState(state: IncidentState): string | undefined {
   return getCurrentPar(state)?.rows.find(({ crew }) => crew.id === crewId)?.state;
 }
 
-function resolve(state: IncidentState, resolution: MissingResolution, at?: string): IncidentState {
+function resolveCrew(
+  state: IncidentState,
+  resolution: MissingResolution,
+  at?: string,
+): IncidentState {
   return runCommand(state, resolveMissing, { crewId, resolution }, { at });
 }
 
@@ -72,35 +76,37 @@ describe('Missing', () => {
   });
 
   it('combines two reports into the lowest count and every name', () => {
-    const report = (presentCount: number, missingNames: string[]): IncidentState =>
+    const reportMissing = (presentCount: number, missingNames: string[]): IncidentState =>
       runCommand(withMissing(openPar, 'Engine 1'), updateMissing, {
         crewId,
         presentCount,
         missingNames,
       });
     expect(
-      listMissingCrews(mergeStates(report(2, ['FF Kim']), report(1, ['FF Bell']))),
+      listMissingCrews(mergeStates(reportMissing(2, ['FF Kim']), reportMissing(1, ['FF Bell']))),
     ).toMatchObject([{ presentCount: 1, missingNames: ['FF Kim', 'FF Bell'] }]);
   });
 });
 
 describe('resolving Missing', () => {
   it('accounts for a crew that is found', () => {
-    expect(getRowState(resolve(withMissing(openPar, 'Engine 1'), 'found'))).toBe('accounted');
+    expect(getRowState(resolveCrew(withMissing(openPar, 'Engine 1'), 'found'))).toBe('accounted');
   });
 
   it('calls a crew again that was marked in error', () => {
-    expect(getRowState(resolve(withMissing(openPar, 'Engine 1'), 'markedInError'))).toBe('pending');
+    expect(getRowState(resolveCrew(withMissing(openPar, 'Engine 1'), 'markedInError'))).toBe(
+      'pending',
+    );
   });
 
   it('still asks a found crew for its count in a PAR that started after it went missing', () => {
     expect(
-      getRowState(resolve(withMayday(withMissing(openPar, 'Engine 1'), 'Ladder 1'), 'found')),
+      getRowState(resolveCrew(withMayday(withMissing(openPar, 'Engine 1'), 'Ladder 1'), 'found')),
     ).toBe('pending');
   });
 
   it('leaves open a report that the resolving device had not seen', () => {
-    const resolved = resolve(
+    const resolved = resolveCrew(
       withMissing(openPar, 'Engine 1', getTimestamp(5)),
       'found',
       getTimestamp(7),

@@ -1,4 +1,5 @@
 import { buildIncident, getTimestamp, runCommand } from '@dev/testing/builders/incident';
+import { getTime } from '@dev/testing/builders/safety';
 import { withUnit } from '@dev/testing/builders/units';
 
 import { closeIncident } from '@/domain/closing/close-incident';
@@ -14,10 +15,6 @@ import {
   listReplayMarks,
   reduceFirstEntries,
 } from '../replay';
-
-function getTime(minute: number): number {
-  return Date.parse(getTimestamp(minute));
-}
 
 function buildClosedIncident(): IncidentState {
   let state = withUnit(buildIncident(), 'Engine 1', { at: getTimestamp(5) });

@@ -74,34 +74,40 @@ export function runAction(
 ): IncidentState {
   const latestTime = Date.parse(state.entries.at(-1)?.at ?? '');
   const at = new Date(Math.max(Date.parse(getTimestamp(minute)), latestTime + 1)).toISOString();
-  const run = <Input>(command: Command<Input>, input: Input): IncidentState =>
+  const applyCommand = <Input>(command: Command<Input>, input: Input): IncidentState =>
     runCommand(state, command, input, { at });
   const crewId = pickId(UNITS, targetIndex);
   const maydayId = pickId(listOpenMaydays(state), targetIndex);
 
   const handlers: Record<Step['action'], () => IncidentState> = {
-    declareMayday: () => run(declareMayday, { crewId }),
-    declareBlankMayday: () => run(declareMayday, {}),
-    setMaydayCrew: () => run(setMaydayCrew, { maydayId, crewId }),
-    updateMayday: () => run(updateMayday, { maydayId, what: `Detail ${minute}` }),
-    resolveMayday: () => run(resolveMayday, { maydayId, outcome: 'rescued' }),
-    markMissing: () => run(markMissing, { crewId }),
-    updateMissing: () => run(updateMissing, { crewId, presentCount: 1, missingNames: [] }),
+    declareMayday: () => applyCommand(declareMayday, { crewId }),
+    declareBlankMayday: () => applyCommand(declareMayday, {}),
+    setMaydayCrew: () => applyCommand(setMaydayCrew, { maydayId, crewId }),
+    updateMayday: () => applyCommand(updateMayday, { maydayId, what: `Detail ${minute}` }),
+    resolveMayday: () => applyCommand(resolveMayday, { maydayId, outcome: 'rescued' }),
+    markMissing: () => applyCommand(markMissing, { crewId }),
+    updateMissing: () => applyCommand(updateMissing, { crewId, presentCount: 1, missingNames: [] }),
     resolveMissing: () =>
-      run(resolveMissing, { crewId, resolution: minute % 2 ? 'found' : 'markedInError' }),
-    markAccounted: () => run(markAccounted, { crewId }),
+      applyCommand(resolveMissing, { crewId, resolution: minute % 2 ? 'found' : 'markedInError' }),
+    markAccounted: () => applyCommand(markAccounted, { crewId }),
     markDivisionAccounted: () =>
-      run(markDivisionAccounted, { divisionId: getUnitSummary(state, crewId)?.division?.id ?? '' }),
-    markPending: () => run(markPending, { crewId }),
-    startPar: () => run(startPar, undefined),
-    orderEvacuation: () => run(orderEvacuation, undefined),
-    goDefensive: () => run(setStrategy, { strategy: 'defensive' }),
-    markCrewOut: () => run(markCrewOut, { unitOnSceneId: crewId }),
-    release: () => run(setUnitStatus, { unitOnSceneId: crewId, status: 'released' }),
+      applyCommand(markDivisionAccounted, {
+        divisionId: getUnitSummary(state, crewId)?.division?.id ?? '',
+      }),
+    markPending: () => applyCommand(markPending, { crewId }),
+    startPar: () => applyCommand(startPar, undefined),
+    orderEvacuation: () => applyCommand(orderEvacuation, undefined),
+    goDefensive: () => applyCommand(setStrategy, { strategy: 'defensive' }),
+    markCrewOut: () => applyCommand(markCrewOut, { unitOnSceneId: crewId }),
+    release: () => applyCommand(setUnitStatus, { unitOnSceneId: crewId, status: 'released' }),
     assign: () =>
-      run(assignTask, { unitOnSceneId: crewId, taskId: pickId(TASKS, minute), isShared: true }),
+      applyCommand(assignTask, {
+        unitOnSceneId: crewId,
+        taskId: pickId(TASKS, minute),
+        isShared: true,
+      }),
     undo: () =>
-      run(undoEntry, {
+      applyCommand(undoEntry, {
         entryId: pickId(state.entries.slice(SHARED_STATE.entries.length).reverse(), targetIndex),
       }),
     writeDueEntries: () => withDueEntries(state, minute * 2),

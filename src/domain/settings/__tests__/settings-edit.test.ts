@@ -34,13 +34,13 @@ describe('applySettingsEdit', () => {
   });
 
   it('replaces only the listed shifts', () => {
-    const [keptShift, deletedShift, newShift] = [buildShift(), buildShift(), buildShift()];
+    const [retainedShift, deletedShift, newShift] = [buildShift(), buildShift(), buildShift()];
     const batch = { shifts: [newShift], deletedShiftIds: [deletedShift.id] };
-    const settings = buildSettings({ shifts: [keptShift, deletedShift] });
+    const settings = buildSettings({ shifts: [retainedShift, deletedShift] });
 
     const { shifts } = applySettingsEdit(settings, { action: 'replaceShifts', batch, summary });
 
-    expect(shifts).toEqual([keptShift, newShift]);
+    expect(shifts).toEqual([retainedShift, newShift]);
   });
 });
 

@@ -38,7 +38,7 @@ function selectCrew(callSign: string): (state: IncidentState) => { crewId: strin
   return (state) => ({ crewId: getUnit(state, callSign).id });
 }
 
-const GOOD_PLANS: Record<string, TraineePlan> = {
+const CORRECT_PLANS: Record<string, TraineePlan> = {
   'Your first incident': {
     35: [doAssignment('Engine 2', 'RIT')],
     80: [doAssignment('Engine 1', 'Fire attack')],
@@ -114,18 +114,18 @@ function delayPlan(plan: TraineePlan): TraineePlan {
   );
 }
 
-describe.each(Object.entries(GOOD_PLANS))('%s', (title, goodPlan) => {
+describe.each(Object.entries(CORRECT_PLANS))('%s', (title, correctPlan) => {
   const scenario = getScenario(title);
 
   it('meets every objective in a good run', () => {
-    const { results } = buildDebrief(runScenario(scenario, goodPlan), scenario);
+    const { results } = buildDebrief(runScenario(scenario, correctPlan), scenario);
 
     expect(results.filter(({ outcome }) => outcome !== 'met')).toEqual([]);
   });
 
   it('scores half or less in a slow run', () => {
     expect(
-      buildDebrief(runScenario(scenario, delayPlan(goodPlan)), scenario).percent,
+      buildDebrief(runScenario(scenario, delayPlan(correctPlan)), scenario).percent,
     ).toBeLessThanOrEqual(50);
   });
 

@@ -1,4 +1,5 @@
 import { applyDraft, getTimestamp, mergeStates, runCommand } from '@dev/testing/builders/incident';
+import { getTime } from '@dev/testing/builders/safety';
 import { buildIncidentWithTasks, getUnit, withUnit } from '@dev/testing/builders/units';
 
 import type { IncidentState } from '@/domain/log/types';
@@ -19,10 +20,6 @@ const resting = runCommand(
   { unitOnSceneId, status: 'rehab' },
   { at: getTimestamp(5) },
 );
-
-function getTime(minute: number): number {
-  return Date.parse(getTimestamp(minute));
-}
 
 function getLevel(state: IncidentState, minute: number): TimerLevel {
   return getTimerLevel(getUnitTimer(getUnit(state, 'Engine 1'), state.incident), getTime(minute));

@@ -27,12 +27,12 @@ describe('storing', () => {
   it('stores an entry under its own key before the incident shows it', async () => {
     const { device } = await startSyncScenario();
     const { storage } = device.adapters;
-    let keysWhenShown: string[] = [];
-    device.department.incidents.store.subscribe(() => (keysWhenShown = storage.getAllKeys()));
+    let keysAtStateUpdate: string[] = [];
+    device.department.incidents.store.subscribe(() => (keysAtStateUpdate = storage.getAllKeys()));
 
     const { id } = writeNote(device, 'Water on fire');
 
-    expect(keysWhenShown).toContainEqual(expect.stringMatching(`queue/${id}$`));
+    expect(keysAtStateUpdate).toContainEqual(expect.stringMatching(`queue/${id}$`));
   });
 
   it('shows and queues nothing when storage is full', async () => {
@@ -128,7 +128,10 @@ describe('automatic entries', () => {
     await advanceTime(RETRY_WINDOW_MS);
 
     const expectedTexts = ['Incident started', TIMER_ALARM.text];
-    expect(devices.map((each) => each.listTexts())).toEqual([expectedTexts, expectedTexts]);
+    expect(devices.map((testDevice) => testDevice.listTexts())).toEqual([
+      expectedTexts,
+      expectedTexts,
+    ]);
   });
 
   it('does not write again an entry that waits in review', async () => {

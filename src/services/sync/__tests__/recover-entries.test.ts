@@ -19,12 +19,12 @@ import { deleteIncident } from '@/domain/incidents/delete-incident';
 async function restoreBackup(
   server: FakeServer,
   entryCount: number,
-  whileStopped?: () => void,
+  onServerStopped?: () => void,
 ): Promise<void> {
   server.setRunning(false);
   await advanceTime();
   server.database.entries.length = entryCount;
-  whileStopped?.();
+  onServerStopped?.();
   server.setRunning(true);
   await advanceTime(2 * RETRY_WINDOW_MS);
 }

@@ -5,7 +5,7 @@ import { getGridPosition, type Intersection } from './grid';
 export const ALDER_AT_FOURTH: Intersection = { avenueIndex: 4, streetIndex: 6 };
 
 /** Where the demo's incidents happen. */
-export const DEMO_PLACES = {
+export const DEMO_LOCATIONS = {
   '418 Alder Street': getGridPosition(ALDER_AT_FOURTH, 100.6, -22),
   'Route 9 north, mile 42': getGridPosition({ avenueIndex: 13, streetIndex: 2 }, 0, 40),
   '77 Mill Road': getGridPosition({ avenueIndex: 0, streetIndex: 11 }, 119.5, 22),
