@@ -8,18 +8,18 @@ import { captureScreen } from '../support/screenshots';
 import { pressButton } from '../support/settings';
 
 const CSV_HEADER = 'HYDRANT_ID,LATITUDE,LONGITUDE,FLOW_GPM,LOCATION';
-const GOOD_ROWS = Array.from(
+const VALID_ROWS = Array.from(
   { length: 40 },
   (_item, index) => `N-${index + 1},41.22${index + 10},-100.61,1100,${index + 1} Summit Street`,
 );
-const BAD_ROWS = [
+const INVALID_ROWS = [
   'N-41,41.23,-100.61,,41 Summit Street',
   'N-42,-100.61,41.23,900,42 Summit Street',
   'N-43,41.24,-100.61,12000,43 Summit Street',
 ];
 
-function buildCsv(goodRowCount: number): string {
-  return [CSV_HEADER, ...GOOD_ROWS.slice(0, goodRowCount), ...BAD_ROWS].join('\n');
+function buildCsv(validRowCount: number): string {
+  return [CSV_HEADER, ...VALID_ROWS.slice(0, validRowCount), ...INVALID_ROWS].join('\n');
 }
 
 test.describe.configure({ timeout: 300_000 });

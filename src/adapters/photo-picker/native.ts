@@ -5,7 +5,7 @@ import { parseExifTime } from './exif-time';
 import type { PhotoPickerAdapter, PickedPhoto } from './types';
 
 const JPEG_QUALITY = 0.7;
-const MAXIMUM_SELECTION_COUNT = 10;
+const MAX_SELECTION_COUNT = 10;
 
 function toPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedPhoto[] {
   return (assets ?? []).map(({ uri, exif }) => ({ uri, takenAt: parseExifTime(exif) }));
@@ -47,7 +47,7 @@ export const nativePhotoPicker: PhotoPickerAdapter = {
       mediaTypes: ['images'],
       exif: true,
       allowsMultipleSelection: true,
-      selectionLimit: MAXIMUM_SELECTION_COUNT,
+      selectionLimit: MAX_SELECTION_COUNT,
     });
     return toPickedPhotos(result);
   },

@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-const MAXIMUM_SCALE = 5;
+const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const MIN_SWIPE_DISTANCE = 60;
 
@@ -35,7 +35,7 @@ export function ZoomableImage({ uri, label, onSwipe }: ZoomableImageProps): Reac
 
   const gesture = Gesture.Simultaneous(
     Gesture.Pinch().onChange(({ scaleChange }) => {
-      scale.set(clamp(scale.get() * scaleChange, 1, MAXIMUM_SCALE));
+      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
     }),
     Gesture.Pan().onChange(({ changeX, changeY }) => {
       offset.set(clampOffset(offset.get().x + changeX, offset.get().y + changeY));

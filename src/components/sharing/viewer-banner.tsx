@@ -48,7 +48,7 @@ export function ViewerBanner({ dashboard, closedAt }: ViewerBannerProps): ReactE
   const ageMs = useNow((now) => Math.max(0, now - Date.parse(generatedAt)));
   const isStale = ageMs >= STALE_AFTER_MS;
   const tone = isStale ? 'warning' : 'accent';
-  const freshness = [
+  const updateStatusTexts = [
     isStale
       ? t('sharing.viewer.stale', { age: formatElapsed(ageMs) })
       : t('sharing.viewer.current', { count: Math.floor(ageMs / 1000) }),
@@ -57,9 +57,9 @@ export function ViewerBanner({ dashboard, closedAt }: ViewerBannerProps): ReactE
       : t('sharing.viewer.lastChange', { time: formatTime(changedAt, timezone) }),
   ];
 
-  const freshnessLine = (
+  const updateStatusLine = (
     <View className={`shrink flex-row flex-wrap gap-x-3 ${isTablet ? 'grow' : 'w-full'}`}>
-      {freshness.map((text, index) => (
+      {updateStatusTexts.map((text, index) => (
         <Text key={index} variant="detail" tone={tone} isTabular>
           {text}
         </Text>
@@ -78,9 +78,9 @@ export function ViewerBanner({ dashboard, closedAt }: ViewerBannerProps): ReactE
             {t('sharing.viewer.readOnly', { department: departmentName })}
           </Text>
         </View>
-        {isTablet && freshnessLine}
+        {isTablet && updateStatusLine}
         <VictimSummary counts={victimCounts} />
-        {!isTablet && freshnessLine}
+        {!isTablet && updateStatusLine}
       </View>
     </MaxFontScaleContext>
   );

@@ -25,7 +25,7 @@ export function Crosshair({ point }: CrosshairProps): ReactElement {
     <View
       aria-hidden
       className="absolute"
-      style={[MAP_STYLES.untouchable, { left: point.x - SIZE / 2, top: point.y - SIZE / 2 }]}
+      style={[MAP_STYLES.noPointerEvents, { left: point.x - SIZE / 2, top: point.y - SIZE / 2 }]}
     >
       <Svg width={SIZE} height={SIZE} viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}>
         {strokes.map((strokeProps) => (
