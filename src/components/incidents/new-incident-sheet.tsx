@@ -10,6 +10,7 @@ import { Field } from '@/components/ui/form';
 import { Sheet } from '@/components/ui/sheet';
 import { startIncident } from '@/domain/incidents/start-incident';
 import { useCanStartIncident } from '@/hooks/use-can-start-incident';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { useStartIncident } from '@/hooks/use-start-incident';
 
 import { TemplateGrid } from './template-grid';
@@ -29,6 +30,7 @@ export function NewIncidentSheet({ onOpenIncident, onClose }: NewIncidentSheetPr
   const { t } = useTranslation();
   const runStartCommand = useStartIncident();
   const canStart = useCanStartIncident();
+  const runUnlessDoubleTap = useDoubleTapGuard();
   const [location, setLocation] = useState(NO_LOCATION);
   const hasStartedRef = useRef(false);
   const { startUnlessNearby, warningSheet } = useNearbyWarning(openIncident);
@@ -47,6 +49,10 @@ export function NewIncidentSheet({ onOpenIncident, onClose }: NewIncidentSheetPr
     openIncident(incidentId);
   }
 
+  function selectTemplate(template: Template): void {
+    runUnlessDoubleTap(() => startUnlessNearby(location, () => startWithTemplate(template)));
+  }
+
   return (
     <Sheet
       size="lg"
@@ -58,12 +64,10 @@ export function NewIncidentSheet({ onOpenIncident, onClose }: NewIncidentSheetPr
       <LocationField value={location} onChange={setLocation} />
       {canStart ? (
         <Field label={t('incidents.new.chooseType')}>
-          <TemplateGrid
-            onSelect={(template) => startUnlessNearby(location, () => startWithTemplate(template))}
-          />
+          <TemplateGrid onSelect={selectTemplate} />
         </Field>
       ) : (
-        <WorkOfflinePrompt />
+        <WorkOfflinePrompt guardTap={runUnlessDoubleTap} />
       )}
       {warningSheet}
     </Sheet>

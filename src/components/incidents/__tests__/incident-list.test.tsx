@@ -130,6 +130,18 @@ describe('New incident', () => {
     expect(screen.getByRole('button', { name: 'Start Structure fire' })).toBeOnTheScreen();
   });
 
+  it('starts nothing when a double tap on Work offline lands on a type', async () => {
+    const app = await renderApp({ settings: SETTINGS });
+    await app.setConnected(false);
+    const restartedApp = await app.restart();
+    await pressControl('New incident');
+
+    await pressControl('Work offline');
+    await pressControl('Start Structure fire');
+
+    expect(restartedApp.getPathname()).toBe('/');
+  });
+
   it('leaves out a retired template', async () => {
     await renderApp({ settings: SETTINGS });
 
