@@ -95,7 +95,9 @@ export function HeroCard(): ReactElement {
     <View
       className={`gap-7 overflow-hidden rounded-[20px] border border-outline bg-hero ${hasHeadline ? 'mb-2 p-5' : 'p-4'}`}
     >
-      <Watermark className="-right-8 -top-10 h-48 w-48" />
+      <Watermark
+        className={hasHeadline ? '-top-4 right-0 h-36 w-36' : '-top-3 right-2 h-24 w-24'}
+      />
       <Wordmark logoSize={44} />
       {hasHeadline && (
         <Text variant="heading" tone="on-scrim">

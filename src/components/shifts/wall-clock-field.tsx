@@ -57,7 +57,7 @@ export function WallClockField<Values extends FieldValues>({
             aria-label={`${getPickerLabel(mode)}: ${texts[mode]}`}
             aria-expanded={mode === openMode}
             variant={mode === openMode ? 'primary' : 'outline'}
-            className={mode === 'date' ? 'max-w-full grow justify-start px-3' : 'px-3'}
+            className={`border-outline-strong px-3 ${mode === 'date' ? 'max-w-full grow justify-start' : ''}`}
             onPress={() => togglePicker(mode)}
           />
         ))}
