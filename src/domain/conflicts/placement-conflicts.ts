@@ -48,7 +48,8 @@ function findCheckOutConflict(
   checkOut: FieldWrite,
 ): PlacementConflict | undefined {
   const unit = getRecord(state, 'unitOnScene', person.unitOnSceneId);
-  if (!unit || person.checkedOutAt === null) return undefined;
+  // An undone check-in restores an earlier check-out.
+  if (!unit || person.checkedOutAt === null || checkOut.isUndo) return undefined;
 
   const followsEmergency = [...listOpenMaydays(state), ...listOpenMissingAlerts(state)].some(
     ({ unitOnSceneId, fieldWrites }) =>

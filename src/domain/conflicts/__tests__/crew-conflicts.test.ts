@@ -70,6 +70,15 @@ describe('a crew with a Mayday', () => {
     expect(getUnit(withDueEntries(state, 9), 'Engine 1').headCount).toBe(2);
   });
 
+  it('does not regain a former member whose new check-in is undone', () => {
+    const state = withMayday(withCheckOut(added, 'Joe Kim', 2), 'Engine 1', getTimestamp(3));
+    const [person = { name: null }] = buildUnit('Engine 1', ['Joe Kim']).crew;
+    const input = { person, unitOnSceneId: null };
+    const checkedIn = runCommand(state, checkInPerson, input, { at: getTimestamp(4) });
+
+    expect(getUnit(withDueEntries(withUndo(checkedIn, 5), 9), 'Engine 1').headCount).toBe(2);
+  });
+
   it('stays in the PAR when an offline device sets it en route', () => {
     const input = { unitOnSceneId, status: 'enroute' } as const;
     const otherDevice = runCommand(added, setUnitStatus, input, { at: getTimestamp(4) });
