@@ -4,6 +4,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
+import { AppOverlays } from '@/components/shell/app-overlays';
 import { AppProviders } from '@/components/shell/app-providers';
 import { STACK_OPTIONS } from '@/components/shell/stack-options';
 
@@ -15,6 +16,7 @@ export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
       <Stack screenOptions={{ ...STACK_OPTIONS, animation: 'fade' }} />
+      <AppOverlays />
     </AppProviders>
   );
 }

@@ -2,7 +2,6 @@ import { Redirect, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LockedScreen } from '@/components/auth/locked-screen';
-import { APP_OVERLAYS } from '@/components/shell/registry';
 import { STACK_OPTIONS } from '@/components/shell/stack-options';
 import { SignedInProvider } from '@/hooks/signed-in-provider';
 import { useSessionStore } from '@/hooks/use-session-store';
@@ -15,9 +14,6 @@ export default function SignedInLayout(): ReactElement {
   return (
     <SignedInProvider fallback={isLocked ? <LockedScreen /> : <Redirect href="/sign-in" />}>
       <Stack screenOptions={STACK_OPTIONS} />
-      {APP_OVERLAYS.map((Overlay, index) => (
-        <Overlay key={index} />
-      ))}
     </SignedInProvider>
   );
 }
