@@ -23,7 +23,8 @@ import { browserWebView } from './web-view';
 
 /** Uses the native adapter wherever its library also runs in a browser. */
 export const browserAdapters: Adapters = {
-  appState: nativeAppState,
+  // A page cannot open the browser's settings.
+  appState: { ...nativeAppState, openSettings: () => Promise.resolve() },
   clock: nativeClock,
   deviceInfo: { getName: () => 'Browser preview' },
   files: browserFiles,

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import type { AppStateAdapter } from './types';
 
@@ -11,4 +11,5 @@ export const nativeAppState: AppStateAdapter = {
     });
     return () => subscription.remove();
   },
+  openSettings: () => Linking.openSettings(),
 };

@@ -6,4 +6,6 @@ export interface AppStateAdapter {
    * @returns A function that removes the listener.
    */
   subscribe(listener: (isForeground: boolean) => void): () => void;
+  /** Opens the app's page in the system settings, where a denied permission can be granted. */
+  openSettings(): Promise<void>;
 }

@@ -1,16 +1,15 @@
 import * as Location from 'expo-location';
 
-import type { LocationAdapter, LocationResult } from './types';
+import type { FixOptions, LocationAdapter, LocationResult } from './types';
 
-const FIX_TIMEOUT_MS = 10_000;
-
-/** A vehicle may be moving, so a cached fix must be recent and accurate. */
-const CACHED_FIX_OPTIONS = { maxAge: 5_000, requiredAccuracy: 50 };
+/** A vehicle may be moving, so a cached fix must be recent. */
+const DEFAULT_FIX_OPTIONS: FixOptions = { maxAgeMs: 5_000, timeoutMs: 10_000 };
+const REQUIRED_ACCURACY_METERS = 50;
 
 /** `getCurrentPositionAsync` has no timeout option and can stay pending indoors. */
-function requestFix(): Promise<Location.LocationObject | null> {
+function requestFix(timeoutMs: number): Promise<Location.LocationObject | null> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
+    const timer = setTimeout(() => resolve(null), timeoutMs);
     Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
@@ -23,12 +22,18 @@ async function ensurePermission(): Promise<boolean> {
   return (await Location.requestForegroundPermissionsAsync()).granted;
 }
 
-async function getCurrentPosition(): Promise<LocationResult> {
+async function getCurrentPosition({
+  maxAgeMs,
+  timeoutMs,
+}: FixOptions = DEFAULT_FIX_OPTIONS): Promise<LocationResult> {
   try {
     if (!(await ensurePermission())) return { status: 'denied' };
 
-    const fix =
-      (await Location.getLastKnownPositionAsync(CACHED_FIX_OPTIONS)) ?? (await requestFix());
+    const cachedFix = await Location.getLastKnownPositionAsync({
+      maxAge: maxAgeMs,
+      requiredAccuracy: REQUIRED_ACCURACY_METERS,
+    });
+    const fix = cachedFix ?? (await requestFix(timeoutMs));
     if (!fix) return { status: 'unavailable' };
     return { status: 'granted', position: { lat: fix.coords.latitude, lon: fix.coords.longitude } };
   } catch {

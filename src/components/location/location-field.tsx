@@ -3,7 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -12,6 +12,7 @@ import { Field } from '@/components/ui/form';
 import { Input } from '@/components/ui/input';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
+import { useAdapters } from '@/hooks/use-adapters';
 import { useIsMapAvailable } from '@/hooks/use-map-data';
 import { formatPosition, getPosition } from '@/lib/geo/position';
 
@@ -29,6 +30,7 @@ interface LocationFieldProps {
 /** An address with suggestions, and a position from that address, the device or a dropped pin. */
 export function LocationField({ value, error, onChange }: LocationFieldProps): ReactElement {
   const { t } = useTranslation();
+  const { appState } = useAdapters();
   const isMapAvailable = useIsMapAvailable();
   const input = useLocationInput(value, onChange);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -111,7 +113,7 @@ export function LocationField({ value, error, onChange }: LocationFieldProps): R
             variant="secondary"
             label={t('map.location.openSettings')}
             className="grow px-2"
-            onPress={() => void Linking.openSettings()}
+            onPress={() => void appState.openSettings()}
           />
         )}
         {isMapAvailable && (

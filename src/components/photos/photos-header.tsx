@@ -3,12 +3,13 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useAdapters } from '@/hooks/use-adapters';
 import { useFeatureStores } from '@/hooks/use-feature-stores';
 import { useIncidentState } from '@/hooks/use-incident-state';
 import { useIsReadOnly } from '@/hooks/use-is-read-only';
@@ -21,6 +22,7 @@ interface PhotosHeaderProps {
 
 export function PhotosHeader({ photoCount }: PhotosHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const { appState } = useAdapters();
   const { isTablet } = useLayout();
   const isReadOnly = useIsReadOnly();
   const incidentId = useIncidentState((state) => state.incidentId);
@@ -68,7 +70,10 @@ export function PhotosHeader({ photoCount }: PhotosHeaderProps): ReactElement {
           icon={CameraOff}
           title={t('photos.cameraDenied.title')}
           description={t('photos.cameraDenied.description')}
-          action={{ label: t('photos.cameraDenied.action'), onPress: () => Linking.openSettings() }}
+          action={{
+            label: t('photos.cameraDenied.action'),
+            onPress: () => appState.openSettings(),
+          }}
         />
       )}
     </View>

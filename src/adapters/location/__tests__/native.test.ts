@@ -57,3 +57,12 @@ it('is unavailable when no fix arrives within 10 seconds', async () => {
 
   expect(await result).toEqual({ status: 'unavailable' });
 });
+
+it('stops waiting for a fix after the given timeoutMs', async () => {
+  mockGetFix.mockReturnValue(new Promise(() => undefined));
+
+  const result = nativeLocation.getCurrentPosition({ maxAgeMs: 0, timeoutMs: 3_000 });
+  await jest.advanceTimersByTimeAsync(3_000);
+
+  expect(await result).toEqual({ status: 'unavailable' });
+});

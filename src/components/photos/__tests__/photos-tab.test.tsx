@@ -73,6 +73,16 @@ describe('adding a photo', () => {
     expect(screen.getByRole('button', { name: 'From library' })).toBeOnTheScreen();
   });
 
+  it('opens the system settings from the denied-camera banner', async () => {
+    const adapters = createTestAdapters();
+    adapters.photoPicker.cameraPermission = 'denied';
+    await renderTab({ adapters });
+
+    await pressControl('Settings');
+
+    expect(adapters.appState.openedSettingsCount).toBe(1);
+  });
+
   it('writes nothing when the picker is canceled', async () => {
     const app = await renderTab();
     app.adapters.photoPicker.photos = [];
