@@ -19,7 +19,7 @@ interface DivisionAnswerSheetProps {
 export function DivisionAnswerSheet({ par, onClose }: DivisionAnswerSheetProps): ReactElement {
   const { t } = useTranslation();
   const runCommand = useRunCommand();
-  const isStacked = useFontScale() > COMPACT_FONT_SCALE;
+  const isStacked = useFontScale() >= COMPACT_FONT_SCALE;
   const answers = listDivisionAnswers(par);
 
   // Closing keeps a double tap from landing on the division that would move up.

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CrewLine } from '@/components/board/crew-line';
+import { CARD_MAX_FONT_SCALE } from '@/components/board/unit-card-style';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { ParRow } from '@/domain/par/current-par';
-import { useFontScale } from '@/hooks/use-font-scale';
+import { MaxFontScaleContext, useFontScale } from '@/hooks/use-font-scale';
 import { useLayout } from '@/hooks/use-layout';
 
 // Past these, a name does not fit beside the buttons.
@@ -78,7 +79,7 @@ export function ParRowFrame({
         </View>
       </View>
       <View className={`min-h-13 flex-row items-center gap-1.5 ${isStacked ? '' : 'shrink-0'}`}>
-        {children}
+        <MaxFontScaleContext value={CARD_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
       </View>
     </View>
   );
