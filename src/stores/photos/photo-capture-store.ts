@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { FixOptions } from '@/adapters/location/types';
 import type { PickedPhoto } from '@/adapters/photo-picker/types';
 import { undoEntry } from '@/domain/log/undo-entry';
 import { addAbortListener } from '@/lib/async';
@@ -10,6 +11,8 @@ import type { FeatureStoreContext } from '../feature-store-context';
 
 const MAX_EDGE_PX = 1920;
 const PICKING_KEY = 'pickingIncidentId';
+/** A photo is stored only after its position is known, and the next one waits for that. */
+const PHOTO_FIX_OPTIONS: FixOptions = { maxAgeMs: 60_000, timeoutMs: 3_000 };
 
 export interface PhotoCaptureState {
   isCameraDenied: boolean;
@@ -47,7 +50,7 @@ export function createPhotoCaptureStore(context: FeatureStoreContext): StoreApi<
     if (pickedPhotos.length === 0) return;
     store.setState({ savingIncidentId: incidentId });
     const pickedAt = context.services.clock.getTime();
-    const locationResult = await location.getCurrentPosition();
+    const locationResult = await location.getCurrentPosition(PHOTO_FIX_OPTIONS);
     const position = locationResult.status === 'granted' ? locationResult.position : null;
 
     const entryIds: string[] = [];

@@ -54,6 +54,15 @@ describe('adding a photo', () => {
     ]);
   });
 
+  it('limits the wait for the location to 3 seconds', async () => {
+    const app = await renderTab();
+    const locationSpy = jest.spyOn(app.adapters.location, 'getCurrentPosition');
+
+    await pressControl('Take photo');
+
+    expect(locationSpy).toHaveBeenCalledWith(expect.objectContaining({ timeoutMs: 3_000 }));
+  });
+
   it('leaves out the location when it is denied', async () => {
     const app = await renderTab();
     app.adapters.location.setResult({ status: 'denied' });
