@@ -22,7 +22,7 @@ export function useCommandRunner(incidentId: string): RunCommand {
   return useMemo(() => {
     function getReadOnlyMessage(isAllowedWhenClosed: boolean): string | null {
       const incident = incidents.loadState(incidentId)?.incident;
-      if (!incident) return t('sync.toast.incidentGone');
+      if (!incident) return t('sync.toast.incidentDeleted');
       if (incident.status === 'closed' && !isAllowedWhenClosed) return t('sync.toast.closed');
       return writeAccess.canWrite(incidentId) ? null : t('sync.toast.readOnly');
     }

@@ -89,20 +89,20 @@ export function computeBoardLayout({
 }: BoardLayoutInput): BoardLayout {
   const isCrowded = isTablet && unitCount > MAX_REGULAR_UNIT_COUNT;
   const isRegular = isTablet && !isCrowded && width >= MIN_REGULAR_BOARD_WIDTH;
-  const usualGap = isRegular ? GAPS.regular : GAPS.compact;
-  const gap = isCrowded ? GAPS.crowded : usualGap;
+  const defaultGap = isRegular ? GAPS.regular : GAPS.compact;
+  const gap = isCrowded ? GAPS.crowded : defaultGap;
   const scale = Math.min(Math.max(fontScale, 1), CARD_MAX_FONT_SCALE);
   const countColumns = (minWidth: number): number =>
     Math.max(Math.floor((width + gap) / (minWidth * scale + gap)), 1);
   const maxColumnCount = countColumns(MIN_CARD_WIDTHS[isRegular ? 'regular' : 'dense']);
 
   const wrappedLines = wrapGroups(groupSizes, maxColumnCount);
-  const usualLine = fitSideBySide(groupSizes, maxColumnCount);
+  const defaultLine = fitSideBySide(groupSizes, maxColumnCount);
   const isVisible =
-    usualLine !== null &&
-    getHeightInCards(usualLine) <= MAX_VISIBLE_ROW_COUNT + HEADING_HEIGHT_IN_CARDS;
+    defaultLine !== null &&
+    getHeightInCards(defaultLine) <= MAX_VISIBLE_ROW_COUNT + HEADING_HEIGHT_IN_CARDS;
   const singleLine = isVisible
-    ? usualLine
+    ? defaultLine
     : fitSideBySide(groupSizes, countColumns(NARROWEST_CARD_WIDTH));
   const isSideBySide =
     isCrowded &&

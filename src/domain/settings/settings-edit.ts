@@ -86,8 +86,8 @@ export function applySettingsEdit(settings: Settings, edit: SettingsEdit): Setti
   }
   if (edit.action === 'replaceShifts') {
     const deletedIds = new Set(edit.batch.deletedShiftIds);
-    const keptShifts = settings.shifts.filter(({ id }) => !deletedIds.has(id));
-    return { ...settings, shifts: appendAbsent(keptShifts, edit.batch.shifts) };
+    const retainedShifts = settings.shifts.filter(({ id }) => !deletedIds.has(id));
+    return { ...settings, shifts: appendAbsent(retainedShifts, edit.batch.shifts) };
   }
   if (edit.action === 'update' && edit.collection === 'platoons') {
     return updatePlatoon(settings, edit.id, edit.fields);

@@ -72,7 +72,7 @@ it('takes a unit out of its division', async () => {
   expect(app.listWrittenText()).toEqual(['Engine 1 left Floor 1']);
 });
 
-const WAYS_TO_MOVE: Record<string, () => Promise<void>> = {
+const MOVE_METHODS: Record<string, () => Promise<void>> = {
   async drag() {
     layOutDropTargets([getUnit(incident, 'Engine 1').division?.id ?? '']);
     const drag = await startDrag('Ladder 1');
@@ -89,9 +89,9 @@ const WAYS_TO_MOVE: Record<string, () => Promise<void>> = {
   },
 };
 
-it.each(Object.entries(WAYS_TO_MOVE))(
+it.each(Object.entries(MOVE_METHODS))(
   'moves a unit with exactly one entry by %s',
-  async (_way, moveUnit) => {
+  async (_method, moveUnit) => {
     const app = await renderDashboard(incident, { tab });
 
     await moveUnit();

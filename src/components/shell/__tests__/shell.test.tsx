@@ -65,7 +65,7 @@ describe('sign-out', () => {
 describe('error boundary', () => {
   let isBroken: boolean;
 
-  function FragileScreen() {
+  function ThrowingScreen() {
     if (isBroken) throw new Error('render failed');
     return <Text>Recovered</Text>;
   }
@@ -74,9 +74,9 @@ describe('error boundary', () => {
     const routes = {
       _layout: rootLayout,
       index: () => <Text>Incident list</Text>,
-      fragile: FragileScreen,
+      throwing: ThrowingScreen,
     };
-    return renderApp({ route: '/fragile', routes });
+    return renderApp({ route: '/throwing', routes });
   }
 
   beforeEach(() => {
