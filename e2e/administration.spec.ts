@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
+import { createDepartment, DEMO_PASSWORD, provisionDepartment } from '@dev/seed/accounts';
 import type { Page } from '@playwright/test';
 
 import { createMember, getSettings } from '@/api/generated/sdk.gen';
 
-import { createDepartment, DEMO_PASSWORD, provisionDepartment } from '../dev/seed/accounts';
 import { getTaskChip, getUnitCard } from './support/board';
+import { getSheet, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getSheet, openSection, pressButton } from './support/settings';
+import { openSection } from './support/settings';
 
 function buildDepartmentInput(name: string): Parameters<typeof createDepartment>[1] {
   return {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { provisionDepartment, setSubscription } from '../dev/seed/accounts';
+import { provisionDepartment, setSubscription } from '@dev/seed/accounts';
+
 import { submitSignIn } from './support/devices';
 import { expect, test } from './support/fixtures';
 

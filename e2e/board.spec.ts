@@ -1,4 +1,5 @@
-import { fetchIncidentState, startSeededIncident } from '../dev/seed/incident-writer';
+import { fetchIncidentState, startSeededIncident } from '@dev/seed/incident-writer';
+
 import { fetchLogText, getTaskChip, getUnitCard, seedLargeFire, seedUnit } from './support/board';
 import { LAYOUTS, VIEWPORTS } from './support/devices';
 import { expect, test } from './support/fixtures';

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildSampleDispatch, sendDispatch } from '@dev/integrations/dispatch';
+import { DEMO_CAD_KEY } from '@dev/integrations/keys';
+import { fetchIncidentState } from '@dev/seed/incident-writer';
+
 import { createUnit, linkCad } from '@/api/generated/sdk.gen';
 import type { DispatchedUnit } from '@/api/generated/types.gen';
 import { listReleasedUnits } from '@/domain/units/unit-summary';
 
-import { buildSampleDispatch, sendDispatch } from '../dev/integrations/dispatch';
-import { DEMO_CAD_KEY } from '../dev/integrations/keys';
-import { fetchIncidentState } from '../dev/seed/incident-writer';
 import { getTaskChip, getUnitCard } from './support/board';
 import { expect, test } from './support/fixtures';
 

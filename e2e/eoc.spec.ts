@@ -1,7 +1,8 @@
+import { DEMO_EOC_KEY } from '@dev/integrations/keys';
+import { startSeededIncident } from '@dev/seed/incident-writer';
+
 import { linkEoc } from '@/api/generated/sdk.gen';
 
-import { DEMO_EOC_KEY } from '../dev/integrations/keys';
-import { startSeededIncident } from '../dev/seed/incident-writer';
 import { fetchLogText } from './support/board';
 import { expect, test } from './support/fixtures';
 

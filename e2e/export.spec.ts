@@ -1,14 +1,14 @@
 import { readFile } from 'node:fs/promises';
 
+import type { ApiSession } from '@dev/seed/accounts';
+import { type IncidentWriter, startSeededIncident } from '@dev/seed/incident-writer';
+import { buildUnit } from '@dev/testing/builders/units';
 import type { Download, Page } from '@playwright/test';
 
 import { closeIncident } from '@/domain/closing/close-incident';
 import { addNote } from '@/domain/notes/notes';
 import { addUnits } from '@/domain/units/add-units';
 
-import type { ApiSession } from '../dev/seed/accounts';
-import { type IncidentWriter, startSeededIncident } from '../dev/seed/incident-writer';
-import { buildUnit } from '../dev/testing/builders/units';
 import { expect, test } from './support/fixtures';
 
 async function seedClosedIncident(admin: ApiSession): Promise<IncidentWriter> {

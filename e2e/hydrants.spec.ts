@@ -1,7 +1,8 @@
+import { buildBuildingPlan } from '@dev/seed/district/building-plan';
+import { startSeededIncident } from '@dev/seed/incident-writer';
+
 import { listHydrants } from '@/api/generated/sdk.gen';
 
-import { buildBuildingPlan } from '../dev/seed/district/building-plan';
-import { startSeededIncident } from '../dev/seed/incident-writer';
 import { expect, test } from './support/fixtures';
 import { pickFile } from './support/map';
 

@@ -1,12 +1,12 @@
+import { createAccount } from '@dev/seed/accounts';
+import { fetchIncidentState, startSeededIncident } from '@dev/seed/incident-writer';
+import { getTask } from '@dev/testing/builders/units';
 import type { Page } from '@playwright/test';
 
 import { assignTask } from '@/domain/tasks/assign-task';
 import { addUnits } from '@/domain/units/add-units';
 import { listActiveUnits, listReleasedUnits } from '@/domain/units/unit-summary';
 
-import { createAccount } from '../dev/seed/accounts';
-import { fetchIncidentState, startSeededIncident } from '../dev/seed/incident-writer';
-import { getTask } from '../dev/testing/builders/units';
 import { expect, test } from './support/fixtures';
 
 async function chooseMenuItem(page: Page, name: string): Promise<void> {

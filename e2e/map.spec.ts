@@ -1,13 +1,13 @@
+import { DEMO_LOCATIONS } from '@dev/seed/district/locations';
+import { fetchIncidentState, startSeededIncident } from '@dev/seed/incident-writer';
+import { seedDistrict } from '@dev/seed/map';
 import type { Page } from '@playwright/test';
 
-import { DEMO_LOCATIONS } from '../dev/seed/district/locations';
-import { fetchIncidentState, startSeededIncident } from '../dev/seed/incident-writer';
-import { seedDistrict } from '../dev/seed/map';
 import { fetchLogText } from './support/board';
+import { pressButton } from './support/controls';
 import { LAYOUTS } from './support/devices';
 import { expect, test } from './support/fixtures';
 import { getIncidentPin, getMapPoint, getPin, toggleMeasure, waitForMap } from './support/map';
-import { pressButton } from './support/settings';
 import { dragByTouch, startTouch } from './support/touch';
 
 const ADDRESS = '418 Alder Street';

@@ -1,8 +1,10 @@
-import { fetchIncidentState } from '../dev/seed/incident-writer';
+import { fetchIncidentState } from '@dev/seed/incident-writer';
+
 import { getUnitCard, seedUnit } from './support/board';
+import { getButton } from './support/controls';
 import { LAYOUTS } from './support/devices';
 import { expect, test } from './support/fixtures';
-import { getButton, getEmergencyBar, seedHouseFire } from './support/safety';
+import { getEmergencyBar, seedHouseFire } from './support/safety';
 import { selectTab } from './support/tabs';
 
 const EMERGENCY_KINDS = [

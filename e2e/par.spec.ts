@@ -1,6 +1,7 @@
 import { fetchLogText, getUnitCard } from './support/board';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton, getEmergencyBar, seedHouseFire } from './support/safety';
+import { getEmergencyBar, seedHouseFire } from './support/safety';
 
 test('acceptance check 4: marking a crew Missing shows a red alert and logs it', async ({
   admin,

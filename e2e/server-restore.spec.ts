@@ -1,3 +1,5 @@
+import { buildSampleDispatch, sendDispatch } from '@dev/integrations/dispatch';
+import { DEMO_CAD_KEY } from '@dev/integrations/keys';
 import { createAccount } from '@dev/seed/accounts';
 import { fetchIncidentState, startSeededIncident } from '@dev/seed/incident-writer';
 import { createDatabaseIfAbsent, dropDatabase } from '@dev/stack/database';
@@ -8,8 +10,6 @@ import type { TestInfo } from '@playwright/test';
 import { linkCad } from '@/api/generated/sdk.gen';
 import { closeIncident } from '@/domain/closing/close-incident';
 
-import { buildSampleDispatch, sendDispatch } from '../dev/integrations/dispatch';
-import { DEMO_CAD_KEY } from '../dev/integrations/keys';
 import { expect } from './support/fixtures';
 import { expectNotesReplicated, writeNotes } from './support/notes';
 import { test } from './support/temporary-cluster';

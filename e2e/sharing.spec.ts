@@ -1,8 +1,9 @@
+import { startSeededIncident } from '@dev/seed/incident-writer';
+import { buildUnit } from '@dev/testing/builders/units';
+
 import { startSharing } from '@/api/generated/sdk.gen';
 import { addUnits } from '@/domain/units/add-units';
 
-import { startSeededIncident } from '../dev/seed/incident-writer';
-import { buildUnit } from '../dev/testing/builders/units';
 import { expect, test } from './support/fixtures';
 
 test('open viewers follow the incident, and lose it when sharing stops', async ({

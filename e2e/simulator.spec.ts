@@ -1,8 +1,9 @@
+import { buildSampleDispatch, sendDispatch } from '@dev/integrations/dispatch';
+import { DEMO_CAD_KEY } from '@dev/integrations/keys';
+import { startSeededIncident } from '@dev/seed/incident-writer';
+
 import { linkCad, listIncidents, startSharing } from '@/api/generated/sdk.gen';
 
-import { buildSampleDispatch, sendDispatch } from '../dev/integrations/dispatch';
-import { DEMO_CAD_KEY } from '../dev/integrations/keys';
-import { startSeededIncident } from '../dev/seed/incident-writer';
 import { getUnitCard } from './support/board';
 import { expect, test } from './support/fixtures';
 

@@ -1,4 +1,5 @@
-import { startSeededIncident } from '../dev/seed/incident-writer';
+import { startSeededIncident } from '@dev/seed/incident-writer';
+
 import { fetchLogText, getUnitCard, seedUnit } from './support/board';
 import { expect, test } from './support/fixtures';
 import { dragByTouch } from './support/touch';

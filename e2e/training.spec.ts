@@ -1,4 +1,5 @@
-import { runServerCommand } from '../dev/stack/server-process';
+import { runServerCommand } from '@dev/stack/server-process';
+
 import { expect, test } from './support/fixtures';
 
 const VIDEO_TITLE = 'Video: Starting an incident';

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { fetchIncidentState, startSeededIncident } from '@dev/seed/incident-writer';
+import { buildUnit, getUnit } from '@dev/testing/builders/units';
+
 import {
   createUnit,
   exportIncident,
@@ -12,8 +15,6 @@ import type { IncidentState } from '@/domain/log/types';
 import { addUnits } from '@/domain/units/add-units';
 import { setUnitStatus } from '@/domain/units/set-unit-status';
 
-import { fetchIncidentState, startSeededIncident } from '../dev/seed/incident-writer';
-import { buildUnit, getUnit } from '../dev/testing/builders/units';
 import { expect, test } from './support/fixtures';
 
 /** The state of Engine 1, in terms that do not depend on when the last entry was written. */

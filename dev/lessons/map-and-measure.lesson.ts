@@ -1,6 +1,6 @@
+import { getButton } from '../../e2e/support/controls';
 import { test } from '../../e2e/support/fixtures';
 import { getIncidentPin, getMapPoint, getPin, waitForMap } from '../../e2e/support/map';
-import { getButton } from '../../e2e/support/safety';
 import { getTab, openAlderFire } from './navigation';
 import { Recorder } from './recorder';
 import { saveLesson } from './save-lesson';

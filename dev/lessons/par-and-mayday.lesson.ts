@@ -1,5 +1,6 @@
+import { getButton } from '../../e2e/support/controls';
 import { test } from '../../e2e/support/fixtures';
-import { getButton, getEmergencyBar } from '../../e2e/support/safety';
+import { getEmergencyBar } from '../../e2e/support/safety';
 import { getDialogButton, getTab, openAlderFire } from './navigation';
 import { Recorder } from './recorder';
 import { saveLesson } from './save-lesson';

@@ -1,5 +1,5 @@
+import { getButton } from '../../e2e/support/controls';
 import { expect, test } from '../../e2e/support/fixtures';
-import { getButton } from '../../e2e/support/safety';
 import { createAccount } from '../seed/accounts';
 import { getDialogButton, getTab, openAlderFire } from './navigation';
 import { Recorder } from './recorder';

@@ -1,6 +1,6 @@
 import { getTaskChip, getUnitCard } from '../../e2e/support/board';
+import { getButton } from '../../e2e/support/controls';
 import { expect, test } from '../../e2e/support/fixtures';
-import { getButton } from '../../e2e/support/safety';
 import { getTab, openAlderFire } from './navigation';
 import { Recorder } from './recorder';
 import { saveLesson } from './save-lesson';

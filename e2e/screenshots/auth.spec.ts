@@ -1,10 +1,10 @@
+import { setSubscription } from '@dev/seed/accounts';
 import type { Page } from '@playwright/test';
 
-import { setSubscription } from '../../dev/seed/accounts';
+import { pressButton } from '../support/controls';
 import { LAYOUTS, submitSignIn } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { pressButton } from '../support/settings';
 
 /** Makes the browser's stand-in for the keychain throw from the next page load. */
 async function lockKeychain(page: Page): Promise<void> {

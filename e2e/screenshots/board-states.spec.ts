@@ -9,12 +9,12 @@ import { markMissing } from '@/domain/par/missing-commands';
 import { addVictim } from '@/domain/victims/victim-commands';
 
 import { getUnitCard, seedLargeFire, seedUnit } from '../support/board';
+import { getSheet, pressButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { LONG_CALL_SIGN, seedLongNames } from '../support/long-names';
 import { seedHouseFire } from '../support/safety';
 import { captureScreen } from '../support/screenshots';
-import { getSheet, pressButton } from '../support/settings';
 import { selectTab } from '../support/tabs';
 
 for (const layout of LAYOUTS) {

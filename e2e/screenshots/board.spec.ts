@@ -1,8 +1,8 @@
 import { getTaskChip, getUnitCard } from '../support/board';
+import { pressButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { pressButton } from '../support/settings';
 import { startTouch } from '../support/touch';
 
 const POINT_IN_HEADER = { x: 100, y: 20 };

@@ -3,10 +3,10 @@ import { seedDistrict } from '@dev/seed/map';
 import { getChromiumLaunchOptions } from '@dev/stack/chromium';
 
 import { stallRequests } from '../support/conditions';
+import { pressButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { pressButton } from '../support/settings';
 
 /** Chromium's PDF viewer sends no event to the page when it has drawn. */
 const PDF_RENDER_DELAY_MS = 3000;

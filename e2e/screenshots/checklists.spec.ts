@@ -1,8 +1,8 @@
+import { pressButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { seedHouseFire } from '../support/safety';
 import { captureScreen } from '../support/screenshots';
-import { pressButton } from '../support/settings';
 import { selectTab } from '../support/tabs';
 
 for (const layout of LAYOUTS) {

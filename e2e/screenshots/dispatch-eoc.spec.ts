@@ -4,10 +4,10 @@ import type { Page } from '@playwright/test';
 
 import { saveResourceRequest } from '@/api/generated/sdk.gen';
 
+import { pressButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { pressButton } from '../support/settings';
 
 async function openRequests(page: Page, incidentId: string): Promise<void> {
   await page.goto(`/incidents/${incidentId}`);

@@ -1,9 +1,11 @@
-import { buildSampleDispatch, sendDispatch } from '../../dev/integrations/dispatch';
+import { buildSampleDispatch, sendDispatch } from '@dev/integrations/dispatch';
+
 import { stallRequests } from '../support/conditions';
+import { pressButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { captureSheets, openSection, pressButton } from '../support/settings';
+import { captureSheets, openSection } from '../support/settings';
 
 for (const layout of LAYOUTS) {
   test(`linked integrations on a ${layout}`, async ({ demo: { admin }, server, openDevice }) => {

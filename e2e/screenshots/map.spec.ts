@@ -1,11 +1,11 @@
 import { startSeededIncident } from '@dev/seed/incident-writer';
 
 import { simulateCondition } from '../support/conditions';
+import { pressButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { getIncidentPin, getPin, toggleMeasure, waitForMap } from '../support/map';
 import { captureScreen } from '../support/screenshots';
-import { pressButton } from '../support/settings';
 import { dragByTouch } from '../support/touch';
 
 // The map is rendered in software, and each screen is captured four times.

@@ -1,9 +1,9 @@
 import { seedLargeFire } from '../support/board';
+import { pressButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { seedHouseFire } from '../support/safety';
 import { captureScreen } from '../support/screenshots';
-import { pressButton } from '../support/settings';
 
 for (const layout of LAYOUTS) {
   test(`a PAR from start to history on a ${layout}`, async ({ admin, openDevice }) => {

@@ -3,10 +3,10 @@ import { startSeededIncident } from '@dev/seed/incident-writer';
 import { getDemoPhotoPath } from '@dev/seed/photos';
 
 import { simulateCondition } from '../support/conditions';
+import { pressButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { pressButton } from '../support/settings';
 
 for (const layout of LAYOUTS) {
   test(`photos on a ${layout}`, async ({ demo, openDevice }) => {

@@ -1,11 +1,11 @@
 import { buildBuildingPlan } from '@dev/seed/district/building-plan';
 import { seedDistrict } from '@dev/seed/map';
 
+import { pressButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { pickFile } from '../support/map';
 import { captureScreen } from '../support/screenshots';
-import { pressButton } from '../support/settings';
 
 const CSV_HEADER = 'HYDRANT_ID,LATITUDE,LONGITUDE,FLOW_GPM,LOCATION';
 const VALID_ROWS = Array.from(

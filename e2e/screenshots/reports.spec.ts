@@ -3,10 +3,10 @@ import type { Page } from '@playwright/test';
 import { listIncidents, startSharing } from '@/api/generated/sdk.gen';
 
 import { stallRequests } from '../support/conditions';
+import { pressButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { pressButton } from '../support/settings';
 
 async function seekReplay(page: Page, ratio: number): Promise<void> {
   const timeline = page.getByRole('slider', { name: 'Timeline' });

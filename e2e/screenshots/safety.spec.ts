@@ -5,9 +5,10 @@ import { startPar } from '@/domain/par/start-par';
 import { listActiveUnits } from '@/domain/units/unit-summary';
 
 import { seedLargeFire } from '../support/board';
+import { getButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
-import { getButton, seedHouseFire } from '../support/safety';
+import { seedHouseFire } from '../support/safety';
 import { captureScreen } from '../support/screenshots';
 
 async function closeSheet(page: Page): Promise<void> {

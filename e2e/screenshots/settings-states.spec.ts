@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
+import { createAccount } from '@dev/seed/accounts';
 import type { Page } from '@playwright/test';
 
 import { createUnit } from '@/api/generated/sdk.gen';
 
-import { createAccount } from '../../dev/seed/accounts';
 import { stallRequests } from '../support/conditions';
+import { pressButton } from '../support/controls';
 import { LAYOUTS, signIn } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { LONG_CALL_SIGN } from '../support/long-names';
 import { captureScreen } from '../support/screenshots';
-import { openSection, pressButton } from '../support/settings';
+import { openSection } from '../support/settings';
 
 /** A second tap on the selected tab returns a phone to the list of sections. */
 async function switchSection(page: Page, name: string): Promise<void> {

@@ -1,7 +1,8 @@
+import { pressButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { captureSheets, openSection, pressButton, type SheetPaths } from '../support/settings';
+import { captureSheets, openSection, type SheetPaths } from '../support/settings';
 
 const SHEETS_BY_SECTION: Record<string, SheetPaths> = {
   Units: { 'unit-form': [/Engine 2/], 'crew-picker': [/Engine 2/, /Change crew/] },

@@ -1,14 +1,15 @@
+import type { ApiSession } from '@dev/seed/accounts';
+import { startSeededIncident } from '@dev/seed/incident-writer';
+
 import { updateDepartment, updateMember } from '@/api/generated/sdk.gen';
 import { closeIncident } from '@/domain/closing/close-incident';
 
-import type { ApiSession } from '../../dev/seed/accounts';
-import { startSeededIncident } from '../../dev/seed/incident-writer';
 import { stallRequests } from '../support/conditions';
+import { pressButton } from '../support/controls';
 import { LAYOUTS, signIn } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { seedLongNames } from '../support/long-names';
 import { captureScreen } from '../support/screenshots';
-import { pressButton } from '../support/settings';
 
 const CLOSED_INCIDENT_COUNT = 12;
 

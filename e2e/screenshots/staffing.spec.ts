@@ -1,8 +1,8 @@
 import { getUnitCard } from '../support/board';
+import { pressButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { pressButton } from '../support/settings';
 
 for (const layout of LAYOUTS) {
   test(`staffing on a ${layout}`, async ({ demo, openDevice }) => {

@@ -2,10 +2,10 @@ import { startSeededIncident } from '@dev/seed/incident-writer';
 
 import { deleteIncident } from '@/domain/incidents/delete-incident';
 
+import { pressButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { pressButton } from '../support/settings';
 
 for (const layout of LAYOUTS) {
   test(`offline and review on a ${layout}`, async ({ admin, openDevice, server }) => {

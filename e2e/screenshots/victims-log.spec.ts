@@ -7,10 +7,10 @@ import { addVictim } from '@/domain/victims/victim-commands';
 import { TRIAGE_LEVELS, VICTIM_STATUSES } from '@/domain/victims/victims';
 
 import { seedUnit } from '../support/board';
+import { pressButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { pressButton } from '../support/settings';
 
 const LONG_CALL_SIGN = 'Fairview Township Ambulance 12';
 

@@ -1,3 +1,10 @@
+import type { ApiSession } from '@dev/seed/accounts';
+import {
+  fetchIncidentState,
+  type IncidentWriter,
+  startSeededIncident,
+} from '@dev/seed/incident-writer';
+import { buildUnit, getTask, getUnit } from '@dev/testing/builders/units';
 import type { Locator, Page } from '@playwright/test';
 
 import {
@@ -8,14 +15,6 @@ import {
 import { assignTask } from '@/domain/tasks/assign-task';
 import { listTasks } from '@/domain/tasks/tasks';
 import { addUnits } from '@/domain/units/add-units';
-
-import type { ApiSession } from '../../dev/seed/accounts';
-import {
-  fetchIncidentState,
-  type IncidentWriter,
-  startSeededIncident,
-} from '../../dev/seed/incident-writer';
-import { buildUnit, getTask, getUnit } from '../../dev/testing/builders/units';
 
 export function getUnitCard(page: Page, callSign: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${callSign}, `) });

@@ -1,6 +1,5 @@
+import { type ApiSession, DEMO_PASSWORD } from '@dev/seed/accounts';
 import { type Browser, expect, type Page } from '@playwright/test';
-
-import { type ApiSession, DEMO_PASSWORD } from '../../dev/seed/accounts';
 
 export type Layout = 'tablet' | 'phone';
 

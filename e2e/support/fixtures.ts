@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { type DemoDepartment, seedDemoDepartment } from '@dev/seed';
+import { type ApiSession, createDepartment } from '@dev/seed/accounts';
+import { startTemporaryServer, type TemporaryServer } from '@dev/stack/temporary-server';
 import { expect, type Page, test as base } from '@playwright/test';
 
 import { updateMember } from '@/api/generated/sdk.gen';
 
-import { type DemoDepartment, seedDemoDepartment } from '../../dev/seed';
-import { type ApiSession, createDepartment } from '../../dev/seed/accounts';
-import { startTemporaryServer, type TemporaryServer } from '../../dev/stack/temporary-server';
 import { createDevicePage, type Layout, signIn } from './devices';
 
 // Chromium logs every refused or offline request, which tests cause on purpose.

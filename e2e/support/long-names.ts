@@ -1,7 +1,8 @@
+import type { ApiSession } from '@dev/seed/accounts';
+import { type IncidentWriter, startSeededIncident } from '@dev/seed/incident-writer';
+
 import { addTask } from '@/domain/incidents/edit-incident';
 
-import type { ApiSession } from '../../dev/seed/accounts';
-import { type IncidentWriter, startSeededIncident } from '../../dev/seed/incident-writer';
 import { seedUnit } from './board';
 
 export const LONG_CALL_SIGN = 'North Tuolumne County Heavy Rescue 4412';

@@ -1,12 +1,8 @@
+import type { ApiSession } from '@dev/seed/accounts';
+import { type IncidentWriter, startSeededIncident } from '@dev/seed/incident-writer';
 import type { Locator, Page } from '@playwright/test';
 
-import type { ApiSession } from '../../dev/seed/accounts';
-import { type IncidentWriter, startSeededIncident } from '../../dev/seed/incident-writer';
 import { seedUnit } from './board';
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 export function getEmergencyBar(page: Page, text: string | RegExp): Locator {
   return page.getByRole('alert').filter({ hasText: text });

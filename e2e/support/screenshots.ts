@@ -36,9 +36,9 @@ export async function captureScreen(
   { startGesture }: CaptureOptions = {},
 ): Promise<void> {
   const isTablet = page.viewportSize()?.width === VIEWPORTS.tablet[0].width;
-  const [usualViewport, smallViewport] = VIEWPORTS[isTablet ? 'tablet' : 'phone'];
+  const [defaultViewport, smallViewport] = VIEWPORTS[isTablet ? 'tablet' : 'phone'];
 
-  for (const viewport of [smallViewport, usualViewport]) {
+  for (const viewport of [smallViewport, defaultViewport]) {
     await page.setViewportSize(viewport);
     if (startGesture) await page.waitForTimeout(LAYOUT_DELAY_MS);
     const endGesture = await startGesture?.();
@@ -50,7 +50,7 @@ export async function captureScreen(
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${name}-${viewport.width}-${colorScheme}.png`,
       });
-      if (viewport !== usualViewport) continue;
+      if (viewport !== defaultViewport) continue;
       expect
         .soft(await listAccessibilityViolations(page), `accessibility of ${name}, ${colorScheme}`)
         .toEqual([]);

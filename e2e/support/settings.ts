@@ -1,15 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
+import { getSheet, pressButton } from './controls';
 import { captureScreen } from './screenshots';
-
-/** The sheet on top. */
-export function getSheet(page: Page): Locator {
-  return page.getByRole('dialog').last();
-}
-
-export function pressButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
 
 /** The buttons that open a sheet, in order, by the name of its capture. */
 export type SheetPaths = Record<string, (string | RegExp)[]>;

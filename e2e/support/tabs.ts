@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getSheet } from './settings';
+import { getSheet } from './controls';
 
 /** Selects a dashboard tab. A phone lists the less used tabs under More. */
 export async function selectTab(page: Page, name: string): Promise<void> {

@@ -1,9 +1,9 @@
 import { createAccount } from '@dev/seed/accounts';
 
+import { getSheet, tapButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect } from '../support/fixtures';
 import { getEmergencyBar } from '../support/safety';
-import { getSheet } from '../support/settings';
 import { selectTab } from '../support/tabs';
 import { test } from './fixtures';
 import {
@@ -14,7 +14,6 @@ import {
   expectTextsInOrder,
   exportCsv,
   openIncident,
-  tapButton,
 } from './steps';
 
 const ADDRESS = '52 Orchard Lane';

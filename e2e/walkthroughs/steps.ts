@@ -1,18 +1,14 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { getTaskChip, getUnitCard } from '../support/board';
+import { getSheet, tapButton } from '../support/controls';
 import { expect } from '../support/fixtures';
-import { getSheet } from '../support/settings';
 import { startTouch } from '../support/touch';
 
 // Chromium treats a release in motion as a fling, and can discard the tap that follows it.
 const RELEASE_DELAY_MS = 300;
-
-export function tapButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
-  return scope.getByRole('button', { name, exact: true }).tap();
-}
 
 export async function chooseMenuItem(page: Page, name: string): Promise<void> {
   await tapButton(page, 'Incident menu');

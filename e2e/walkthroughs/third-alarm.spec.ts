@@ -1,16 +1,10 @@
 import { getUnitCard } from '../support/board';
+import { tapButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect } from '../support/fixtures';
 import { selectTab } from '../support/tabs';
 import { test } from './fixtures';
-import {
-  assignTask,
-  closeIncident,
-  expectTextsInOrder,
-  exportCsv,
-  openIncident,
-  tapButton,
-} from './steps';
+import { assignTask, closeIncident, expectTextsInOrder, exportCsv, openIncident } from './steps';
 
 const ADDRESS = '1260 Harbor Avenue';
 const CALL_SIGNS = Array.from({ length: 30 }, (_item, index) => `Engine ${index + 1}`);

@@ -1,16 +1,9 @@
+import { getSheet, tapButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect } from '../support/fixtures';
-import { getSheet } from '../support/settings';
 import { selectTab } from '../support/tabs';
 import { test } from './fixtures';
-import {
-  assignTask,
-  closeIncident,
-  expectTextsInOrder,
-  exportCsv,
-  openIncident,
-  tapButton,
-} from './steps';
+import { assignTask, closeIncident, expectTextsInOrder, exportCsv, openIncident } from './steps';
 
 const ADDRESS = 'Route 9 north, mile 42';
 const TRIAGE_LEVELS = ['immediate', 'immediate', 'delayed', 'minor', 'minor', 'minor'];

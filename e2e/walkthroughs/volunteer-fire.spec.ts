@@ -1,17 +1,10 @@
 import { getUnitCard } from '../support/board';
+import { getSheet, tapButton } from '../support/controls';
 import { LAYOUTS } from '../support/devices';
 import { expect } from '../support/fixtures';
-import { getSheet } from '../support/settings';
 import { selectTab } from '../support/tabs';
 import { test } from './fixtures';
-import {
-  assignTask,
-  closeIncident,
-  expectTextsInOrder,
-  exportCsv,
-  openIncident,
-  tapButton,
-} from './steps';
+import { assignTask, closeIncident, expectTextsInOrder, exportCsv, openIncident } from './steps';
 
 const ADDRESS = '9100 County Road 12';
 const VOLUNTEERS = [
