@@ -30,10 +30,10 @@ function findUnitBeforeOverwrite(
 }
 
 /** Ends the unit's later open assignments at their start: the crew never left for them. */
-function buildOverriddenEnds(state: IncidentState, keptAssignment: Assignment): Change[] {
-  const assignments = listUnitAssignments(state, keptAssignment.unitOnSceneId);
+function buildOverriddenEnds(state: IncidentState, restoredAssignment: Assignment): Change[] {
+  const assignments = listUnitAssignments(state, restoredAssignment.unitOnSceneId);
   return assignments
-    .slice(assignments.indexOf(keptAssignment) + 1)
+    .slice(assignments.indexOf(restoredAssignment) + 1)
     .filter(({ endedAt }) => endedAt === null)
     .map(({ id, assignedAt }) => updateRecord('assignment', id, { endedAt: assignedAt }));
 }
