@@ -21,7 +21,7 @@ function isOwnHydrant(departmentId: string, hydrantId: string): SQL | undefined 
   return and(eq(hydrants.id, hydrantId), eq(hydrants.departmentId, departmentId));
 }
 
-/** Lists hydrants by label, shorter labels first so that H-9 precedes H-10, and unlabeled last. */
+/** Lists hydrants by label prefix and then by number (H-9, H-10, N-1), and unlabeled last. */
 export async function listHydrants(
   executor: QueryExecutor,
   departmentId: string,
@@ -30,7 +30,13 @@ export async function listHydrants(
     .select(HYDRANT_COLUMNS)
     .from(hydrants)
     .where(eq(hydrants.departmentId, departmentId))
-    .orderBy(sql`nullif(length(${hydrants.label}), 0)`, asc(hydrants.label), asc(hydrants.id));
+    .orderBy(
+      sql`${hydrants.label} = ''`,
+      sql`rtrim(${hydrants.label}, '0123456789')`,
+      sql`length(${hydrants.label})`,
+      asc(hydrants.label),
+      asc(hydrants.id),
+    );
   return rows.map(toHydrant);
 }
 

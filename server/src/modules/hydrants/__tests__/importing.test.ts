@@ -89,6 +89,14 @@ describe('importing', () => {
     expect(await fetchLabels()).toEqual(['H-1', 'H-1', 'H-9']);
   });
 
+  it('lists labels by prefix and then by number, with unlabeled hydrants last', async () => {
+    const rows = ['', 'N-1', 'H-10', 'H-9'].map((label, index) => `${label},42.${index},-71.1,900`);
+
+    await createPreplan(admin, ['id,lat,lon,gpm', ...rows].join('\n'), HYDRANTS);
+
+    expect(await fetchLabels()).toEqual(['H-9', 'H-10', 'N-1', '']);
+  });
+
   it('imports a repeated row once', async () => {
     await createPreplan(admin, `${ONE_HYDRANT}\nH-1,42.1,-71.1,1200`, HYDRANTS);
 
