@@ -41,6 +41,21 @@ test('acceptance check 10: a dispatch appears as a CAD incident with its units',
   );
 });
 
+test('a dispatch toast is above the New incident button on a phone', async ({
+  admin,
+  server,
+  openDevice,
+}) => {
+  await linkCad({ client: admin.client, body: { key: DEMO_CAD_KEY } });
+  const page = await openDevice({ session: admin, layout: 'phone' });
+  const buttonBox = await page.getByRole('button', { name: 'New incident' }).boundingBox();
+
+  await sendDispatch(server.url, admin.department.id, buildSampleDispatch());
+
+  const toastBox = await page.getByRole('status').filter({ hasText: 'Dispatch:' }).boundingBox();
+  expect(toastBox && toastBox.y + toastBox.height).toBeLessThan(buttonBox?.y ?? 0);
+});
+
 test('an officer takes command of a dispatch, and CAD cannot clear a unit that is working', async ({
   admin,
   server,

@@ -10,6 +10,8 @@ import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '@/hooks/use-font-scale'
 import { useLayout } from '@/hooks/use-layout';
 import { useSafeAreaPadding } from '@/hooks/use-safe-area-padding';
 
+import { ScreenFooter } from './screen-footer';
+
 const KEYBOARD_GAP = 32;
 
 /** True inside the app shell, whose bars already keep a screen within the safe area. */
@@ -51,7 +53,6 @@ export function Screen({
   return (
     <View className="flex-1 bg-background" style={hasSafeArea ? undefined : safeAreaPadding}>
       <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
-        {' '}
         <View
           className={`flex-row items-center gap-2.5 pb-3 ${isTablet ? 'pt-6' : 'pt-3'}`}
           style={{ paddingHorizontal }}
@@ -98,11 +99,7 @@ export function Screen({
       ) : (
         <View className="flex-1">{children}</View>
       )}
-      {footer && (
-        <View className="border-t border-outline py-3" style={{ paddingHorizontal }}>
-          {footer}
-        </View>
-      )}
+      {footer && <ScreenFooter paddingHorizontal={paddingHorizontal}>{footer}</ScreenFooter>}
     </View>
   );
 }
