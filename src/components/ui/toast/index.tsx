@@ -25,9 +25,15 @@ const styles = StyleSheet.create({
 interface ToastHostProps {
   edge: 'top' | 'bottom';
   clearance?: number;
+  /** Renders the action before the message. */
+  isActionLeading?: boolean;
 }
 
-export function ToastHost({ edge, clearance = 0 }: ToastHostProps): ReactElement | null {
+export function ToastHost({
+  edge,
+  clearance = 0,
+  isActionLeading = false,
+}: ToastHostProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { isTablet } = useLayout();
@@ -47,6 +53,7 @@ export function ToastHost({ edge, clearance = 0 }: ToastHostProps): ReactElement
   const { action } = toast;
   const isDanger = toast.tone === 'danger';
   const tone = isDanger ? 'danger' : 'on-primary';
+  const messagePaddingClassName = isActionLeading ? 'pl-0 pr-4' : 'pl-4 pr-0';
   const position =
     edge === 'top'
       ? { top: insets.top + TOP_MARGIN, marginRight: isTablet ? 0 : CLOSE_BUTTON_CLEARANCE }
@@ -55,12 +62,12 @@ export function ToastHost({ edge, clearance = 0 }: ToastHostProps): ReactElement
     <View className="absolute left-0 right-0 items-center px-3" style={[styles.host, position]}>
       <View
         role={isDanger ? 'alert' : 'status'}
-        className={`min-h-13 w-full max-w-[480px] flex-row items-center rounded-control border ${isDanger ? 'border-danger-solid bg-danger-soft' : 'border-primary bg-primary'}`}
+        className={`min-h-13 w-full max-w-[480px] items-center rounded-control border ${isActionLeading ? 'flex-row-reverse' : 'flex-row'} ${isDanger ? 'border-danger-solid bg-danger-soft' : 'border-primary bg-primary'}`}
         style={styles.toast}
       >
         <Pressable
           role="none"
-          className="flex-1 flex-row items-center gap-2 self-stretch px-4 py-2"
+          className={`flex-1 flex-row items-center gap-2 self-stretch py-2 ${action ? messagePaddingClassName : 'px-4'}`}
           onPress={() => dismissToast(toast.id)}
         >
           {isDanger && <Icon as={CircleAlert} tone={tone} />}
