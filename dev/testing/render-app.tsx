@@ -19,6 +19,7 @@ import { createTestAdapters, type TestAdapters } from './test-adapters';
 const WINDOWS = {
   tablet: { width: 1180, height: 820, scale: 2, fontScale: 1 },
   phone: { width: 390, height: 844, scale: 3, fontScale: 1 },
+  shortPhone: { width: 360, height: 640, scale: 2, fontScale: 1 },
 };
 
 export interface RenderAppOptions {

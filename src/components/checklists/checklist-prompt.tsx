@@ -24,18 +24,21 @@ import { ChecklistItemList } from './checklist-item-list';
 
 function PromptedChecklist(): ReactElement {
   const { t } = useTranslation();
-  const { isTablet } = useLayout();
+  const { isTablet, isShortPhone } = useLayout();
   const { activeTabId } = useDashboard();
   const runCommand = useRunCommand();
   const prompted = useIncidentState(listPromptedChecklists);
   const isParOpen = useIncidentState((state) => getCurrentPar(state)?.isOpen ?? false);
+  const isSimulation = useIncidentState((state) => state.incident.isSimulation);
   const [openedId, setOpenedId] = useState<string | null>(null);
   const opened = useIncidentState((state) =>
     listChecklists(state).find(({ id }) => id === openedId),
   );
   // A phone's other tabs have no height to spare, and its More button has the badge.
   const isShownOnTab = isTablet ? activeTabId !== 'checklists' : activeTabId === 'tasks';
-  const newest = isParOpen || !isShownOnTab ? undefined : prompted[0];
+  // On a short phone, the simulation bar takes the height that the prompt would use.
+  const isHeightLimited = isShortPhone && isSimulation;
+  const newest = isParOpen || !isShownOnTab || isHeightLimited ? undefined : prompted[0];
   const closeSheet = (): void => setOpenedId(null);
 
   return (

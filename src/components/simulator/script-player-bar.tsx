@@ -2,7 +2,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Scenario } from '@/api/generated/types.gen';
 import { Button } from '@/components/ui/button';
@@ -20,9 +20,7 @@ import { formatElapsed } from '@/lib/time';
 import { EndSimulationSheet } from './end-simulation-sheet';
 import { RadioTrafficSheet } from './radio-traffic-sheet';
 
-/** Below this window height, a phone gives the bar fewer lines so that the board stays usable. */
-const SHORT_WINDOW_HEIGHT = 700;
-
+// A short phone gives the bar fewer lines so that the board stays usable.
 const MESSAGE_LAYOUTS = {
   tablet: { lineCount: 2, className: 'my-2 min-h-13 flex-1 flex-row items-center gap-2' },
   phone: { lineCount: 4, className: 'my-2 min-h-[104px] flex-1 gap-1' },
@@ -52,8 +50,8 @@ interface ScriptPlayerBarProps {
 /** The latest transmission and the script's controls. Its height is constant, so no card moves. */
 export function ScriptPlayerBar({ scenario }: ScriptPlayerBarProps): ReactElement {
   const { t } = useTranslation();
-  const { isTablet } = useLayout();
-  const phoneSize = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 'shortPhone' : 'phone';
+  const { isTablet, isShortPhone } = useLayout();
+  const phoneSize = isShortPhone ? 'shortPhone' : 'phone';
   const messageLayout = MESSAGE_LAYOUTS[isTablet ? 'tablet' : phoneSize];
   const { nextEventDueAt, deliverNextEvent } = useScriptPlayer(scenario);
   const finishSimulation = useFinishSimulation();

@@ -6,10 +6,12 @@ import { advanceApp, renderApp } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 
 const route = `/incidents/${INCIDENT_ID}`;
-const incident = withChecklist(buildIncidentWithTasks(), {
-  name: '10-minute check',
-  trigger: { kind: 'elapsed', value: '10' },
-});
+const checklist = { name: '10-minute check', trigger: { kind: 'elapsed', value: '10' } } as const;
+const incident = withChecklist(buildIncidentWithTasks(), checklist);
+const simulation = withChecklist(
+  buildIncidentWithTasks({ isSimulation: true, source: 'simulation' }),
+  checklist,
+);
 
 describe('checklists', () => {
   it('pop at their trigger with a tone and a notification', async () => {
@@ -31,6 +33,26 @@ describe('checklists', () => {
 
     await pressControl('PAR', 'tab');
 
+    expect(screen.queryByRole('button', { name: 'Open 10-minute check' })).not.toBeOnTheScreen();
+  });
+
+  it('are offered at a real incident on a short phone', async () => {
+    await renderApp({ route, layout: 'shortPhone', incidents: [incident], now: getTimestamp(11) });
+    await advanceApp(1000);
+
+    expect(screen.getByRole('button', { name: 'Open 10-minute check' })).toBeOnTheScreen();
+  });
+
+  it('only badge the More tab in a simulation on a short phone', async () => {
+    await renderApp({
+      route,
+      layout: 'shortPhone',
+      incidents: [simulation],
+      now: getTimestamp(11),
+    });
+    await advanceApp(1000);
+
+    expect(screen.getByRole('tab', { name: /^More/ })).toHaveTextContent(/1/);
     expect(screen.queryByRole('button', { name: 'Open 10-minute check' })).not.toBeOnTheScreen();
   });
 
