@@ -24,7 +24,7 @@ import { TriageTag } from './triage-tag';
 /** A longer label, such as a printed tag's serial number, goes beside the square. */
 const MAX_TAG_LABEL_LENGTH = 4;
 /** On a phone, text above this scale leaves no room for the button beside it. */
-const MAX_INLINE_FONT_SCALE = 1.1;
+const MAX_INLINE_FONT_SCALE = 1;
 
 interface VictimRowProps {
   victim: Victim;
@@ -49,7 +49,7 @@ export function VictimRow({ victim, onOpen }: VictimRowProps): ReactElement {
     callSign,
     victim.destination && t('victims.destination', { destination: victim.destination }),
   );
-  const phoneButtonClassName = isStacked ? 'mx-2 mb-2' : 'mr-2 w-[104px] px-0';
+  const phoneButtonClassName = isStacked ? 'mx-2 mb-2' : 'mr-2 w-[104px] px-[3px]';
 
   return (
     <Card className={isStacked ? 'p-0' : 'flex-row items-center p-0'}>
