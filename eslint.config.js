@@ -100,6 +100,11 @@ module.exports = defineConfig([
           selector: "BinaryExpression > Literal[value='web']",
           message: 'src/ is device code. Hand a browser stand-in in from dev/.',
         },
+        {
+          selector:
+            ":matches(JSXElement[openingElement.name.name!='Text'], JSXFragment) > JSXExpressionContainer > Literal[value=' ']",
+          message: 'React Native renders a string, including a space, only inside <Text>.',
+        },
       ],
     },
   },

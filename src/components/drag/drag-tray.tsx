@@ -46,7 +46,6 @@ export function DragTray({
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
-        {' '}
         <View
           aria-live="polite"
           className="flex-row items-center justify-between gap-2 px-3 pb-1.5 pt-2.5"
@@ -78,7 +77,7 @@ export function DragTray({
           {children}
         </ScrollView>
         {footer}
-      </MaxFontScaleContext>{' '}
+      </MaxFontScaleContext>
     </View>
   );
 }

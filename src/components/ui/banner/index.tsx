@@ -51,7 +51,6 @@ export function Banner({
   const maxFontScale = variant === 'strip' || action ? COMPACT_FONT_SCALE : inheritedMaxFontScale;
   return (
     <MaxFontScaleContext value={maxFontScale}>
-      {' '}
       <View
         role={tone === 'danger' ? 'alert' : 'status'}
         aria-live="polite"
