@@ -105,6 +105,8 @@ export function IncidentList({ search }: IncidentListProps): ReactElement {
     <FlashList
       data={closedIncidents}
       keyExtractor={({ id }) => id}
+      // The first row is 1 pt taller, and its height must not become the estimate for the others.
+      getItemType={(_incident, index) => (index === 0 ? 'first' : 'other')}
       contentContainerStyle={{ paddingHorizontal, paddingTop: 8, paddingBottom: 12 }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

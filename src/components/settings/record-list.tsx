@@ -42,6 +42,16 @@ function buildRows<Item extends { id: string | number }>(
     ]);
 }
 
+/**
+ * FlashList estimates a height per type and keeps an estimate that is within 1 pt, so the first
+ * row's top border would leave a 1 pt gap under every other row of its type.
+ */
+function getRowType<Item>(row: Row<Item>): string {
+  if (row.type === 'title') return 'title';
+  if (row.isLast) return 'last';
+  return row.isFirst ? 'first' : 'middle';
+}
+
 interface RecordListProps<Item> {
   groups: readonly RecordGroup<Item>[];
   renderRecord: (record: Item) => ReactElement;
@@ -75,7 +85,7 @@ export function RecordList<Item extends { id: string | number }>({
         ref={listRef}
         data={buildRows(groups)}
         keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
+        getItemType={getRowType}
         renderItem={({ item: row }) =>
           row.type === 'title' ? (
             <SectionLabel className="pb-2 pt-1">{row.title}</SectionLabel>
