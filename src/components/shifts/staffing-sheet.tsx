@@ -12,7 +12,7 @@ import { SearchInput } from '@/components/ui/input/search-input';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { UnitRow } from '@/components/units/unit-row';
-import { useUnits } from '@/components/units/use-units';
+import { useShortCallSigns, useUnits } from '@/components/units/use-units';
 import { groupMemberIdsByUnit, setUnitCrew } from '@/domain/shifts/staffing';
 import { useIsAdmin } from '@/hooks/use-is-admin';
 import { useSettings } from '@/hooks/use-settings';
@@ -45,6 +45,7 @@ export function StaffingSheet({
   // A null unit stands for the members who are on duty with no unit.
   const [picker, setPicker] = useState<{ unit: Unit | null } | null>(null);
   const units = useUnits(search).filter(({ isRetired }) => !isRetired);
+  const shortCallSigns = useShortCallSigns();
 
   const assignments = editedAssignments ?? initialAssignments;
   const memberIdsByUnit = groupMemberIdsByUnit(assignments);
@@ -92,6 +93,7 @@ export function StaffingSheet({
           renderItem={({ item: unit }) => (
             <UnitRow
               unit={unit}
+              shortCallSign={shortCallSigns.get(unit.callSign)}
               crew={getCrew(unit)}
               emptyCrewText={t(
                 unit.defaultCrewMemberIds.length > 0

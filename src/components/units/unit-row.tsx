@@ -14,15 +14,26 @@ const TILE_CHARACTER_COUNT = 4;
 
 interface UnitRowProps {
   unit: Unit;
+  shortCallSign: string | undefined;
   crew: readonly Member[];
   emptyCrewText: string;
   hasDivider?: boolean;
   onPress?: () => void;
 }
 
-export function UnitRow({ unit, crew, emptyCrewText, ...rowProps }: UnitRowProps): ReactElement {
+export function UnitRow({
+  unit,
+  shortCallSign,
+  crew,
+  emptyCrewText,
+  ...rowProps
+}: UnitRowProps): ReactElement {
   const { t } = useTranslation();
   const { callSign, capacity, isRetired } = unit;
+  const tileText =
+    shortCallSign && shortCallSign.length <= TILE_CHARACTER_COUNT
+      ? shortCallSign
+      : abbreviateCallSign(callSign).slice(-TILE_CHARACTER_COUNT);
   return (
     <ListRow
       title={callSign}
@@ -41,7 +52,7 @@ export function UnitRow({ unit, crew, emptyCrewText, ...rowProps }: UnitRowProps
             allowFontScaling={false}
             className="font-bold"
           >
-            {abbreviateCallSign(callSign).slice(-TILE_CHARACTER_COUNT)}
+            {tileText}
           </Text>
         </View>
       }

@@ -14,7 +14,7 @@ import { useSettings } from '@/hooks/use-settings';
 
 import { UnitFormSheet } from './unit-form-sheet';
 import { UnitRow } from './unit-row';
-import { useUnits } from './use-units';
+import { useShortCallSigns, useUnits } from './use-units';
 
 export function UnitsSection(): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +24,7 @@ export function UnitsSection(): ReactElement {
   const [search, setSearch] = useState('');
   const [editor, setEditor] = useState<{ unit?: Unit } | null>(null);
   const matchingUnits = useUnits(search);
+  const shortCallSigns = useShortCallSigns();
   const unitsInService = matchingUnits.filter(({ isRetired }) => !isRetired);
 
   return (
@@ -56,6 +57,7 @@ export function UnitsSection(): ReactElement {
         renderRecord={(unit) => (
           <UnitRow
             unit={unit}
+            shortCallSign={shortCallSigns.get(unit.callSign)}
             crew={findActiveMembers(unit.defaultCrewMemberIds)}
             emptyCrewText={t('settings.units.noDefaultCrew')}
             onPress={isAdmin ? () => setEditor({ unit }) : undefined}

@@ -8,7 +8,10 @@ import { listActiveUnits } from './unit-summary';
 const MAX_LETTER_COUNT = 3;
 
 /** Maps each call sign to its shortest abbreviation that none of the others shares. */
-function abbreviateDistinctly(callSigns: readonly string[], letterCount = 1): [string, string][] {
+export function abbreviateDistinctly(
+  callSigns: readonly string[],
+  letterCount = 1,
+): [string, string][] {
   if (letterCount > MAX_LETTER_COUNT) return callSigns.map((callSign) => [callSign, callSign]);
   const groups = groupBy(callSigns, (callSign) => abbreviateCallSign(callSign, letterCount));
   return [...groups].flatMap(([abbreviation, group]): [string, string][] =>

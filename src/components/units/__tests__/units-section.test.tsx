@@ -13,6 +13,14 @@ it('says what to do when there are no units', async () => {
   expect(screen.getByText('No units yet')).toBeOnTheScreen();
 });
 
+it('gives units with the same initial and number different abbreviations', async () => {
+  const units = ['Battalion 1', 'Brush 1'].map((callSign) => buildRosterUnit({ callSign }));
+  await renderScreen(UnitsSection, { settings: { units } });
+
+  expect(screen.getByText('Ba1', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.getByText('Br1', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 it('creates a unit with its type and default crew', async () => {
   const { server } = await renderScreen(UnitsSection);
 
