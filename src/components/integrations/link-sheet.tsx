@@ -1,5 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Share from 'lucide-react-native/icons/share';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -95,7 +96,13 @@ export function LinkSheet({
       onSubmit={saveLink}
       onClose={onClose}
     >
-      {integration && <Banner tone="warning" title={t(`integrations.${kind}.replaceWarning`)} />}
+      {integration && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          title={t(`integrations.${kind}.replaceWarning`)}
+        />
+      )}
       {kind === 'eoc' && (
         <TextField
           control={control}
