@@ -96,7 +96,7 @@ export function HeroCard(): ReactElement {
       className={`gap-7 overflow-hidden rounded-[20px] border border-outline bg-hero ${hasHeadline ? 'mb-2 p-5' : 'p-4'}`}
     >
       <Watermark
-        className={hasHeadline ? '-top-4 right-0 h-36 w-36' : '-top-3 right-2 h-24 w-24'}
+        className={hasHeadline ? 'right-2 top-0 h-36 w-36' : '-top-0.5 right-2 h-20 w-20'}
       />
       <Wordmark logoSize={44} />
       {hasHeadline && (
