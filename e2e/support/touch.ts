@@ -12,7 +12,7 @@ export interface Touch {
   release: () => Promise<void>;
 }
 
-async function getCenter(target: Locator | Point): Promise<Point> {
+export async function getCenter(target: Locator | Point): Promise<Point> {
   if ('x' in target) return target;
   const box = await target.boundingBox();
   if (!box) throw new Error(`${target} has no bounding box`);

@@ -1,6 +1,6 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Siren from 'lucide-react-native/icons/siren';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useToastClearance } from '@/components/ui/toast/toast-provider';
 import { useAlerts } from '@/hooks/use-alerts';
 import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '@/hooks/use-font-scale';
 import { useOpenAlertTarget } from '@/hooks/use-open-alert-target';
@@ -33,6 +34,8 @@ export function OffscreenAlertBar(): ReactElement | null {
   const { bottom, left, right } = useSafeAreaInsets();
   const openTarget = useOpenAlertTarget();
   const alert = useAlerts((state) => state.offscreenAlert);
+  const [height, setHeight] = useState(0);
+  useToastClearance(alert ? height : 0);
   if (!alert) return null;
 
   const { icon, className, tone, buttonVariant } =
@@ -42,6 +45,7 @@ export function OffscreenAlertBar(): ReactElement | null {
       role="alert"
       className={className}
       style={{ paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
         <View className="flex-row items-center gap-2 py-1.5 pl-4 pr-3">

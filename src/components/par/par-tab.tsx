@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useDashboard } from '@/components/dashboard/dashboard-context';
 import { MaydayHistory } from '@/components/mayday/mayday-history';
+import { useLeadingToastAction } from '@/components/ui/toast/toast-provider';
 import { getCurrentPar } from '@/domain/par/current-par';
 import { useColumnCount } from '@/hooks/use-column-count';
 import { COMPACT_FONT_SCALE, MaxFontScaleContext, useFontScale } from '@/hooks/use-font-scale';
@@ -21,6 +23,8 @@ export function ParTab(): ReactElement {
   const { columnCount, onLayout } = useColumnCount(MIN_COLUMN_WIDTH * useFontScale());
   const par = useIncidentState(getCurrentPar);
   const isOverdue = useIsParOverdue(par);
+  // A trailing Undo would receive the tap that is aimed at the Accounted button under the toast.
+  useLeadingToastAction(useDashboard().activeTabId === 'par');
   const header = par && (
     <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
       <ParHeader par={par} isOverdue={isOverdue} />

@@ -14,6 +14,7 @@ import { useModalQueue } from '@/components/ui/sheet/sheet-provider';
 import { ToastHost } from '.';
 
 const SetClearanceContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
+const SetIsActionLeadingContext = createContext<Dispatch<boolean>>(() => undefined);
 
 interface ToastProviderProps {
   children: ReactNode;
@@ -23,10 +24,13 @@ interface ToastProviderProps {
 export function ToastProvider({ children }: ToastProviderProps): ReactElement {
   const isSheetOpen = useModalQueue((state) => state.presentedId !== null);
   const [clearance, setClearance] = useState(0);
+  const [isActionLeading, setIsActionLeading] = useState(false);
   return (
     <SetClearanceContext value={setClearance}>
-      {children}
-      {!isSheetOpen && <ToastHost edge="bottom" clearance={clearance} />}
+      <SetIsActionLeadingContext value={setIsActionLeading}>{children}</SetIsActionLeadingContext>
+      {!isSheetOpen && (
+        <ToastHost edge="bottom" clearance={clearance} isActionLeading={isActionLeading} />
+      )}
     </SetClearanceContext>
   );
 }
@@ -38,4 +42,14 @@ export function useToastClearance(height: number): void {
     setClearance((total) => total + height);
     return () => setClearance((total) => total - height);
   }, [height, setClearance]);
+}
+
+/** Moves a toast's action to its leading edge while `isEnabled`, off a list's trailing buttons. */
+export function useLeadingToastAction(isEnabled: boolean): void {
+  const setIsActionLeading = useContext(SetIsActionLeadingContext);
+  useEffect(() => {
+    if (!isEnabled) return;
+    setIsActionLeading(true);
+    return () => setIsActionLeading(false);
+  }, [isEnabled, setIsActionLeading]);
 }
