@@ -59,7 +59,11 @@ export function MapLibreView({ ref, ...props }: MapViewProps): ReactElement {
       attributionControl: false,
       dragRotate: false,
       maxPitch: 0,
+      trackResize: false,
     });
+    // MapLibre's own observer ignores its first event, and so misses a resize just after mounting.
+    const resizeObserver = new ResizeObserver(() => map.resize());
+    resizeObserver.observe(containerRef.current);
     instanceRef.current = map;
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
@@ -75,7 +79,10 @@ export function MapLibreView({ ref, ...props }: MapViewProps): ReactElement {
       onPress: (lngLat) => getProps().onPress(fromCoordinates(lngLat.toArray())),
       onLongPress: (lngLat) => getProps().onLongPress(fromCoordinates(lngLat.toArray())),
     });
-    return () => map.remove();
+    return () => {
+      resizeObserver.disconnect();
+      map.remove();
+    };
   }, []);
 
   useEffect(() => {
