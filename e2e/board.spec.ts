@@ -107,6 +107,8 @@ test.describe('with 36 units', () => {
     });
     const [task, card] = [getTaskChip(page, 'Master stream'), getUnitCard(page, 'Engine 36')];
     await task.scrollIntoViewIfNeeded();
+    // The prompt takes its height from the pane, and is laid out after the board.
+    await expect(page.getByText('Checklist: Span of control')).toBeInViewport({ ratio: 1 });
     const pane = await page.getByTestId('drop-viewport').boundingBox();
     if (!pane) throw new Error('the unit pane has no bounding box');
 
