@@ -21,7 +21,7 @@ function buildDepartmentInput(name: string): Parameters<typeof createDepartment>
 
 async function redeemCode(page: Page, code: string): Promise<void> {
   await page.getByText('I have a code').click();
-  await page.getByLabel('Invitation code').fill(code);
+  await page.getByLabel('One-time code').fill(code);
   await page.getByLabel('New password', { exact: true }).fill(DEMO_PASSWORD);
   await pressButton(page, 'Set password and sign in');
   await expect(page.getByRole('heading', { name: 'Incidents', exact: true })).toBeVisible();

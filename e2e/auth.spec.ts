@@ -19,7 +19,7 @@ test('a new admin redeems an invitation, signs out, and signs in with the new pa
   const page = await openDevice();
 
   await page.getByRole('button', { name: 'I have a code' }).click();
-  await page.getByLabel('Invitation code').fill(invitationCode);
+  await page.getByLabel('One-time code').fill(invitationCode);
   await page.getByLabel('New password').fill('two ladders high');
   await page.getByRole('button', { name: 'Set password and sign in' }).click();
   await page.getByRole('button', { name: 'Account: Sam Keller' }).click();

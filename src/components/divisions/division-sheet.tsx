@@ -67,7 +67,7 @@ export function DivisionSheet({ division, onClose }: DivisionSheetProps): ReactE
       footer={
         <>
           <Button
-            label={t('common.remove')}
+            label={t('divisions.remove')}
             icon={Trash}
             variant="destructive"
             className="flex-1"

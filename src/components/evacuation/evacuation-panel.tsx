@@ -101,6 +101,7 @@ export function EvacuationPanel({
         title={t('mayday.evacuation.cancelTitle')}
         message={t('mayday.evacuation.cancelMessage')}
         confirmLabel={t('mayday.evacuation.cancelConfirm')}
+        dismissLabel={t('mayday.evacuation.cancelDismiss')}
         onClose={() => setIsConfirmingCancel(false)}
         onConfirm={() => runCommand(cancelEvacuation, undefined)}
       />

@@ -15,7 +15,7 @@ async function submitSignIn(password = FAKE_PASSWORD) {
 
 async function submitInvitation(code: string, password: string) {
   await pressControl('I have a code');
-  await enterText('Invitation code', code);
+  await enterText('One-time code', code);
   await enterText('New password', password);
   await pressControl('Set password and sign in');
 }

@@ -10,6 +10,8 @@ interface ConfirmSheetProps {
   title: string;
   message?: string;
   confirmLabel: string;
+  /** Replaces "Cancel" where the action itself is a cancellation. */
+  dismissLabel?: string;
   isDestructive?: boolean;
   isLoading?: boolean;
   error?: string | null;
@@ -22,6 +24,7 @@ interface ConfirmSheetProps {
 export function ConfirmSheet({
   message,
   confirmLabel,
+  dismissLabel,
   isDestructive = false,
   isLoading,
   onConfirm,
@@ -35,7 +38,7 @@ export function ConfirmSheet({
       footer={
         <>
           <Button
-            label={t('common.cancel')}
+            label={dismissLabel ?? t('common.cancel')}
             variant="secondary"
             className="shrink grow"
             onPress={sheetProps.onClose}
