@@ -42,7 +42,9 @@ export function MapLibreView({ ref, ...props }: MapViewProps): ReactElement {
   const getProps = useEffectEvent(() => props);
 
   useImperativeHandle(ref, () => ({
-    moveCamera: ({ center, zoom }, duration) => {
+    moveCamera: ({ center, zoom }, durationMs) => {
+      // An animation that starts before the style has loaded overwrites any resize during it.
+      const duration = loadedMap ? durationMs : 0;
       instanceRef.current?.easeTo({ center: toCoordinates(center), zoom, duration });
     },
   }));
