@@ -6,7 +6,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/empty-state';
 import { useScreenPadding } from '@/components/common/screen';
@@ -109,7 +109,7 @@ export function IncidentList({ search }: IncidentListProps): ReactElement {
       getItemType={(_incident, index) => (index === 0 ? 'first' : 'other')}
       contentContainerStyle={{ paddingHorizontal, paddingTop: 8, paddingBottom: 12 }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       // A hidden list has no height, so it is always at its end and would load every page.
       onEndReached={isFocused ? loadMore : undefined}

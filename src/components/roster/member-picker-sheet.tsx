@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import type { Member } from '@/api/generated';
 import { NoMatches } from '@/components/settings/no-matches';
@@ -90,7 +90,7 @@ export function MemberPickerSheet({
           ListEmptyComponent={NoMatches}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          onScrollBeginDrag={Keyboard.dismiss}
         />
       </View>
     </Sheet>

@@ -1,7 +1,7 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { useScreenPadding } from '@/components/common/screen';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -100,7 +100,7 @@ export function RecordList<Item extends { id: string | number }>({
         contentContainerStyle={{ flexGrow: 1, paddingHorizontal, paddingBottom: 8 }}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
       />
     </>
   );

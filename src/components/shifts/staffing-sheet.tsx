@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import type { Member, ShiftAssignment, Unit } from '@/api/generated';
 import { MemberPickerSheet } from '@/components/roster/member-picker-sheet';
@@ -115,7 +115,7 @@ export function StaffingSheet({
           }
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          onScrollBeginDrag={Keyboard.dismiss}
         />
       </View>
       {picker && (
