@@ -1,8 +1,20 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import type { PdfViewAdapter, PdfViewProps } from '@/adapters/pdf-view/types';
 
-function PdfView({ uri, accessibilityLabel, backgroundColor }: PdfViewProps): ReactElement {
+import { isSimulated } from './simulated-conditions';
+
+function PdfView({
+  uri,
+  accessibilityLabel,
+  backgroundColor,
+  onError,
+}: PdfViewProps): ReactElement {
+  // A browser's viewer reports no error to the page.
+  useEffect(() => {
+    if (isSimulated('pdfUnreadable')) onError();
+  }, [onError]);
+
   return (
     <iframe
       title={accessibilityLabel}
